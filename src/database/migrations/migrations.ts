@@ -1,0 +1,24 @@
+import type { SqliteConnection } from '../../services/sqliteConnection';
+import { ATTACHMENT_TABLES } from './version1/attachmentTables';
+import { BUSINESS_TABLES } from './version1/businessTables';
+import { ITEM_TABLES } from './version1/itemTables';
+import { RECORD_STORE_TABLES } from './version1/recordStoreTables';
+import { SETTING_TABLES } from './version1/settingTables';
+import { TRIP_TABLES } from './version1/tripTables';
+
+/** `MIGRATIONS[n]` holds the scripts that take the schema from version n to n + 1. Never edit a released entry. */
+const MIGRATIONS: string[][] = [
+  [RECORD_STORE_TABLES, SETTING_TABLES, BUSINESS_TABLES, ITEM_TABLES, ATTACHMENT_TABLES, TRIP_TABLES],
+];
+
+/** Applies the pending migrations in one transaction. After a failure, closing `connection` rolls it back. */
+export async function applyMigrations(connection: SqliteConnection): Promise<void> {
+  const [row] = await connection.executeQuery('PRAGMA user_version', []);
+  const schemaVersion = Number(row?.user_version);
+  if (schemaVersion === MIGRATIONS.length) return;
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new RangeError(`user_version must be at most ${MIGRATIONS.length}, got ${schemaVersion}`);
+  }
+  const scripts = MIGRATIONS.slice(schemaVersion).flat().join('\n');
+  await connection.executeScript(`BEGIN IMMEDIATE; ${scripts} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);
+}

@@ -1,0 +1,24 @@
+import type { Kysely } from 'kysely';
+import type { Allocation, Item } from '../domain/items/item';
+import type { RecordOf, RecordType } from '../domain/records/recordTypes';
+
+/** SQLite holds a boolean as 0 or 1, and an object or array as JSON text. */
+type ColumnOf<Value> = Value extends boolean ? number : Value extends object ? string : Value;
+
+export type RowOf<Type extends RecordType> = { [Field in keyof RecordOf<Type>]: ColumnOf<RecordOf<Type>[Field]> };
+
+type RecordTables = { [Type in RecordType]: RowOf<Type> };
+
+/** Tables that hold no records. Neither sync nor backup copies them as tables. */
+type LocalTables = {
+  /** The allocations of live items, maintained by triggers on `item`. Read-only. */
+  allocation: Allocation & Pick<Item, 'kind' | 'date' | 'createdAt'> & { itemId: string; allocationIndex: number };
+  record_history: { recordType: RecordType; recordId: string; replacedAt: number; content: string };
+  setting: { key: string; value: string };
+  tombstone: { recordType: RecordType; recordId: string; purgedAt: number; versionVector: string };
+};
+
+export type Schema = RecordTables & LocalTables;
+
+/** The root instance or a transaction. A query on the root instance inside a transaction deadlocks. */
+export type Database = Kysely<Schema>;

@@ -1,0 +1,24 @@
+import { groupThousands } from '../text/formatting';
+import type { ParseResult } from '../text/parseResult';
+
+export const MAX_TRIP_DISTANCE_TENTHS = 15_000;
+
+const MILES_PATTERN = /^(-?)(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
+
+/** Parses the typed miles of one trip to tenths of a mile, rounding half up. */
+export function parseMiles(text: string): ParseResult<number> {
+  const match = MILES_PATTERN.exec(text.trim());
+  if (!match || !/\d/.test(text)) return { isValid: false, message: 'Enter the miles as a number, like 12.5.' };
+
+  const [, minus, wholeMiles = '', fraction = ''] = match;
+  const hundredths = Number(wholeMiles.replaceAll(',', '')) * 100 + Number(fraction.padEnd(2, '0').slice(0, 2));
+  if (minus || hundredths < 10 || hundredths > MAX_TRIP_DISTANCE_TENTHS * 10) {
+    return { isValid: false, message: 'Enter between 0.1 and 1,500 miles.' };
+  }
+  return { isValid: true, value: Math.round(hundredths / 10) };
+}
+
+/** "1,234.5" */
+export function formatMiles(distanceTenths: number): string {
+  return `${groupThousands(Math.floor(distanceTenths / 10))}.${distanceTenths % 10}`;
+}

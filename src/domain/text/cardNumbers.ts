@@ -1,0 +1,66 @@
+const ISSUER_PATTERNS = [
+  /^4(\d{12}|\d{15}|\d{18})$/, // Visa
+  /^(5[1-5]\d\d|222[1-9]|22[3-9]\d|2[3-6]\d\d|27[01]\d|2720)\d{12}$/, // Mastercard
+  /^3[47]\d{13}$/, // American Express
+  /^(6011|64[4-9]\d|6[25]\d\d)\d{12,15}$/, // Discover, UnionPay
+  /^35(2[89]|[3-8]\d)\d{12,15}$/, // JCB
+  /^3(0[0-5]|[689]\d)\d{11}$/, // Diners Club
+];
+const MAX_GROUP_COUNT = 5;
+const DIGIT_RUN_PATTERN = /\d(?:[ \u00a0\u2010-\u2014-]{0,3}\d){12,}/g;
+
+// Identifiers, paths and hashes can pass the Luhn check by chance, and must never be altered.
+const MACHINE_FIELD_PATTERN = /^id$|Ids?$|Path$|Uri$|[sS]ha256$/;
+
+function passesLuhnCheck(digits: string): boolean {
+  const checksum = [...digits].reverse().reduce((sum, digit, index) => {
+    const weighted = Number(digit) * (index % 2 === 0 ? 1 : 2);
+    return sum + (weighted > 9 ? weighted - 9 : weighted);
+  }, 0);
+  return checksum % 10 === 0;
+}
+
+function isCardNumber(groups: string[]): boolean {
+  // Only the last group of a printed card number is under four digits, unlike phone numbers and dates.
+  if (groups.slice(0, -1).some((group) => group.length < 4)) return false;
+  const digits = groups.join('');
+  return ISSUER_PATTERNS.some((pattern) => pattern.test(digits)) && passesLuhnCheck(digits);
+}
+
+/** Returns how many of the leading `groups` form a card number, or 0. */
+function countCardNumberGroups(groups: string[]): number {
+  return groups.findLastIndex((_, index) => isCardNumber(groups.slice(0, index + 1))) + 1;
+}
+
+// A run can hold other numbers beside the card number, such as an expiry date.
+function redactDigitRun(run: string): string {
+  const groups = run.split(/\D+/);
+  const separators = run.match(/\D+/g) ?? [];
+  let output = '';
+  let index = 0;
+  while (index < groups.length) {
+    const groupCount = countCardNumberGroups(groups.slice(index, index + MAX_GROUP_COUNT));
+    const cardDigits = groups.slice(index, index + groupCount).join('');
+    output += groupCount > 0 ? `•••• ${cardDigits.slice(-4)}` : groups[index];
+    index += Math.max(groupCount, 1);
+    output += separators[index - 1] ?? '';
+  }
+  return output;
+}
+
+/** Reduces every card number in `text` to its last four digits. */
+export function redactCardNumbers(text: string): string {
+  return text.replace(DIGIT_RUN_PATTERN, redactDigitRun);
+}
+
+/** Applies `redactCardNumbers` to every free-text string in the JSON-compatible `value`. */
+export function redactCardNumbersDeep<Value>(value: Value): Value {
+  if (typeof value === 'string') return redactCardNumbers(value) as Value;
+  if (Array.isArray(value)) return value.map(redactCardNumbersDeep) as Value;
+  if (typeof value !== 'object' || value === null) return value;
+  const entries = Object.entries(value).map(([field, fieldValue]) => [
+    field,
+    MACHINE_FIELD_PATTERN.test(field) ? fieldValue : redactCardNumbersDeep(fieldValue),
+  ]);
+  return Object.fromEntries(entries) as Value;
+}

@@ -1,0 +1,27 @@
+import type { SFSymbol } from 'expo-symbols';
+import type { ComponentType } from 'react';
+
+export type SymbolName = SFSymbol;
+
+export type SymbolProps = { name: SymbolName; size: number; color: string };
+
+export type DatePickerProps = {
+  /** `YYYY-MM-DD` */
+  date: string;
+  onChange(date: string): void;
+  accentColor: string;
+};
+
+export type SegmentedControlProps = {
+  accessibilityLabel: string;
+  labels: string[];
+  selectedIndex: number;
+  onChange(index: number): void;
+};
+
+/** Native controls that a browser cannot draw. */
+export type Controls = {
+  DatePicker: ComponentType<DatePickerProps>;
+  SegmentedControl: ComponentType<SegmentedControlProps>;
+  SystemSymbol: ComponentType<SymbolProps>;
+};

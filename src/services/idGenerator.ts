@@ -1,0 +1,4 @@
+export type IdGenerator = {
+  /** Returns a UUID. */
+  generateId(): string;
+};
