@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStorage } from '../services/fileStorage';
+
+function removeTrailingSlash(uri: string): string {
+  return uri.replace(/\/$/, '');
+}
+
+export const fileStorage: FileStorage = {
+  documentsDirectoryUri: removeTrailingSlash(Paths.document.uri),
+  temporaryDirectoryUri: `${removeTrailingSlash(Paths.cache.uri)}/temporary`,
+
+  createDirectory: async (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
+
+  async listDirectory(uri) {
+    const directory = new Directory(uri);
+    if (!directory.exists) return [];
+    return directory.list().map((entry) => ({
+      name: entry.name,
+      uri: removeTrailingSlash(entry.uri),
+      isDirectory: entry instanceof Directory,
+    }));
+  },
+
+  async deletePath(uri) {
+    const { exists, isDirectory } = Paths.info(uri);
+    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+
+  copyFile: async (sourceUri, destinationUri) =>
+    new File(sourceUri).copy(new File(destinationUri), { overwrite: true }),
+  moveFile: async (sourceUri, destinationUri) =>
+    new File(sourceUri).move(new File(destinationUri), { overwrite: true }),
+  writeFile: async (uri, content) =>
+    new File(uri).write(typeof content === 'string' ? new TextEncoder().encode(content) : content),
+  readFile: async (uri) => new File(uri).bytes(),
+
+  async getSizeBytes(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
+  },
+
+  computeSha256: async (uri) => new File(uri).digest('SHA-256'),
+  getFreeBytes: async () => Paths.availableDiskSpace,
+};

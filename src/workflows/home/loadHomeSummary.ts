@@ -1,0 +1,36 @@
+import { listLedgerEntries } from '../../database/ledgerRepository';
+import { type FiscalQuarter, getFilingYear, getFiscalQuarter } from '../../domain/dates/periods';
+import type { LedgerEntry } from '../../domain/items/ledger';
+import type { Report } from '../../domain/reports/report';
+import type { Services } from '../../services/services';
+import type { AccessServices } from '../businesses/businessAccess';
+import { loadBusinessScope } from '../businesses/businessScope';
+import { buildReport } from '../reports/buildReport';
+
+const RECENT_ENTRY_COUNT = 5;
+
+export type HomeSummary = {
+  fiscalQuarter: FiscalQuarter;
+  report: Report;
+  recentEntries: LedgerEntry[];
+  /** The previous fiscal year, until its return is due. */
+  yearToFile: number | null;
+};
+
+export async function loadHomeSummary(services: AccessServices & Pick<Services, 'clock'>): Promise<HomeSummary> {
+  const { businessIds, fiscalStartMonth } = await loadBusinessScope(services);
+  const today = services.clock.getToday();
+  const fiscalQuarter = getFiscalQuarter(today, fiscalStartMonth);
+  const filingYear = getFilingYear(today, fiscalStartMonth);
+  return {
+    fiscalQuarter,
+    report: await buildReport(services, { businessIds, ...fiscalQuarter }),
+    recentEntries: await listLedgerEntries(
+      services.database,
+      businessIds,
+      {},
+      { cursor: null, size: RECENT_ENTRY_COUNT },
+    ),
+    yearToFile: filingYear < fiscalQuarter.year ? filingYear : null,
+  };
+}

@@ -1,0 +1,28 @@
+import { findRecord, markRecordDeleted, writeRecord } from '../../database/recordStore';
+import type { Database } from '../../database/schema';
+import { type RecordChange, runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
+import { UserFacingError } from '../../domain/errors/userFacingError';
+
+/** What a reversible workflow returns: a confirmation for the owner, and the writes that Undo reverts. */
+export type UndoableResult = { message: string; changes: RecordChange[] };
+
+async function assertUnchangedSince(database: Database, changes: RecordChange[]): Promise<void> {
+  const lastChanges = new Map(changes.map((change) => [`${change.recordType}/${change.current.id}`, change]));
+  for (const { recordType, current } of lastChanges.values()) {
+    const stored = await findRecord(database, recordType, current.id);
+    if (JSON.stringify(stored?.versionVector) !== JSON.stringify(current.versionVector)) {
+      throw new UserFacingError('This has been changed again since, so it can’t be undone.');
+    }
+  }
+}
+
+/** Reverts `changes` as new edits. A record that they created moves to Recently Deleted. */
+export function undoChanges(services: WriteServices, changes: RecordChange[]): Promise<void> {
+  return runWriteTransaction(services, async (transaction) => {
+    await assertUnchangedSince(transaction.database, changes);
+    for (const { recordType, previous, current } of changes.toReversed()) {
+      if (previous) await writeRecord(transaction, recordType, previous);
+      else await markRecordDeleted(transaction, recordType, current);
+    }
+  });
+}
