@@ -1,0 +1,1 @@
+export { TripEditorScreen as default } from '../../features/trips/TripEditorScreen';

@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { SPACING } from '../../ui/theme';
+import { type BusinessScope, selectBusiness } from '../../workflows/businesses/businessScope';
+import { useServices } from '../shell/servicesContext';
+
+const ALL_BUSINESSES = 'All businesses';
+
+function getScopeName(scope: BusinessScope): string {
+  return scope.selectedBusiness?.name ?? ALL_BUSINESSES;
+}
+
+function useOpenSwitcher({ visibleBusinesses }: BusinessScope): () => void {
+  const services = useServices();
+  const { mutate } = useMutation({
+    async mutationFn() {
+      const choice = await services.dialogs.showActionSheet<{ businessId: string | null } | 'add'>({
+        title: 'Switch business',
+        actions: [
+          ...visibleBusinesses.map(({ id, name }) => ({ label: name, value: { businessId: id } })),
+          ...(visibleBusinesses.length > 1 ? [{ label: ALL_BUSINESSES, value: { businessId: null } }] : []),
+          { label: 'Add a business', value: 'add' },
+        ],
+        cancelLabel: 'Cancel',
+      });
+      if (choice === 'add') router.push('/business');
+      else if (choice) await selectBusiness(services, choice.businessId);
+    },
+    meta: { errorTitle: 'Couldn’t switch business' },
+  });
+  return () => mutate();
+}
+
+/** The business name as a screen title that opens the switcher. */
+export function BusinessTitle({ scope }: { scope: BusinessScope }): ReactNode {
+  return (
+    <Touchable
+      aria-label={`Switch business, ${getScopeName(scope)}`}
+      onPress={useOpenSwitcher(scope)}
+      style={styles.title}
+    >
+      <Text variant="title" numberOfLines={2} style={styles.name}>
+        {getScopeName(scope)}
+      </Text>
+      <Icon name="chevron.down" size={18} />
+    </Touchable>
+  );
+}
+
+/** The switcher as a filter chip. An owner with one business does not see it. */
+export function BusinessChip({ scope }: { scope: BusinessScope }): ReactNode {
+  const openSwitcher = useOpenSwitcher(scope);
+  if (scope.visibleBusinesses.length + scope.lockedBusinesses.length < 2) return null;
+  return (
+    <Chip
+      label={getScopeName(scope)}
+      accessibilityLabel={`Switch business, ${getScopeName(scope)}`}
+      isSelected={scope.selectedBusiness !== null}
+      hasMenu
+      onPress={openSwitcher}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  name: { flexShrink: 1 },
+});

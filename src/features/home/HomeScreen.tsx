@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatFiscalYear, formatQuarter } from '../../domain/dates/periods';
+import { getEntryKey } from '../../domain/items/ledger';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import { ListSection } from '../../ui/ListSection';
+import { Screen } from '../../ui/Screen';
+import type { BusinessScope } from '../../workflows/businesses/businessScope';
+import { BusinessTitle } from '../businesses/BusinessSwitcher';
+import { ScopedTab } from '../businesses/ScopedTab';
+import { LedgerRow } from '../records/LedgerRow';
+import { ProfitCard } from '../reports/ProfitCard';
+import { QueryView } from '../shell/QueryView';
+import { HomeActions } from './HomeActions';
+import { WelcomeScreen } from './WelcomeScreen';
+import { useHomeSummaryQuery } from './queries';
+
+export function HomeScreen(): ReactNode {
+  return <ScopedTab welcomeScreen={<WelcomeScreen />}>{(scope) => <Home scope={scope} />}</ScopedTab>;
+}
+
+function Home({ scope }: { scope: BusinessScope }): ReactNode {
+  const { fiscalStartMonth } = scope;
+  return (
+    <Screen footer={<HomeActions />}>
+      <BusinessTitle scope={scope} />
+      <QueryView query={useHomeSummaryQuery()}>
+        {({ fiscalQuarter, report, recentEntries, yearToFile }) => (
+          <>
+            <ProfitCard periodLabel={formatQuarter(fiscalQuarter, fiscalStartMonth)} report={report} />
+            {yearToFile !== null && (
+              <ListSection>
+                <ListRow
+                  symbol="shippingbox"
+                  title={`${formatFiscalYear(yearToFile, fiscalStartMonth)} totals and export`}
+                  hasChevron
+                  onPress={() => router.navigate({ pathname: '/reports', params: { year: yearToFile } })}
+                />
+              </ListSection>
+            )}
+            {recentEntries.length > 0 ? (
+              <ListSection title="Recent">
+                {recentEntries.map((entry) => (
+                  <LedgerRow key={getEntryKey(entry)} entry={entry} />
+                ))}
+              </ListSection>
+            ) : (
+              <EmptyState
+                symbol="doc.viewfinder"
+                title="Scan your first receipt"
+                message="The merchant, date and total are filled in for you."
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

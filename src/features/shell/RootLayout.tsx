@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ToastProvider } from '../../ui/Toast';
+import { LaunchGate } from './LaunchGate';
+import { QueryProvider } from './QueryProvider';
+import { ThemeProvider } from './ThemeProvider';
+
+/** Puts the tabs beneath a screen that a link opens, so that it has somewhere to go back to. */
+export const ROOT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
+
+export function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryProvider>
+          <ThemeProvider>
+            <ToastProvider>
+              <LaunchGate>
+                <Stack
+                  screenOptions={({ route }) => ({
+                    title: '',
+                    headerBackButtonDisplayMode: 'minimal',
+                    headerShadowVisible: false,
+                    headerShown: route.name !== '(tabs)',
+                    headerTitleAlign: 'center',
+                    // From iOS 26 the default bar is transparent, and would cover the top of each screen.
+                    headerTransparent: false,
+                    presentation: route.name.startsWith('(sheets)') ? 'modal' : 'card',
+                  })}
+                />
+              </LaunchGate>
+            </ToastProvider>
+          </ThemeProvider>
+        </QueryProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

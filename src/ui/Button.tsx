@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { SymbolName } from '../services/controls';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { CARD_CORNERS, type ColorName, SPACING } from './theme';
+import { useColors } from './uiContext';
+
+const VARIANTS = {
+  filled: { foreground: 'onAccent', background: 'accent' },
+  tinted: { foreground: 'accent', background: 'surfaceRaised' },
+  destructive: { foreground: 'danger', background: 'surface' },
+  plain: { foreground: 'accent', background: null },
+} satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
+
+type ButtonProps = {
+  label: string;
+  onPress(): void;
+  /** A screen has at most one `filled` button. */
+  variant?: keyof typeof VARIANTS;
+  symbol?: SymbolName;
+  accessibilityLabel?: string;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'tinted',
+  symbol,
+  accessibilityLabel,
+  isBusy,
+  isDisabled,
+  style,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, background && [styles.shaped, { backgroundColor: colors[background] }], style]}
+    >
+      {isBusy ? <ActivityIndicator color={colors[foreground]} /> : symbol && <Icon name={symbol} color={foreground} />}
+      <Text variant={background ? 'heading' : 'body'} color={foreground} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = { symbol: SymbolName; label: string; onPress(): void; color?: ColorName };
+
+export function IconButton({ symbol, label, onPress, color }: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name={symbol} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
+  shaped: { ...CARD_CORNERS, minHeight: 52, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import { Stack, useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastOutlet } from './Toast';
+import { SPACING } from './theme';
+import { useColors } from './uiContext';
+
+type ScreenProps = {
+  /** The title of the navigation bar. A tab has no bar and leaves it out. */
+  title?: string;
+  headerLeft?: ReactNode;
+  headerRight?: ReactNode;
+  /** Stays in view, above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False when `children` hold their own list. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  headerLeft,
+  headerRight,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const backgroundColor = useColors().background;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View
+      aria-hidden={!isFocused}
+      style={[
+        styles.screen,
+        { backgroundColor, paddingBottom: insets.bottom, paddingTop: title === undefined ? insets.top : 0 },
+      ]}
+    >
+      {title !== undefined && (
+        <Stack.Screen
+          options={{
+            title,
+            headerLeft: headerLeft ? () => headerLeft : undefined,
+            headerRight: headerRight ? () => headerRight : undefined,
+          }}
+        />
+      )}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + SPACING.xl}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, footer ? [styles.filledFooter, { backgroundColor }] : null]}
+      >
+        {isFocused && <ToastOutlet />}
+        {footer}
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrollContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  filledFooter: { paddingVertical: SPACING.sm },
+});
