@@ -1,0 +1,62 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html {
+        background: #000;
+        height: 100%;
+      }
+      /* The transform makes the phone-width body contain sheets and dialogs, which have a fixed position. */
+      body {
+        color: #fff;
+        height: 100%;
+        margin: 0 auto;
+        max-width: 430px;
+        overflow: hidden;
+        transform: scale(1);
+      }
+      h1 {
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      /* NativeTabs draws at the top in a browser. These rules move it to where the phone has it. */
+      [class*='nativeTabsContainer'] {
+        flex-direction: column-reverse !important;
+      }
+      [class*='navigationMenuRoot'] {
+        border-radius: 0 !important;
+        flex-shrink: 0;
+        height: 56px !important;
+        max-width: none !important;
+        position: static !important;
+        transform: none !important;
+      }
+      [class*='navigationMenuTrigger'] {
+        flex: 1;
+        padding: 0 !important;
+      }
+      [class*='tabText'] {
+        font-size: 13px !important;
+      }
+      [class*='tabContent'] {
+        min-height: 0;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,11 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the CHROMIUM_PATH environment variable, or the first Chromium on PATH. */
+export function findChromium(): string | undefined {
+  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = directories.flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+  return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+}

@@ -1,0 +1,43 @@
+export type PropertyList = Record<string, unknown>;
+
+const REQUIRED_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+/** Each permitted entitlement, with its reason. */
+const ALLOWED_ENTITLEMENTS: Record<string, string> = {};
+
+/** Each permitted background mode, with its reason. */
+const ALLOWED_BACKGROUND_MODES: Record<string, string> = {
+  fetch: 'expo-task-manager always adds it. The app registers no fetch task.',
+};
+
+/** `sourcePaths` come from the bundle's source map, and start at the project root. */
+export function findBundleProblems(sourcePaths: string[]): string[] {
+  if (!sourcePaths.includes('/index.tsx'))
+    return ['The source map does not list /index.tsx, so its paths cannot be checked'];
+  return sourcePaths
+    .filter((path) => /^\/(dev|test|e2e|scripts)\/|^\/src\/.*\.test\.tsx?$/.test(path))
+    .map((path) => `The phone bundle contains the development module ${path}`);
+}
+
+export function findInfoPlistProblems(infoPlist: PropertyList): string[] {
+  const backgroundModes = (infoPlist.UIBackgroundModes ?? []) as string[];
+  return [
+    ...REQUIRED_USAGE_KEYS.filter((key) => !infoPlist[key] || String(infoPlist[key]).includes('$(PRODUCT_NAME)')).map(
+      (key) => `Info.plist needs a usage string of our own for ${key}`,
+    ),
+    ...backgroundModes
+      .filter((mode) => !(mode in ALLOWED_BACKGROUND_MODES))
+      .map((mode) => `Background mode ${mode} is not in ALLOWED_BACKGROUND_MODES`),
+  ];
+}
+
+export function findEntitlementProblems(entitlements: PropertyList): string[] {
+  return Object.keys(entitlements)
+    .filter((key) => !(key in ALLOWED_ENTITLEMENTS))
+    .map((key) => `Entitlement ${key} is not in ALLOWED_ENTITLEMENTS`);
+}

@@ -1,0 +1,72 @@
+import { writeTemporaryFile } from '../dev/fakes/host';
+import { drawReceiptImage } from '../dev/fakes/receiptImage';
+import { writeRecord } from '../src/database/recordStore';
+import { runWriteTransaction } from '../src/database/writeTransaction';
+import { getBusinessFormValues } from '../src/domain/businesses/businessForm';
+import { ITEM_DEFAULTS } from '../src/domain/items/item';
+import { TRIP_DEFAULTS } from '../src/domain/trips/trip';
+import { storeImage } from '../src/workflows/capture/storeImage';
+import { createTestServices } from './createTestServices';
+
+/** Writes any record directly, past the rules of its workflow. With the `id` of an existing record, it edits that one. */
+export function insertRecord(services, recordType, fields) {
+  return runWriteTransaction(services, (transaction) =>
+    writeRecord(transaction, recordType, { id: services.idGenerator.generateId(), ...fields }),
+  );
+}
+
+export function insertBusiness(services, fields = {}) {
+  return insertRecord(services, 'business', {
+    ...getBusinessFormValues(null),
+    name: 'Bakery',
+    taxIdLastFour: null,
+    ...fields,
+  });
+}
+
+/** Creates a phone with one business, named Bakery. */
+export async function createTestContext(options = {}) {
+  const services = createTestServices(options);
+  return { services, business: await insertBusiness(services) };
+}
+
+/** Builds the fields of an expense of `business`. Pass `allocations` instead for a split. */
+export function buildExpense(
+  services,
+  { business, categoryId = 'supplies', eventId = null, amountCents = 4_200, ...fields },
+) {
+  return {
+    ...ITEM_DEFAULTS,
+    id: services.idGenerator.generateId(),
+    kind: 'expense',
+    merchant: 'Harbor Hardware',
+    date: '2026-03-03',
+    amountCents,
+    allocations: [{ businessId: business?.id, categoryId, eventId, amountCents }],
+    ...fields,
+  };
+}
+
+export function insertExpense(services, fields) {
+  return insertRecord(services, 'item', buildExpense(services, fields));
+}
+
+export function insertIncome(services, fields) {
+  return insertExpense(services, { kind: 'income', merchant: 'Farmers market', categoryId: 'sales', ...fields });
+}
+
+export function insertTrip(services, { business, ...fields }) {
+  const defaults = { date: '2026-03-03', distanceTenths: 100, endLabel: 'Market', purpose: 'Delivery' };
+  return insertRecord(services, 'trip', { ...TRIP_DEFAULTS, ...defaults, businessId: business.id, ...fields });
+}
+
+/** Stores a receipt image that prints `rows`, attached to `item` or, without one, in the Inbox. */
+export async function insertReceipt(
+  services,
+  { item = null, rows = [services.idGenerator.generateId().slice(0, 8)], ...fields } = {},
+) {
+  const uri = await writeTemporaryFile(services, { name: 'receipt.jpg', bytes: drawReceiptImage(rows) });
+  const captureId = services.idGenerator.generateId();
+  const attachment = await storeImage(services, { uri, isScannerPage: true, captureId, pageIndex: 0 });
+  return insertRecord(services, 'attachment', { ...attachment, itemId: item?.id ?? null, ...fields });
+}
