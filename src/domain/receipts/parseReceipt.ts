@@ -1,7 +1,8 @@
 import { type CalendarDate, calendarDateSchema, createDate } from '../dates/calendarDate';
 import { parseAmount } from '../money/amounts';
+import { redactCardNumbers } from '../text/cardNumbers';
 import { buildRows } from './buildRows';
-import type { ReceiptProposal } from './receiptProposal';
+import { MAX_MERCHANT_LENGTH, type ReceiptProposal } from './receiptProposal';
 import type { TextLine } from './textLine';
 
 const HEADER_ROW_COUNT = 5;
@@ -33,5 +34,18 @@ function findTotalCents(rows: string[]): number | null {
 /** Proposes the merchant, date and total of the receipt whose OCR lines are `pages`. */
 export function parseReceipt(pages: TextLine[][], today: CalendarDate): ReceiptProposal {
   const rows = pages.flatMap(buildRows);
-  return { merchant: findMerchant(rows), date: findDate(rows, today), totalCents: findTotalCents(rows) };
+  const text = rows.join('\n');
+  const foreignCurrency = /€|\bEUR\b/.test(text) ? 'EUR' : null;
+  return {
+    merchant: findMerchant(rows)?.slice(0, MAX_MERCHANT_LENGTH) ?? null,
+    date: findDate(rows, today),
+    totalCents: foreignCurrency ? null : findTotalCents(rows),
+    otherMerchants: [],
+    otherDates: [],
+    otherTotalsCents: [],
+    cardLastFour: /[*X]{4} ?(\d{4})/.exec(text)?.[1] ?? null,
+    isReturn: /refund total|total refund/i.test(text),
+    foreignCurrency,
+    showsCardNumber: redactCardNumbers(text) !== text,
+  };
 }
