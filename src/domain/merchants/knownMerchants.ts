@@ -1,16 +1,26 @@
-import { normalizeText } from '../text/normalization';
+import { getMerchantIndex, type KnownMerchant, type MerchantSpelling, splitNameWords } from './merchantIndex';
 
-export type KnownMerchant = { name: string; categoryId: string | null };
+const MAX_NAME_WORD_COUNT = 6;
+const GENERIC_SUFFIX_PATTERN =
+  /^([a-z]?\d+|com|us|inc|llc|corp|corporation|stores?|station|service|gas|fuel|oil|petro|systems|technologies|labs)$/;
 
-const KNOWN_MERCHANTS: KnownMerchant[] = [
-  { name: 'Amazon Web Services', categoryId: 'software' },
-  { name: 'Costco', categoryId: null },
-  { name: 'Staples', categoryId: 'office' },
-  { name: 'Starbucks', categoryId: 'meals' },
-];
+/** Returns the longest known spelling that the words of `name` begin with, or null. */
+export function findLeadingSpelling(name: string): MerchantSpelling | null {
+  const index = getMerchantIndex();
+  const words = splitNameWords(name);
+  let longestSpelling: MerchantSpelling | null = null;
+  let key = '';
+  for (let wordIndex = 0; wordIndex < Math.min(words.length, MAX_NAME_WORD_COUNT); wordIndex++) {
+    key += words[wordIndex];
+    const spelling = index.get(key);
+    if (!spelling) continue;
+    const nextWord = words[wordIndex + 1];
+    if (!spelling.isAmbiguous || !nextWord || GENERIC_SUFFIX_PATTERN.test(nextWord)) longestSpelling = spelling;
+  }
+  return longestSpelling;
+}
 
-/** Returns the well-known chain or vendor that `name` refers to, or null. */
+/** Returns the well-known chain or vendor that `name` refers to, or null. A store number or a city may follow. */
 export function findKnownMerchant(name: string): KnownMerchant | null {
-  const normalizedName = normalizeText(name);
-  return KNOWN_MERCHANTS.find((merchant) => normalizedName.startsWith(merchant.name.toLowerCase())) ?? null;
+  return findLeadingSpelling(name)?.merchant ?? null;
 }
