@@ -4,8 +4,11 @@ import { writeRecord } from '../src/database/recordStore';
 import { runWriteTransaction } from '../src/database/writeTransaction';
 import { getBusinessFormValues } from '../src/domain/businesses/businessForm';
 import { ITEM_DEFAULTS } from '../src/domain/items/item';
+import { apportionRefund } from '../src/domain/items/refunds';
+import { sumBy } from '../src/domain/money/arithmetic';
 import { TRIP_DEFAULTS } from '../src/domain/trips/trip';
 import { storeImage } from '../src/workflows/capture/storeImage';
+import { writeItem } from '../src/workflows/items/writeItem';
 import { createTestServices } from './createTestServices';
 
 /** Writes any record directly, past the rules of its workflow. With the `id` of an existing record, it edits that one. */
@@ -53,6 +56,38 @@ export function insertExpense(services, fields) {
 
 export function insertIncome(services, fields) {
   return insertExpense(services, { kind: 'income', merchant: 'Farmers market', categoryId: 'sales', ...fields });
+}
+
+/** Builds the fields of a refund linked to `purchase`. */
+export function buildRefund(services, { purchase, amountCents, ...fields }) {
+  const allocations = apportionRefund(purchase, 0, amountCents);
+  return {
+    ...purchase,
+    id: services.idGenerator.generateId(),
+    kind: 'refund',
+    linkedPurchaseId: purchase.id,
+    amountCents,
+    allocations,
+    ...fields,
+  };
+}
+
+/** Inserts a linked refund under the refund rules, so that it is apportioned as in the app. */
+export function insertRefund(services, fields) {
+  return runWriteTransaction(services, (transaction) => writeItem(transaction, buildRefund(services, fields)));
+}
+
+/** Builds the `amountCents` and `allocations` of an item from parts of the form { business, amountCents, categoryId }. */
+export function buildSplit(...parts) {
+  return {
+    amountCents: sumBy(parts, (part) => part.amountCents),
+    allocations: parts.map(({ business, ...part }) => ({
+      businessId: business.id,
+      categoryId: 'supplies',
+      eventId: null,
+      ...part,
+    })),
+  };
 }
 
 export function insertTrip(services, { business, ...fields }) {

@@ -61,7 +61,7 @@ async function seedItems(services: DemoServices, { id: businessId, itemPatterns 
           amountCents,
           allocations: [{ businessId, categoryId, eventId: null, amountCents }],
         },
-        captureIds,
+        { captureIds },
       );
     }
   }

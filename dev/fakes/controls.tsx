@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { calendarDateSchema } from '../../src/domain/dates/calendarDate';
 import type { Controls, DatePickerProps, SegmentedControlProps, SymbolProps } from '../../src/services/controls';
 import { Text } from '../../src/ui/Text';
@@ -49,7 +49,7 @@ function SystemSymbol({ name, size, color }: SymbolProps): ReactNode {
   return <SymbolView name={{ ios: name, web: MATERIAL_SYMBOLS[name] ?? 'circle' }} size={size} tintColor={color} />;
 }
 
-export const fakeControls: Controls = { DatePicker, SegmentedControl, SystemSymbol };
+export const fakeControls: Controls = { DatePicker, SegmentedControl, SystemSymbol, WindowOverlay: Modal };
 
 const styles = StyleSheet.create({
   dateInput: { fontSize: 17, minHeight: 44 },

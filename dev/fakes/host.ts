@@ -1,3 +1,4 @@
+import { getFileName } from '../../src/domain/files/uris';
 import type { Services } from '../../src/services/services';
 import type { SqliteConnection } from '../../src/services/sqliteConnection';
 
@@ -11,10 +12,6 @@ export type Host = Pick<Services, 'clock' | 'fileStorage' | 'idGenerator'> & {
   /** Receives a file that leaves the app. */
   deliverFile(file: HostFile): void;
 };
-
-export function getFileName(uri: string): string {
-  return decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
-}
 
 /** Writes `file` to a new temporary directory, as a native module would, and returns its URI. */
 export async function writeTemporaryFile(

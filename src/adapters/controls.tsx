@@ -2,6 +2,7 @@ import { SegmentedControl as NativeSegmentedControl } from '@expo/ui/community/s
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
+import { FullWindowOverlay } from 'react-native-screens';
 import type { Controls, DatePickerProps, SegmentedControlProps, SymbolProps } from '../services/controls';
 
 // The picker runs in UTC, so that a calendar date never passes through the phone's time zone.
@@ -33,4 +34,4 @@ function SystemSymbol({ name, size, color }: SymbolProps): ReactNode {
   return <SymbolView name={name} size={size} tintColor={color} aria-hidden />;
 }
 
-export const controls: Controls = { DatePicker, SegmentedControl, SystemSymbol };
+export const controls: Controls = { DatePicker, SegmentedControl, SystemSymbol, WindowOverlay: FullWindowOverlay };

@@ -1,9 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { removeTrailingSlash } from '../domain/files/uris';
 import type { FileStorage } from '../services/fileStorage';
-
-function removeTrailingSlash(uri: string): string {
-  return uri.replace(/\/$/, '');
-}
 
 export const fileStorage: FileStorage = {
   documentsDirectoryUri: removeTrailingSlash(Paths.document.uri),

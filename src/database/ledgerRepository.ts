@@ -5,12 +5,16 @@ import type { Database, Schema } from './schema';
 function selectAllocations(
   database: Database,
   visibleBusinessIds: string[],
-  { businessId, range, kind }: LedgerFilter,
+  { businessId, range, kind, searchText }: LedgerFilter,
 ): SelectQueryBuilder<Schema, 'allocation', object> {
   const businessIds = visibleBusinessIds.filter((id) => !businessId || id === businessId);
   let query = database.selectFrom('allocation').where('allocation.businessId', 'in', businessIds);
   if (range) query = query.where((eb) => eb.between('allocation.date', range.startDate, range.endDate));
   if (kind) query = query.where('allocation.kind', '=', kind);
+  if (searchText)
+    query = query.where(
+      sql<boolean>`(SELECT instr(lower(merchant), lower(${searchText})) FROM item WHERE id = itemId)`,
+    );
   return query;
 }
 

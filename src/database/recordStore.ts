@@ -2,9 +2,15 @@ import type { Kysely } from 'kysely';
 import { advanceVersionVector, type RecordFields, type VersionVector } from '../domain/records/recordMetadata';
 import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '../domain/records/recordTypes';
 import { redactCardNumbersDeep } from '../domain/text/cardNumbers';
+import { deleteDraft } from './draftRepository';
 import { decodeRow, encodeRow } from './rowCodec';
 import type { Database, RowOf } from './schema';
 import type { WriteTransaction } from './writeTransaction';
+
+export type WritableFields<Type extends RecordType> = RecordFields<RecordOf<Type>> & {
+  id: string;
+  deletedAt?: number | null;
+};
 
 type MetadataColumns = { id: string; createdAt: number; updatedAt: number; deletedAt: number | null };
 
@@ -88,7 +94,7 @@ async function storeVersion<Type extends RecordType>(
 export async function writeRecord<Type extends RecordType>(
   transaction: WriteTransaction,
   recordType: Type,
-  fields: RecordFields<RecordOf<Type>> & { id: string; deletedAt?: number | null },
+  fields: WritableFields<Type>,
 ): Promise<RecordOf<Type>> {
   const { database, nowMs, installationId } = transaction;
   const previous = await findRecord(database, recordType, fields.id);
@@ -114,7 +120,7 @@ export async function markRecordDeleted<Type extends RecordType>(
   await writeRecord(transaction, recordType, { ...record, deletedAt: transaction.nowMs });
 }
 
-/** Removes `record` and its history for good, and leaves a tombstone without content. */
+/** Removes `record`, its draft and its history for good, and leaves a tombstone without content. */
 export async function purgeRecord(
   { database, nowMs, installationId }: WriteTransaction,
   recordType: RecordType,
@@ -122,6 +128,7 @@ export async function purgeRecord(
 ): Promise<void> {
   const versionVector = JSON.stringify(advanceVersionVector(record.versionVector, installationId));
   await asGenericTables(database).deleteFrom<string>(recordType).where('id', '=', record.id).execute();
+  await deleteDraft(database, record.id);
   await database
     .deleteFrom('record_history')
     .where('recordType', '=', recordType)

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { GeneratedAlways, Kysely } from 'kysely';
 import type { Allocation, Item } from '../domain/items/item';
 import type { RecordOf, RecordType } from '../domain/records/recordTypes';
 
@@ -13,7 +13,14 @@ type RecordTables = { [Type in RecordType]: RowOf<Type> };
 type LocalTables = {
   /** The allocations of live items, maintained by triggers on `item`. Read-only. */
   allocation: Allocation & Pick<Item, 'kind' | 'date' | 'createdAt'> & { itemId: string; allocationIndex: number };
-  record_history: { recordType: RecordType; recordId: string; replacedAt: number; content: string };
+  draft: { id: string; href: string; title: string; businessIds: string; formValues: string };
+  record_history: {
+    rowid: GeneratedAlways<number>;
+    recordType: RecordType;
+    recordId: string;
+    replacedAt: number;
+    content: string;
+  };
   setting: { key: string; value: string };
   tombstone: { recordType: RecordType; recordId: string; purgedAt: number; versionVector: string };
 };

@@ -1,5 +1,5 @@
 import type { SFSymbol } from 'expo-symbols';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export type SymbolName = SFSymbol;
 
@@ -24,4 +24,6 @@ export type Controls = {
   DatePicker: ComponentType<DatePickerProps>;
   SegmentedControl: ComponentType<SegmentedControlProps>;
   SystemSymbol: ComponentType<SymbolProps>;
+  /** Draws its children above everything in the window, native sheets included. */
+  WindowOverlay: ComponentType<{ children: ReactNode }>;
 };

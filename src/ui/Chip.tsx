@@ -53,7 +53,13 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Chips that wrap, for actions that must all be in sight. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  group: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
   target: { justifyContent: 'center' },
   chip: {
     alignItems: 'center',

@@ -1,14 +1,29 @@
 import type { SqliteConnection } from '../../services/sqliteConnection';
 import { ATTACHMENT_TABLES } from './version1/attachmentTables';
 import { BUSINESS_TABLES } from './version1/businessTables';
+import { CONTACT_TABLES } from './version1/contactTables';
+import { IMPORT_TABLES } from './version1/importTables';
 import { ITEM_TABLES } from './version1/itemTables';
 import { RECORD_STORE_TABLES } from './version1/recordStoreTables';
+import { RECURRING_TABLES } from './version1/recurringTables';
+import { REPORT_TABLES } from './version1/reportTables';
 import { SETTING_TABLES } from './version1/settingTables';
 import { TRIP_TABLES } from './version1/tripTables';
 
 /** `MIGRATIONS[n]` holds the scripts that take the schema from version n to n + 1. Never edit a released entry. */
 const MIGRATIONS: string[][] = [
-  [RECORD_STORE_TABLES, SETTING_TABLES, BUSINESS_TABLES, ITEM_TABLES, ATTACHMENT_TABLES, TRIP_TABLES],
+  [
+    RECORD_STORE_TABLES,
+    SETTING_TABLES,
+    BUSINESS_TABLES,
+    ITEM_TABLES,
+    ATTACHMENT_TABLES,
+    CONTACT_TABLES,
+    TRIP_TABLES,
+    RECURRING_TABLES,
+    REPORT_TABLES,
+    IMPORT_TABLES,
+  ],
 ];
 
 /** Applies the pending migrations in one transaction. After a failure, closing `connection` rolls it back. */

@@ -34,6 +34,9 @@ export const businessSchema = recordMetadataSchema.extend({
 });
 export type Business = z.infer<typeof businessSchema>;
 
+/** All that may be displayed of a locked business. */
+export type BusinessName = Pick<Business, 'id' | 'name'>;
+
 /** Returns the fiscal start month that all `businesses` share, or January when they differ. */
 export function getCommonFiscalStartMonth(businesses: Business[]): number {
   const [month = 1, ...otherMonths] = new Set(businesses.map((business) => business.fiscalStartMonth));

@@ -49,6 +49,13 @@ export function addToDate(
   return result;
 }
 
+export const MS_PER_DAY = 86_400_000;
+
+/** Negative when `endDate` is the earlier one. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+}
+
 export function getMonthName(month: number): string {
   const name = MONTH_NAMES[month - 1];
   if (name === undefined) throw new RangeError(`month must be 1 to 12, got ${month}`);

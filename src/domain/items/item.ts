@@ -22,21 +22,22 @@ export type Allocation = z.infer<typeof allocationSchema>;
 const allocationsSchema = z.tuple([allocationSchema], allocationSchema).check(z.maxLength(2));
 export type Allocations = z.infer<typeof allocationsSchema>;
 
+/** The fields that an item shares with a recurring template. */
+export const ITEM_CONTENT_SHAPE = {
+  kind: itemKindSchema,
+  merchant: z.string(),
+  amountCents: amountCentsSchema,
+  allocations: allocationsSchema,
+  note: z.string(),
+  attendees: z.string(),
+  businessPurpose: z.string(),
+  paymentLabelId: idSchema.nullable(),
+  vehicleId: idSchema.nullable(),
+  contactIds: z.array(idSchema),
+};
+
 export const itemSchema = recordMetadataSchema
-  .extend({
-    kind: itemKindSchema,
-    merchant: z.string(),
-    date: calendarDateSchema,
-    amountCents: amountCentsSchema,
-    allocations: allocationsSchema,
-    note: z.string(),
-    attendees: z.string(),
-    businessPurpose: z.string(),
-    paymentLabelId: idSchema.nullable(),
-    linkedPurchaseId: idSchema.nullable(),
-    vehicleId: idSchema.nullable(),
-    contactIds: z.array(idSchema),
-  })
+  .extend({ ...ITEM_CONTENT_SHAPE, date: calendarDateSchema, linkedPurchaseId: idSchema.nullable() })
   .refine((item) => sumBy(item.allocations, (allocation) => allocation.amountCents) === item.amountCents, {
     error: 'allocations must sum to amountCents',
   });

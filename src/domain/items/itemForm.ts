@@ -2,54 +2,143 @@ import { z } from 'zod';
 import { getDefaultCategoryId } from '../categories/categoryCatalog';
 import { dateFieldSchema } from '../dates/calendarDate';
 import { formatDecimalCents, parseAmount } from '../money/amounts';
-import type { ReceiptProposal } from '../receipts/receiptProposal';
 import { createLimitedTextSchema, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '../records/recordMetadata';
 import { createTextFieldSchema } from '../text/parseResult';
-import { type Item, ITEM_DEFAULTS, type ItemFields, itemKindSchema } from './item';
+import { type Allocations, ITEM_DEFAULTS, type ItemFields, itemKindSchema } from './item';
+import { parseSplitShare } from './splits';
 
-export const itemFormSchema = z.object({
-  kind: itemKindSchema,
-  amountCents: createTextFieldSchema(parseAmount),
-  merchant: createLimitedTextSchema(MAX_LINE_LENGTH),
-  date: dateFieldSchema,
-  businessId: z.string().min(1, 'Choose a business.'),
-  categoryId: z.string(),
-  note: createLimitedTextSchema(MAX_NOTE_LENGTH),
-  captureIds: z.array(z.string()),
-});
+/** The fields named `split…` describe the second part, and count only while `isSplit` is true. */
+export const itemFormSchema = z
+  .object({
+    kind: itemKindSchema,
+    amountCents: createTextFieldSchema(parseAmount),
+    merchant: createLimitedTextSchema(MAX_LINE_LENGTH),
+    date: dateFieldSchema,
+    businessId: z.string().min(1, 'Choose a business.'),
+    categoryId: z.string(),
+    eventId: z.string().nullable(),
+    isSplit: z.boolean(),
+    splitMode: z.enum(['percent', 'amount']),
+    splitShare: z.string(),
+    splitBusinessId: z.string(),
+    splitCategoryId: z.string(),
+    splitEventId: z.string().nullable(),
+    paymentLabelId: z.string().nullable(),
+    linkedPurchaseId: z.string().nullable(),
+    vehicleId: z.string().nullable(),
+    attendees: createLimitedTextSchema(MAX_LINE_LENGTH),
+    businessPurpose: createLimitedTextSchema(MAX_LINE_LENGTH),
+    note: createLimitedTextSchema(MAX_NOTE_LENGTH),
+    contactIds: z.array(z.string()),
+    /** The captures that saving moves from the Inbox to the item. */
+    captureIds: z.array(z.string()),
+  })
+  .superRefine(({ isSplit, splitMode, splitShare, amountCents }, context) => {
+    const share = isSplit ? parseSplitShare(splitMode, splitShare, amountCents) : null;
+    if (share?.isValid === false) context.addIssue({ code: 'custom', path: ['splitShare'], message: share.message });
+  });
 export type ItemFormValues = z.input<typeof itemFormSchema>;
 export type ItemFormOutput = z.output<typeof itemFormSchema>;
 
-export function createItemFormValues(
-  values: Pick<ItemFormValues, 'kind' | 'date' | 'businessId' | 'captureIds'>,
-): ItemFormValues {
-  return { amountCents: '', merchant: '', categoryId: getDefaultCategoryId(values.kind), note: '', ...values };
-}
-
-export function getItemFormValues({ kind, amountCents, merchant, date, note, allocations }: Item): ItemFormValues {
-  const { businessId, categoryId } = allocations[0];
+export function createItemFormValues(values: Pick<ItemFormValues, 'kind' | 'date' | 'businessId'>): ItemFormValues {
+  const categoryId = getDefaultCategoryId(values.kind);
   return {
-    kind,
-    amountCents: formatDecimalCents(amountCents),
-    merchant,
-    date,
-    businessId,
+    ...ITEM_DEFAULTS,
+    ...values,
+    amountCents: '',
+    merchant: '',
     categoryId,
-    note,
+    eventId: null,
+    isSplit: false,
+    splitMode: 'percent',
+    splitShare: '50',
+    splitBusinessId: values.businessId,
+    splitCategoryId: categoryId,
+    splitEventId: null,
     captureIds: [],
   };
 }
 
-export function getProposedFormValues({ merchant, date, totalCents }: ReceiptProposal): Partial<ItemFormValues> {
+export function getItemFormValues(item: Omit<ItemFields, 'id'>): ItemFormValues {
+  const {
+    kind,
+    date,
+    merchant,
+    note,
+    attendees,
+    businessPurpose,
+    paymentLabelId,
+    linkedPurchaseId,
+    vehicleId,
+    contactIds,
+  } = item;
+  const [{ businessId, categoryId, eventId }, secondPart] = item.allocations;
+  const values = {
+    ...createItemFormValues({ kind, date, businessId }),
+    ...{
+      merchant,
+      categoryId,
+      eventId,
+      note,
+      attendees,
+      businessPurpose,
+      paymentLabelId,
+      linkedPurchaseId,
+      vehicleId,
+      contactIds,
+    },
+    amountCents: formatDecimalCents(item.amountCents),
+  };
+  // The split of a linked refund is its purchase's, and is not edited here.
+  if (!secondPart || linkedPurchaseId !== null) return values;
   return {
-    ...(merchant !== null && { merchant }),
-    ...(date !== null && { date }),
-    ...(totalCents !== null && { amountCents: formatDecimalCents(totalCents) }),
+    ...values,
+    isSplit: true,
+    splitMode: 'amount',
+    splitShare: formatDecimalCents(secondPart.amountCents),
+    splitBusinessId: secondPart.businessId,
+    splitCategoryId: secondPart.categoryId,
+    splitEventId: secondPart.eventId,
   };
 }
 
-export function buildItemFields(id: string, previous: Item | null, form: ItemFormOutput): ItemFields {
-  const { kind, amountCents, merchant, date, note, businessId, categoryId } = form;
-  const allocation = { businessId, categoryId, eventId: null, amountCents };
-  return { ...ITEM_DEFAULTS, ...previous, id, kind, amountCents, merchant, date, note, allocations: [allocation] };
+export function getFormBusinessIds({ businessId, isSplit, splitBusinessId }: ItemFormValues): string[] {
+  return isSplit ? [businessId, splitBusinessId] : [businessId];
+}
+
+function buildAllocations(form: ItemFormOutput): Allocations {
+  const { businessId, categoryId, eventId, amountCents } = form;
+  const share = parseSplitShare(form.splitMode, form.splitShare, amountCents);
+  if (!form.isSplit || !share.isValid) return [{ businessId, categoryId, eventId, amountCents }];
+  return [
+    { businessId, categoryId, eventId, amountCents: amountCents - share.value },
+    {
+      businessId: form.splitBusinessId,
+      categoryId: form.splitCategoryId,
+      eventId: form.splitEventId,
+      amountCents: share.value,
+    },
+  ];
+}
+
+export function buildItemFields(id: string, form: ItemFormOutput): ItemFields {
+  const { kind, amountCents, merchant, date, note, attendees, businessPurpose, paymentLabelId, vehicleId, contactIds } =
+    form;
+  return {
+    ...{
+      id,
+      kind,
+      amountCents,
+      merchant,
+      date,
+      note,
+      attendees,
+      businessPurpose,
+      paymentLabelId,
+      vehicleId,
+      contactIds,
+    },
+    allocations: buildAllocations(form),
+    linkedPurchaseId: kind === 'refund' ? form.linkedPurchaseId : null,
+  };
 }

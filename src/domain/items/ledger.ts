@@ -13,7 +13,12 @@ export type LedgerEntry = Allocation &
 export type LedgerCursor = Pick<LedgerEntry, 'date' | 'createdAt' | 'itemId' | 'allocationIndex'>;
 
 /** An absent or null field matches every entry. */
-export type LedgerFilter = { businessId?: string | null; range?: DateRange | null; kind?: ItemKind | null };
+export type LedgerFilter = {
+  businessId?: string | null;
+  range?: DateRange | null;
+  kind?: ItemKind | null;
+  searchText?: string | null;
+};
 
 /** The plain sums of listed entries, whatever their tax treatment. `spentCents` is net of refunds. */
 export type LedgerTotals = { entryCount: number; receivedCents: number; spentCents: number };

@@ -5,8 +5,18 @@ import { MAX_NAME_LENGTH, type RecordFields, recordMetadataSchema } from '../rec
 export const vehicleSchema = recordMetadataSchema.extend({
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   inServiceDate: calendarDateSchema.nullable(),
+  /** A vehicle that the owner no longer drives. It stays in past reports, and pickers leave it out. */
+  isArchived: z.boolean(),
 });
 export type VehicleFields = RecordFields<z.infer<typeof vehicleSchema>>;
 
-/** Exists on every phone without a row, so that the first trip needs no set-up. Editing it stores a row with this id. */
-export const DEFAULT_VEHICLE: VehicleFields = { id: 'default-vehicle', name: 'My car', inServiceDate: null };
+/**
+ * Exists on every phone without a row, so that the first trip needs no set-up. Editing it stores a row with this id.
+ * A vehicle cost whose `vehicleId` is null belongs to it.
+ */
+export const DEFAULT_VEHICLE: VehicleFields = {
+  id: 'default-vehicle',
+  name: 'My car',
+  inServiceDate: null,
+  isArchived: false,
+};

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import type { Attachment } from '../../domain/attachments/attachment';
 import { Sheet } from '../../ui/Sheet';
 import { Touchable } from '../../ui/Touchable';
 import { ZoomableImage } from '../../ui/ZoomableImage';
@@ -10,12 +9,14 @@ import { CARD_CORNERS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/uiContext';
 import { getStoredFileUri } from '../../workflows/files/storedFiles';
 import { useServices } from '../shell/servicesContext';
+import { type EditorAttachmentProps, useEditorAttachmentsQuery } from './queries';
 
 const WINDOW_HEIGHT_FRACTION = 0.28;
 const HEIGHT_WITH_KEYBOARD = 88;
 
 /** The receipt at the top of the item editor. It shrinks while the keyboard is open, and a tap enlarges a page. */
-export function ReceiptPreview({ attachments }: { attachments: Attachment[] }): ReactNode {
+export function ReceiptPreview(props: EditorAttachmentProps): ReactNode {
+  const attachments = useEditorAttachmentsQuery(props).data ?? [];
   const { fileStorage } = useServices();
   const backgroundColor = useColors().surface;
   const fullHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { type Business, ENTITY_TYPES } from '../../domain/businesses/business';
 import { businessFormSchema, getBusinessFormValues } from '../../domain/businesses/businessForm';
@@ -9,16 +7,20 @@ import { MONTH_NAMES } from '../../domain/dates/calendarDate';
 import { Button } from '../../ui/Button';
 import { ListSection } from '../../ui/ListSection';
 import { OptionField } from '../../ui/fields/OptionField';
+import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
 import { saveBusiness } from '../../workflows/businesses/saveBusiness';
+import { DeleteButton } from '../editors/DeleteButton';
 import { EditorLoader, EditorScreen } from '../editors/EditorScreen';
-import { useCloseEditor } from '../editors/useCloseEditor';
-import { useRecordId } from '../editors/useRecordId';
+import { useRecordQuery } from '../editors/queries';
+import { useEditor } from '../editors/useEditor';
 import { useServices } from '../shell/servicesContext';
 import { optionalTextParam, useRouteParams } from '../shell/useRouteParams';
-import { useBusinessQuery } from './queries';
 
 const paramsSchema = z.object({ id: optionalTextParam });
+
+const RETENTION_WARNING =
+  'The IRS expects tax records to be kept for at least three years after you file. All of this business’s records and receipts go to Recently Deleted, and are erased after 30 days.';
 
 const ENTITY_TYPE_OPTIONS = Object.entries(ENTITY_TYPES).map(([value, { name }]) => ({ label: name, value }));
 const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ label, value: index + 1 }));
@@ -26,20 +28,24 @@ const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ label, value: index +
 export function BusinessEditorScreen(): ReactNode {
   const { id } = useRouteParams(paramsSchema);
   return (
-    <EditorLoader query={useBusinessQuery(id)}>{(business) => <BusinessEditor business={business} />}</EditorLoader>
+    <EditorLoader query={useRecordQuery('business', id)}>
+      {(business) => <BusinessEditor business={business} />}
+    </EditorLoader>
   );
 }
 
 function BusinessEditor({ business }: { business: Business | null }): ReactNode {
   const services = useServices();
-  const id = useRecordId(business?.id);
   const [hasDetails, setHasDetails] = useState(business !== null);
-  const { control, formState, handleSubmit } = useForm({
+  // This editor keeps no draft, because a draft would store a full tax ID.
+  const editor = useEditor({
+    schema: businessFormSchema,
     defaultValues: getBusinessFormValues(business),
-    mode: 'onTouched',
-    resolver: zodResolver(businessFormSchema),
+    recordId: business?.id,
+    getBusinessIds: () => (business ? [business.id] : []),
   });
-  const closeEditor = useCloseEditor(formState.isDirty);
+  const { recordId: id, closeEditor } = editor;
+  const { control, handleSubmit } = editor.form;
   const saveMutation = useMutation({
     mutationFn: (form: z.output<typeof businessFormSchema>) => saveBusiness(services, { id, ...form }),
     onSuccess() {
@@ -51,6 +57,7 @@ function BusinessEditor({ business }: { business: Business | null }): ReactNode 
 
   return (
     <EditorScreen
+      editor={editor}
       title={business ? 'Business Profile' : 'New business'}
       isSaving={saveMutation.isPending}
       onSave={handleSubmit((form) => saveMutation.mutate(form))}
@@ -82,6 +89,20 @@ function BusinessEditor({ business }: { business: Business | null }): ReactNode 
         </ListSection>
       ) : (
         <Button variant="plain" label="Add details" onPress={() => setHasDetails(true)} />
+      )}
+      {hasDetails && (
+        <ListSection footer="Hides this business until you use Face ID or your passcode. It locks again when you leave the app.">
+          <SwitchField control={control} name="isLocked" label="Lock with Face ID" />
+        </ListSection>
+      )}
+      {business && (
+        <DeleteButton
+          label="Delete business"
+          recordType="business"
+          id={id}
+          warning={RETENTION_WARNING}
+          onDeleted={closeEditor}
+        />
       )}
     </EditorScreen>
   );

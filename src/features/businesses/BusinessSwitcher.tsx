@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { SPACING } from '../../ui/theme';
 import { type BusinessScope, selectBusiness } from '../../workflows/businesses/businessScope';
+import { unlockAndRefetch } from '../lock/unlockAndRefetch';
 import { useServices } from '../shell/servicesContext';
 
 const ALL_BUSINESSES = 'All businesses';
@@ -16,24 +17,31 @@ function getScopeName(scope: BusinessScope): string {
   return scope.selectedBusiness?.name ?? ALL_BUSINESSES;
 }
 
-function useOpenSwitcher({ visibleBusinesses }: BusinessScope): () => void {
+function useOpenSwitcher({ visibleBusinesses, lockedBusinesses }: BusinessScope): () => void {
   const services = useServices();
-  const { mutate } = useMutation({
-    async mutationFn() {
-      const choice = await services.dialogs.showActionSheet<{ businessId: string | null } | 'add'>({
-        title: 'Switch business',
-        actions: [
-          ...visibleBusinesses.map(({ id, name }) => ({ label: name, value: { businessId: id } })),
-          ...(visibleBusinesses.length > 1 ? [{ label: ALL_BUSINESSES, value: { businessId: null } }] : []),
-          { label: 'Add a business', value: 'add' },
-        ],
-        cancelLabel: 'Cancel',
-      });
-      if (choice === 'add') router.push('/business');
-      else if (choice) await selectBusiness(services, choice.businessId);
-    },
-    meta: { errorTitle: 'Couldn’t switch business' },
-  });
+  const queryClient = useQueryClient();
+
+  async function showSwitcher(): Promise<void> {
+    const choice = await services.dialogs.showActionSheet<{ businessId: string | null } | 'add'>({
+      title: 'Switch business',
+      actions: [
+        ...visibleBusinesses.map(({ id, name }) => ({ label: name, value: { businessId: id } })),
+        ...lockedBusinesses.map(({ id, name }) => ({ label: `${name} (locked)`, value: { businessId: id } })),
+        ...(visibleBusinesses.length + lockedBusinesses.length > 1
+          ? [{ label: ALL_BUSINESSES, value: { businessId: null } }]
+          : []),
+        { label: 'Add a business', value: 'add' },
+      ],
+      cancelLabel: 'Cancel',
+    });
+    if (choice === null) return;
+    if (choice === 'add') return router.push('/business');
+    const { businessId } = choice;
+    const isUnlocked = businessId === null || (await unlockAndRefetch(services, queryClient, [{ id: businessId }]));
+    return isUnlocked ? selectBusiness(services, businessId) : showSwitcher();
+  }
+
+  const { mutate } = useMutation({ mutationFn: showSwitcher, meta: { errorTitle: 'Couldn’t switch business' } });
   return () => mutate();
 }
 

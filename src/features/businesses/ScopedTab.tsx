@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
+import { LockGate } from '../lock/LockGate';
 import { QueryView } from '../shell/QueryView';
 import { useBusinessScopeQuery } from './queries';
 
@@ -22,6 +23,13 @@ export function ScopedTab({ welcomeScreen, children }: ScopedTabProps): ReactNod
 
   if (!hasBeenFocused) return null;
   if (query.data?.defaultBusinessId) return children(query.data);
+  if (query.data?.lockedBusinesses.length) {
+    return (
+      <Screen>
+        <LockGate businesses={query.data.lockedBusinesses} />
+      </Screen>
+    );
+  }
   if (query.data && welcomeScreen) return welcomeScreen;
   return (
     <Screen>

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/Screen';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import { BusinessTitle } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
+import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { LedgerRow } from '../records/LedgerRow';
 import { ProfitCard } from '../reports/ProfitCard';
 import { QueryView } from '../shell/QueryView';
@@ -25,6 +26,7 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
   return (
     <Screen footer={<HomeActions />}>
       <BusinessTitle scope={scope} />
+      <OmittedBusinessesBanner scope={scope} />
       <QueryView query={useHomeSummaryQuery()}>
         {({ fiscalQuarter, report, recentEntries, yearToFile }) => (
           <>

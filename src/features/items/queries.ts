@@ -1,27 +1,49 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Attachment } from '../../domain/attachments/attachment';
-import type { Item } from '../../domain/items/item';
-import { loadBusinessScope } from '../../workflows/businesses/businessScope';
-import { listEditorAttachments, loadItem } from '../../workflows/items/loadItem';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  listRefundablePurchases,
+  loadPurchaseWithRefunds,
+  type PurchaseWithRefunds,
+  type RefundablePurchase,
+} from '../../workflows/items/loadItem';
+import {
+  completeMerchant,
+  suggestFiling,
+  type SuggestionRequest,
+  type Suggestions,
+} from '../../workflows/items/suggestions';
 import { useServices } from '../shell/servicesContext';
 
-export function useItemEditorQuery(
-  itemId: string | undefined,
-): UseQueryResult<{ item: Item | null; defaultBusinessId: string }> {
+export function usePurchaseQuery(purchaseId: string | null): UseQueryResult<PurchaseWithRefunds | null> {
   const services = useServices();
   return useQuery({
-    queryKey: ['itemEditor', itemId],
-    queryFn: async () => ({
-      item: itemId ? await loadItem(services, itemId) : null,
-      defaultBusinessId: (await loadBusinessScope(services)).defaultBusinessId ?? '',
-    }),
+    queryKey: ['purchase', purchaseId],
+    queryFn: () => (purchaseId ? loadPurchaseWithRefunds(services, purchaseId) : null),
   });
 }
 
-export function useEditorAttachmentsQuery(itemId: string, captureIds: string[]): UseQueryResult<Attachment[]> {
+export function useRefundablePurchasesQuery(searchText: string): UseQueryResult<RefundablePurchase[]> {
   const services = useServices();
   return useQuery({
-    queryKey: ['editorAttachments', itemId, captureIds],
-    queryFn: () => listEditorAttachments(services, itemId, captureIds),
+    queryKey: ['refundablePurchases', searchText],
+    queryFn: () => listRefundablePurchases(services, { searchText }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useSuggestionsQuery(request: SuggestionRequest, isEnabled: boolean): UseQueryResult<Suggestions> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['suggestions', request],
+    queryFn: () => suggestFiling(services, request),
+    enabled: isEnabled,
+  });
+}
+
+export function useMerchantCompletionsQuery(prefix: string): UseQueryResult<string[]> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['merchantCompletions', prefix],
+    queryFn: () => completeMerchant(services, prefix),
+    placeholderData: keepPreviousData,
   });
 }

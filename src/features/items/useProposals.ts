@@ -1,41 +1,40 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { getProposedFormValues, type ItemFormOutput, type ItemFormValues } from '../../domain/items/itemForm';
-import { isProposalEmpty } from '../../domain/receipts/receiptProposal';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
+import { formatDecimalCents } from '../../domain/money/amounts';
+import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
 import { readCapture } from '../../workflows/capture/readCapture';
+import { applyMerchantAlias, type Suggestions } from '../../workflows/items/suggestions';
 import { useServices } from '../shell/servicesContext';
+import type { ItemForm, ProposedFields } from './proposedFields';
+import { useSuggestionsQuery } from './queries';
 
-type FieldName = keyof ItemFormValues;
+export type ReceiptReading = { isReading: boolean; receipt: ReceiptProposal | undefined; error: Error | null };
 
-type Proposals = {
-  isReading: boolean;
-  isUnreadable: boolean;
-  isProposed(name: FieldName): boolean;
-  markTouched(name: FieldName): void;
-};
-
-/** Reads the capture, and fills each field of `form` that the owner has not touched. */
-export function useProposals(
-  form: UseFormReturn<ItemFormValues, unknown, ItemFormOutput>,
-  captureId: string | undefined,
-): Proposals {
+/** Reads each capture that is added to `form`, and fills the untouched fields that are still empty. */
+export function useReceiptReading(form: ItemForm, { proposeValue }: ProposedFields): ReceiptReading {
   const services = useServices();
-  const touchedNames = useRef(new Set<FieldName>());
-  const [proposedNames, setProposedNames] = useState<FieldName[]>([]);
-
+  const captureId = useWatch({ control: form.control, name: 'captureIds' }).at(-1);
+  const [lastReceipt, setLastReceipt] = useState<ReceiptProposal>();
   const {
     mutate: startReading,
-    data: proposal,
     isPending,
-    isError,
+    error,
   } = useMutation({
-    mutationFn: (id: string) => readCapture(services, id),
-    onSuccess(result) {
-      const values = getProposedFormValues(result);
-      const names = (Object.keys(values) as FieldName[]).filter((name) => !touchedNames.current.has(name));
-      for (const name of names) form.setValue(name, values[name] ?? '', { shouldValidate: true });
-      setProposedNames(names);
+    async mutationFn(id: string) {
+      const proposal = await readCapture(services, id);
+      return proposal && applyMerchantAlias(services, proposal);
+    },
+    onSuccess(receipt) {
+      if (receipt === null) return;
+      setLastReceipt(receipt);
+      const { kind, merchant, date, amountCents } = form.getValues();
+      if (receipt.merchant && merchant === '') proposeValue('merchant', receipt.merchant);
+      // Until an amount is entered, the date is only the editor's default.
+      if (receipt.date && (date === null || amountCents === '')) proposeValue('date', receipt.date);
+      if (receipt.isReturn && kind === 'expense' && amountCents === '') proposeValue('kind', 'refund');
+      if (receipt.totalCents && amountCents === '') proposeValue('amountCents', formatDecimalCents(receipt.totalCents));
     },
     meta: { errorTitle: null },
   });
@@ -43,13 +42,31 @@ export function useProposals(
     if (captureId) startReading(captureId);
   }, [captureId, startReading]);
 
-  return {
-    isReading: isPending,
-    isUnreadable: isError || (proposal !== undefined && isProposalEmpty(proposal)),
-    isProposed: (name) => proposedNames.includes(name),
-    markTouched(name) {
-      touchedNames.current.add(name);
-      setProposedNames((names) => (names.includes(name) ? names.filter((other) => other !== name) : names));
-    },
-  };
+  return { isReading: isPending, receipt: lastReceipt, error };
+}
+
+/** Keeps the untouched filing fields of `form` in line with its merchant. */
+export function useFilingSuggestions(
+  form: ItemForm,
+  { proposeValue, isProposed }: ProposedFields,
+  cardLastFour: string | null,
+): void {
+  const [kind, merchant, businessId, linkedPurchaseId] = useWatch({
+    control: form.control,
+    name: ['kind', 'merchant', 'businessId', 'linkedPurchaseId'],
+  });
+  const defaultBusinessId = form.formState.defaultValues?.businessId;
+  const chosenBusinessId = isProposed('businessId') || businessId === defaultBusinessId ? null : businessId;
+  const request = { kind, merchant: merchant.trim(), cardLastFour, businessId: chosenBusinessId };
+  const { data: suggestions } = useSuggestionsQuery(request, linkedPurchaseId === null);
+
+  const applySuggestions = useEffectEvent((values: Suggestions) => {
+    proposeValue('businessId', values.businessId, defaultBusinessId);
+    proposeValue('categoryId', values.categoryId, getDefaultCategoryId(kind));
+    proposeValue('paymentLabelId', values.paymentLabelId, null);
+    proposeValue('vehicleId', values.vehicleId, null);
+  });
+  useEffect(() => {
+    if (suggestions) applySuggestions(suggestions);
+  }, [suggestions]);
 }

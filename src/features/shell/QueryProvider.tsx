@@ -20,8 +20,9 @@ function createQueryClient(services: Services): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({
-      onError(error, _variables, _context, { meta }) {
-        if (meta?.errorTitle !== null) void showErrorAlert(services, meta?.errorTitle ?? 'That didn’t work', error);
+      onError(error, _variables, _result, _mutation, { client, meta }) {
+        if (meta?.errorTitle !== null)
+          void showErrorAlert(services, client, meta?.errorTitle ?? 'That didn’t work', error);
       },
     }),
   });

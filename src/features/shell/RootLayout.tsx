@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastProvider } from '../../ui/Toast';
+import { PrivacyCover } from '../lock/PrivacyCover';
+import { AppEffects } from './AppEffects';
 import { LaunchGate } from './LaunchGate';
 import { QueryProvider } from './QueryProvider';
 import { ThemeProvider } from './ThemeProvider';
@@ -30,6 +32,8 @@ export function RootLayout(): ReactNode {
                     presentation: route.name.startsWith('(sheets)') ? 'modal' : 'card',
                   })}
                 />
+                <PrivacyCover />
+                <AppEffects />
               </LaunchGate>
             </ToastProvider>
           </ThemeProvider>

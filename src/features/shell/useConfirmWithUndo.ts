@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useShowToast } from '../../ui/Toast';
 import { type UndoableResult, undoChanges } from '../../workflows/records/undoChanges';
 import { useServices } from './servicesContext';
@@ -6,10 +7,13 @@ import { showErrorAlert } from './showErrorAlert';
 /** Returns a function that confirms a finished action with a haptic and a toast that offers Undo. */
 export function useConfirmWithUndo(): (result: UndoableResult) => void {
   const services = useServices();
+  const queryClient = useQueryClient();
   const showToast = useShowToast();
   return ({ message, changes }) => {
     function runUndo(): void {
-      undoChanges(services, changes).catch((error: unknown) => showErrorAlert(services, 'Couldn’t undo', error));
+      undoChanges(services, changes).catch((error: unknown) =>
+        showErrorAlert(services, queryClient, 'Couldn’t undo', error),
+      );
     }
     services.haptics.playSuccess();
     showToast({ message, action: changes.length > 0 ? { label: 'Undo', onPress: runUndo } : undefined });

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { formatMiles, parseMiles } from '../../domain/mileage/miles';
 import { computeTripValueCents, formatTripValue } from '../../domain/mileage/valuation';
@@ -15,8 +14,7 @@ import { saveTrip } from '../../workflows/trips/saveTrip';
 import { BusinessField } from '../businesses/BusinessField';
 import { DateField } from '../editors/DateField';
 import { EditorLoader, EditorScreen } from '../editors/EditorScreen';
-import { useCloseEditor } from '../editors/useCloseEditor';
-import { useRecordId } from '../editors/useRecordId';
+import { useEditor } from '../editors/useEditor';
 import { useServices } from '../shell/servicesContext';
 import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
 import { optionalTextParam, useRouteParams } from '../shell/useRouteParams';
@@ -31,17 +29,19 @@ export function TripEditorScreen(): ReactNode {
 
 function TripEditor({ trip, defaultBusinessId }: { trip: Trip | null; defaultBusinessId: string }): ReactNode {
   const services = useServices();
-  const id = useRecordId(trip?.id);
   const rateTable = useRateTable();
   const initialFields = trip ?? { ...TRIP_DEFAULTS, businessId: defaultBusinessId, date: services.clock.getToday() };
-  const { control, formState, handleSubmit } = useForm({
+  const editor = useEditor({
+    schema: tripFormSchema,
     defaultValues: { ...initialFields, distanceTenths: trip ? formatMiles(trip.distanceTenths) : '' },
-    mode: 'onTouched',
-    resolver: zodResolver(tripFormSchema),
+    recordId: trip?.id,
+    draft: { href: trip ? `/trip?id=${trip.id}` : '/trip', title: 'trip' },
+    getBusinessIds: ({ businessId }) => [businessId, trip?.businessId ?? businessId],
   });
+  const { recordId: id, closeEditor } = editor;
+  const { control, handleSubmit } = editor.form;
   const [date, milesText] = useWatch({ control, name: ['date', 'distanceTenths'] });
   const distance = parseMiles(milesText);
-  const closeEditor = useCloseEditor(formState.isDirty);
   const confirmWithUndo = useConfirmWithUndo();
   const saveMutation = useMutation({
     mutationFn: (form: z.output<typeof tripFormSchema>) => saveTrip(services, { ...initialFields, ...form, id }),
@@ -54,6 +54,7 @@ function TripEditor({ trip, defaultBusinessId }: { trip: Trip | null; defaultBus
 
   return (
     <EditorScreen
+      editor={editor}
       title={trip ? 'Trip' : 'New trip'}
       isSaving={saveMutation.isPending}
       onSave={handleSubmit((form) => saveMutation.mutate(form))}

@@ -3,7 +3,8 @@ import { loadRateTable } from '../../database/mileageRateRepository';
 import { BUNDLED_RATES, type MileageRate } from '../../domain/mileage/rates';
 import type { Trip } from '../../domain/trips/trip';
 import { loadBusinessScope } from '../../workflows/businesses/businessScope';
-import { loadTrip, loadTripYear, type TripYear } from '../../workflows/trips/loadTrips';
+import { loadRecord } from '../../workflows/records/loadRecord';
+import { loadTripYear, type TripYear } from '../../workflows/trips/loadTrips';
 import { useServices } from '../shell/servicesContext';
 
 export function useTripYearQuery(year: number): UseQueryResult<TripYear> {
@@ -18,7 +19,7 @@ export function useTripEditorQuery(
   return useQuery({
     queryKey: ['tripEditor', tripId],
     queryFn: async () => ({
-      trip: tripId ? await loadTrip(services, tripId) : null,
+      trip: tripId ? await loadRecord(services, 'trip', tripId) : null,
       defaultBusinessId: (await loadBusinessScope(services)).defaultBusinessId ?? '',
     }),
   });

@@ -46,7 +46,7 @@ export function FigureField<Values extends FieldValues>({
             onChange(text);
             onTouch?.();
           }}
-          onFocus={onTouch}
+          onFocus={isProposed ? onTouch : undefined}
           // An empty figure is reported on Save, so that moving on to another field first shows no error.
           onBlur={value === '' ? undefined : onBlur}
           autoFocus={autoFocus}

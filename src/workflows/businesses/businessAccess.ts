@@ -1,20 +1,24 @@
+import { listLockedBusinesses } from '../../database/businessRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
-import type { Business } from '../../domain/businesses/business';
+import type { Business, BusinessName } from '../../domain/businesses/business';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import type { Services } from '../../services/services';
 
 export type AccessServices = Pick<Services, 'database' | 'unlockedBusinessIds'>;
 
-/** A read or write needs `businesses` unlocked. */
+export function joinBusinessNames(businesses: BusinessName[]): string {
+  return businesses.map((business) => business.name).join(' and ');
+}
+
+/** A read or write needs `businesses` unlocked. `QueryView` shows it as the lock gate, and an alert offers Unlock. */
 export class BusinessLockedError extends UserFacingError {
   override name = 'BusinessLockedError';
-  readonly businessIds: string[];
+  readonly businesses: BusinessName[];
 
-  constructor(businesses: Business[]) {
-    const names = businesses.map((business) => business.name).join(' and ');
-    super(`Unlock ${names} first.`);
-    this.businessIds = businesses.map((business) => business.id);
+  constructor(businesses: BusinessName[]) {
+    super(`Unlock ${joinBusinessNames(businesses)} first.`);
+    this.businesses = businesses;
   }
 }
 
@@ -32,14 +36,22 @@ export async function listVisibleBusinessIds(services: AccessServices): Promise<
   return (await listVisibleBusinesses(services)).map((business) => business.id);
 }
 
+/** Lists the businesses, deleted ones included, that have a lock and have not been unlocked. */
+export async function listHiddenBusinesses(
+  database: Database,
+  unlockedBusinessIds: ReadonlySet<string>,
+): Promise<BusinessName[]> {
+  return (await listLockedBusinesses(database)).filter((business) => !unlockedBusinessIds.has(business.id));
+}
+
 /** Throws `BusinessLockedError` if any of `businessIds` is locked. In a transaction, pass its `database`. */
 export async function assertBusinessesUnlocked(
   database: Database,
   unlockedBusinessIds: ReadonlySet<string>,
   businessIds: string[],
 ): Promise<void> {
-  const lockedBusinesses = (await listLiveRecords(database, 'business')).filter(
-    (business) => businessIds.includes(business.id) && !isBusinessVisible(business, unlockedBusinessIds),
+  const businesses = (await listHiddenBusinesses(database, unlockedBusinessIds)).filter(({ id }) =>
+    businessIds.includes(id),
   );
-  if (lockedBusinesses.length > 0) throw new BusinessLockedError(lockedBusinesses);
+  if (businesses.length > 0) throw new BusinessLockedError(businesses);
 }

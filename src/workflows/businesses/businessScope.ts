@@ -1,7 +1,7 @@
 import { listBoundaryDates } from '../../database/recordDateRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import { readSetting, type Setting, writeSetting } from '../../database/settingRepository';
-import { type Business, getCommonFiscalStartMonth } from '../../domain/businesses/business';
+import { type Business, type BusinessName, getCommonFiscalStartMonth } from '../../domain/businesses/business';
 import { getFilingYear, getFiscalYear } from '../../domain/dates/periods';
 import type { Services } from '../../services/services';
 import { type AccessServices, isBusinessVisible } from './businessAccess';
@@ -9,8 +9,7 @@ import { type AccessServices, isBusinessVisible } from './businessAccess';
 /** What the business switcher currently selects. */
 export type BusinessScope = {
   visibleBusinesses: Business[];
-  /** Only the name of a locked business may be displayed. */
-  lockedBusinesses: Pick<Business, 'id' | 'name'>[];
+  lockedBusinesses: BusinessName[];
   /** Null means "All businesses". */
   selectedBusiness: Business | null;
   /** The selected business, or every visible one. */

@@ -1,28 +1,31 @@
 import { findRecord, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import type { Business } from '../../domain/businesses/business';
+import { UserFacingError } from '../../domain/errors/userFacingError';
 import type { RecordFields } from '../../domain/records/recordMetadata';
-import { getLiveRecord } from '../records/getLiveRecord';
-import { type AccessServices, assertBusinessesUnlocked } from './businessAccess';
+import { assertBusinessesUnlocked } from './businessAccess';
 import { selectBusiness } from './businessScope';
-
-export async function loadBusiness(
-  { database, unlockedBusinessIds }: AccessServices,
-  businessId: string,
-): Promise<Business> {
-  await assertBusinessesUnlocked(database, unlockedBusinessIds, [businessId]);
-  return getLiveRecord(database, 'business', businessId);
-}
+import { authenticateOwner, type UnlockServices } from './unlockBusinesses';
 
 /** Creates or edits a business. A new business becomes the selected one. */
-export function saveBusiness(
-  services: WriteServices & AccessServices,
+export async function saveBusiness(
+  services: WriteServices & UnlockServices,
   fields: RecordFields<Business>,
-): Promise<Business> {
-  return runWriteTransaction(services, async (transaction) => {
-    await assertBusinessesUnlocked(transaction.database, services.unlockedBusinessIds, [fields.id]);
-    const isNew = (await findRecord(transaction.database, 'business', fields.id)) === null;
-    if (isNew) await selectBusiness(transaction, fields.id);
-    return writeRecord(transaction, 'business', fields);
+): Promise<void> {
+  const { authenticator, database, unlockedBusinessIds } = services;
+  await assertBusinessesUnlocked(database, unlockedBusinessIds, [fields.id]);
+  const previous = await findRecord(database, 'business', fields.id);
+
+  // Turning the lock on authenticates too, so that an owner without a passcode is not locked out.
+  if (fields.isLocked !== (previous?.isLocked ?? false)) {
+    const reason = `Turn the lock ${fields.isLocked ? 'on' : 'off'} for ${fields.name}`;
+    if (!(await authenticateOwner(authenticator, reason)))
+      throw new UserFacingError('Changing the lock needs Face ID or your passcode.');
+    if (fields.isLocked) unlockedBusinessIds.add(fields.id);
+  }
+
+  await runWriteTransaction(services, async (transaction) => {
+    if (previous === null) await selectBusiness(transaction, fields.id);
+    await writeRecord(transaction, 'business', fields);
   });
 }

@@ -8,13 +8,18 @@ import type { TextLine } from '../../domain/receipts/textLine';
 import type { Services } from '../../services/services';
 import { getStoredFileUri } from '../files/storedFiles';
 
-/** Returns the proposal for a stored capture. The first call runs OCR and stores the text and the proposal. */
+/**
+ * Returns the proposal for a capture in the Inbox, or null when there is nothing to read. The first call runs OCR and
+ * stores the text and the proposal.
+ */
 export async function readCapture(
   services: WriteServices & Pick<Services, 'fileStorage' | 'textRecognizer'>,
   captureId: string,
-): Promise<ReceiptProposal> {
+): Promise<ReceiptProposal | null> {
   const pages = await listCaptureAttachments(services.database, captureId);
-  if (pages[0]?.proposal) return pages[0].proposal;
+  // A filed capture may belong to a locked business.
+  if (pages[0]?.itemId !== null) return null;
+  if (pages[0].proposal) return pages[0].proposal;
 
   const linesByPageId = new Map<string, TextLine[]>();
   for (const page of pages) {

@@ -14,8 +14,8 @@ import { formatDecimalCents } from '../../domain/money/amounts';
 import type { Report } from '../../domain/reports/report';
 import type { Trip } from '../../domain/trips/trip';
 import type { AccessServices } from '../businesses/businessAccess';
-import { loadBusiness } from '../businesses/saveBusiness';
 import { listItems } from '../items/listItems';
+import { loadRecord } from '../records/loadRecord';
 import { buildReport } from '../reports/buildReport';
 
 type PackageEntry = LedgerEntry & { category: Category; receipts: { filePath: string; packagePath: string }[] };
@@ -45,7 +45,7 @@ async function loadBusinessContent(
   usedPaths: Set<string>,
 ): Promise<BusinessContent> {
   const { database } = services;
-  const business = await loadBusiness(services, businessId);
+  const business = await loadRecord(services, 'business', businessId);
   const report = await buildReport(services, { businessIds: [businessId], year });
   const catalog = await loadCategoryCatalog(database);
   const receiptDirectory = reserveUniqueName(usedPaths, `receipts/${createSafeName(business.name, 'Business')}`);

@@ -1,22 +1,67 @@
-import { listCaptureAttachments, listItemAttachments } from '../../database/attachmentRepository';
-import type { Attachment } from '../../domain/attachments/attachment';
-import { getItemBusinessIds, type Item } from '../../domain/items/item';
-import type { Services } from '../../services/services';
-import { type AccessServices, assertBusinessesUnlocked } from '../businesses/businessAccess';
-import { getLiveRecord } from '../records/getLiveRecord';
+import { listLiveRefunds, mapRefundableCents } from '../../database/itemRepository';
+import { findLiveRecord } from '../../database/recordStore';
+import type { BusinessName } from '../../domain/businesses/business';
+import { type Allocation, getItemBusinessIds, type Item } from '../../domain/items/item';
+import type { LedgerEntry, LedgerFilter } from '../../domain/items/ledger';
+import { type AccessServices, BusinessLockedError, listHiddenBusinesses } from '../businesses/businessAccess';
+import { getLiveRecord, loadRecord } from '../records/loadRecord';
+import { listItems } from './listItems';
 
-export async function loadItem({ database, unlockedBusinessIds }: AccessServices, itemId: string): Promise<Item> {
+/** What may be displayed of a split item whose other part is in a locked business. */
+export type VisiblePart = Pick<Item, 'id' | 'kind' | 'merchant' | 'date'> & {
+  allocation: Allocation;
+  lockedBusinesses: BusinessName[];
+};
+
+export async function loadItem(
+  { database, unlockedBusinessIds }: AccessServices,
+  itemId: string,
+): Promise<{ item: Item } | { visiblePart: VisiblePart }> {
   const item = await getLiveRecord(database, 'item', itemId);
-  await assertBusinessesUnlocked(database, unlockedBusinessIds, getItemBusinessIds(item));
-  return item;
+  const lockedBusinesses = (await listHiddenBusinesses(database, unlockedBusinessIds)).filter(({ id }) =>
+    getItemBusinessIds(item).includes(id),
+  );
+  if (lockedBusinesses.length === 0) return { item };
+
+  const allocation = item.allocations.find(({ businessId }) => lockedBusinesses.every(({ id }) => id !== businessId));
+  if (!allocation) throw new BusinessLockedError(lockedBusinesses);
+  const { id, kind, merchant, date } = item;
+  return { visiblePart: { id, kind, merchant, date, allocation, lockedBusinesses } };
 }
 
-/** Lists the attachments that an editor shows: those of `itemId`, then those of `captureIds` that are not yet filed. */
-export async function listEditorAttachments(
-  { database }: Pick<Services, 'database'>,
-  itemId: string,
-  captureIds: string[],
-): Promise<Attachment[]> {
-  const captured = await Promise.all(captureIds.map((captureId) => listCaptureAttachments(database, captureId)));
-  return [...(await listItemAttachments(database, itemId)), ...captured.flat().filter((page) => page.itemId === null)];
+export type PurchaseWithRefunds = { purchase: Item; refunds: Item[] };
+
+/** Returns null when the purchase is gone, as after its deletion on another phone. */
+export async function loadPurchaseWithRefunds(
+  services: AccessServices,
+  purchaseId: string,
+): Promise<PurchaseWithRefunds | null> {
+  if ((await findLiveRecord(services.database, 'item', purchaseId)) === null) return null;
+  return {
+    purchase: await loadRecord(services, 'item', purchaseId),
+    refunds: await listLiveRefunds(services.database, purchaseId),
+  };
+}
+
+export type RefundablePurchase = Pick<LedgerEntry, 'itemId' | 'businessId' | 'kind' | 'merchant' | 'date'> & {
+  refundableCents: number;
+};
+
+/** Lists the latest purchases that match `filter` and are not fully refunded, except splits with a locked part. */
+export async function listRefundablePurchases(
+  services: AccessServices,
+  filter: LedgerFilter,
+): Promise<RefundablePurchase[]> {
+  const { entries } = await listItems(services, { ...filter, kind: 'expense' });
+  const entriesByItemId = new Map(entries.map((entry) => [entry.itemId, entry]));
+  const refundableCentsById = await mapRefundableCents(services.database, [...entriesByItemId.keys()]);
+
+  const purchases: RefundablePurchase[] = [];
+  for (const { itemId, businessId, kind, merchant, date, allocationCount } of entriesByItemId.values()) {
+    const refundableCents = refundableCentsById.get(itemId) ?? 0;
+    const hasLockedPart = allocationCount > 1 && 'visiblePart' in (await loadItem(services, itemId));
+    if (refundableCents > 0 && !hasLockedPart)
+      purchases.push({ itemId, businessId, kind, merchant, date, refundableCents });
+  }
+  return purchases;
 }

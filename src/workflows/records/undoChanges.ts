@@ -2,6 +2,8 @@ import { findRecord, markRecordDeleted, writeRecord } from '../../database/recor
 import type { Database } from '../../database/schema';
 import { type RecordChange, runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { UserFacingError } from '../../domain/errors/userFacingError';
+import type { AccessServices } from '../businesses/businessAccess';
+import { assertChangesUnlocked } from './saveRecord';
 
 /** What a reversible workflow returns: a confirmation for the owner, and the writes that Undo reverts. */
 export type UndoableResult = { message: string; changes: RecordChange[] };
@@ -17,12 +19,13 @@ async function assertUnchangedSince(database: Database, changes: RecordChange[])
 }
 
 /** Reverts `changes` as new edits. A record that they created moves to Recently Deleted. */
-export function undoChanges(services: WriteServices, changes: RecordChange[]): Promise<void> {
+export function undoChanges(services: WriteServices & AccessServices, changes: RecordChange[]): Promise<void> {
   return runWriteTransaction(services, async (transaction) => {
     await assertUnchangedSince(transaction.database, changes);
     for (const { recordType, previous, current } of changes.toReversed()) {
       if (previous) await writeRecord(transaction, recordType, previous);
       else await markRecordDeleted(transaction, recordType, current);
     }
+    await assertChangesUnlocked(transaction, services.unlockedBusinessIds);
   });
 }

@@ -3,9 +3,8 @@ import { listSavedTrips } from '../../database/tripRepository';
 import { getYearRange } from '../../domain/dates/periods';
 import { computeMileageTotal, type MileageTotal } from '../../domain/mileage/valuation';
 import type { Trip } from '../../domain/trips/trip';
-import { type AccessServices, assertBusinessesUnlocked } from '../businesses/businessAccess';
+import type { AccessServices } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
-import { getLiveRecord } from '../records/getLiveRecord';
 
 export type TripYear = { trips: Trip[]; total: MileageTotal };
 
@@ -14,10 +13,4 @@ export async function loadTripYear(services: AccessServices, year: number): Prom
   const trips = await listSavedTrips(services.database, businessIds, getYearRange(year, fiscalStartMonth));
   const businessTrips = trips.filter((trip) => trip.tripType === 'business');
   return { trips, total: computeMileageTotal(await loadRateTable(services.database), businessTrips) };
-}
-
-export async function loadTrip({ database, unlockedBusinessIds }: AccessServices, tripId: string): Promise<Trip> {
-  const trip = await getLiveRecord(database, 'trip', tripId);
-  await assertBusinessesUnlocked(database, unlockedBusinessIds, [trip.businessId]);
-  return trip;
 }

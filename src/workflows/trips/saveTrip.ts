@@ -15,6 +15,6 @@ export function saveTrip(services: WriteServices & AccessServices, fields: TripF
     ]);
 
     await writeRecord(transaction, 'trip', fields);
-    return { message: `Saved to ${await describeDestination(database, fields.businessId, fields.date)}`, changes };
+    return { message: `Saved to ${await describeDestination(database, [fields.businessId], fields.date)}`, changes };
   });
 }

@@ -16,5 +16,6 @@ CREATE TABLE attachment (${RECORD_COLUMNS},
 ) STRICT;
 CREATE INDEX attachment_by_item ON attachment (itemId, createdAt, captureId, pageIndex);
 CREATE INDEX attachment_by_capture ON attachment (captureId, pageIndex);
+CREATE INDEX attachment_by_hash ON attachment (sha256);
 CREATE INDEX attachment_by_source_hash ON attachment (sourceSha256);
 `;

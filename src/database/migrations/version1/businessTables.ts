@@ -10,4 +10,10 @@ CREATE TABLE business (${RECORD_COLUMNS},
   taxIdLastFour TEXT CHECK (taxIdLastFour GLOB '[0-9][0-9][0-9][0-9]'),
   isLocked INTEGER NOT NULL CHECK (isLocked IN (0, 1))
 ) STRICT;
+
+CREATE TABLE event (${RECORD_COLUMNS},
+  businessId TEXT NOT NULL,
+  name TEXT NOT NULL,
+  year INTEGER NOT NULL
+) STRICT;
 `;

@@ -3,7 +3,20 @@ import { RECORD_COLUMNS } from './columns';
 export const TRIP_TABLES = `
 CREATE TABLE vehicle (${RECORD_COLUMNS},
   name TEXT NOT NULL,
-  inServiceDate TEXT CHECK (inServiceDate IS date(inServiceDate))
+  inServiceDate TEXT CHECK (inServiceDate IS date(inServiceDate)),
+  isArchived INTEGER NOT NULL CHECK (isArchived IN (0, 1))
+) STRICT;
+
+CREATE TABLE vehicle_year (${RECORD_COLUMNS},
+  vehicleId TEXT NOT NULL,
+  year INTEGER NOT NULL,
+  method TEXT NOT NULL CHECK (method IN ('standard', 'actual')),
+  startOdometerMiles INTEGER CHECK (startOdometerMiles >= 0),
+  endOdometerMiles INTEGER CHECK (endOdometerMiles >= 0),
+  isAvailableOffDuty INTEGER CHECK (isAvailableOffDuty IN (0, 1)),
+  hasOtherPersonalVehicle INTEGER CHECK (hasOtherPersonalVehicle IN (0, 1)),
+  hasEvidence INTEGER CHECK (hasEvidence IN (0, 1)),
+  isEvidenceWritten INTEGER CHECK (isEvidenceWritten IN (0, 1))
 ) STRICT;
 
 CREATE TABLE trip (${RECORD_COLUMNS},

@@ -1,0 +1,15 @@
+import { DEFAULT_VEHICLE, type VehicleFields } from '../domain/vehicles/vehicle';
+import { createVehicleYear, type VehicleYearFields } from '../domain/vehicles/vehicleYear';
+import { findLiveRecord, listLiveRecords } from './recordStore';
+import type { Database } from './schema';
+
+/** Lists every vehicle, archived ones included. The default vehicle is always among them. */
+export async function listVehicles(database: Database): Promise<VehicleFields[]> {
+  const vehicles = await listLiveRecords(database, 'vehicle');
+  return vehicles.some(({ id }) => id === DEFAULT_VEHICLE.id) ? vehicles : [DEFAULT_VEHICLE, ...vehicles];
+}
+
+export async function loadVehicleYear(database: Database, vehicleId: string, year: number): Promise<VehicleYearFields> {
+  const defaults = createVehicleYear(vehicleId, year);
+  return (await findLiveRecord(database, 'vehicle_year', defaults.id)) ?? defaults;
+}

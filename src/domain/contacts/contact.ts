@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { recordMetadataSchema } from '../records/recordMetadata';
+
+/** Shared by all businesses. An item links to it through `contactIds`. */
+export const contactSchema = recordMetadataSchema.extend({
+  name: z.string().min(1),
+  company: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  note: z.string(),
+});
+export type Contact = z.infer<typeof contactSchema>;

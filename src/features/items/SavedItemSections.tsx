@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatDate } from '../../domain/dates/calendarDate';
+import type { Item } from '../../domain/items/item';
+import { getItemFormValues } from '../../domain/items/itemForm';
+import { computeRefundableCents } from '../../domain/items/refunds';
+import { formatCents } from '../../domain/money/amounts';
+import { ListRow } from '../../ui/ListRow';
+import { ListSection } from '../../ui/ListSection';
+import { useShowToast } from '../../ui/Toast';
+import { DeleteButton } from '../editors/DeleteButton';
+import { HistoryRow } from '../editors/HistoryRow';
+import { useItemForm } from './proposedFields';
+import { usePurchaseQuery } from './queries';
+
+function RefundRows({ purchase }: { purchase: Item }): ReactNode {
+  const refunds = usePurchaseQuery(purchase.id).data?.refunds ?? [];
+  const refundableCents = computeRefundableCents(purchase, refunds);
+  return (
+    <>
+      {refunds.map(({ id, date, amountCents }) => (
+        <ListRow
+          key={id}
+          symbol="arrow.uturn.backward"
+          title="Refund"
+          subtitle={formatDate(date)}
+          value={formatCents(-amountCents)}
+          hasChevron
+          onPress={() => router.push({ pathname: '/item', params: { id } })}
+        />
+      ))}
+      {refundableCents < 0 && (
+        <ListRow
+          symbol="exclamationmark.triangle"
+          symbolColor="warning"
+          title={`Refunds exceed this purchase by ${formatCents(-refundableCents)}`}
+          subtitle="Lower or delete one of them."
+        />
+      )}
+      {refundableCents > 0 && (
+        <ListRow
+          symbol="arrow.uturn.backward"
+          title="Add refund"
+          hasChevron
+          onPress={() => router.push({ pathname: '/item', params: { purchaseId: purchase.id } })}
+        />
+      )}
+    </>
+  );
+}
+
+/** What only a saved item has: refunds, history and deletion. */
+export function SavedItemSections({ item, onDeleted }: { item: Item; onDeleted(): void }): ReactNode {
+  const { getValues, reset } = useItemForm();
+  const showToast = useShowToast();
+
+  function loadVersion(version: Item): void {
+    reset({ ...getItemFormValues(version), captureIds: getValues('captureIds') }, { keepDefaultValues: true });
+    showToast({ message: 'Save to restore this version.' });
+  }
+  return (
+    <>
+      <ListSection>
+        {item.kind === 'expense' && <RefundRows purchase={item} />}
+        <HistoryRow recordType="item" id={item.id} onRestore={loadVersion} />
+      </ListSection>
+      <DeleteButton label={`Delete ${item.kind}`} recordType="item" id={item.id} onDeleted={onDeleted} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { getFileName } from '../../domain/files/uris';
+import type { Services } from '../../services/services';
+
+/**
+ * Copies the temporary file at `fileUri` into a directory from `filePicker.pickDirectory`, and returns the copy's URI.
+ * It never overwrites: if the name is taken, the temporary file is first renamed with a numeric suffix.
+ */
+export async function saveToDirectory(
+  { filePicker, fileStorage }: Pick<Services, 'filePicker' | 'fileStorage'>,
+  fileUri: string,
+  directoryUri: string,
+): Promise<string> {
+  // iCloud Drive lists a file that is not downloaded as ".NAME.icloud".
+  const takenNames = (await fileStorage.listDirectory(directoryUri)).map(({ name }) =>
+    name.replace(/^\.(.+)\.icloud$/, '$1').toLowerCase(),
+  );
+  let sourceUri = fileUri;
+  for (let suffix = 2; takenNames.includes(getFileName(sourceUri).toLowerCase()); suffix++) {
+    sourceUri = fileUri.replace(/(\.\w+)?$/, `-${suffix}$1`);
+  }
+  if (sourceUri !== fileUri) await fileStorage.moveFile(fileUri, sourceUri);
+  await filePicker.copyIntoDirectory(sourceUri, directoryUri);
+  return `${directoryUri}/${encodeURIComponent(getFileName(sourceUri))}`;
+}

@@ -1,0 +1,52 @@
+import { loadCategoryCatalog } from '../../database/categoryRepository';
+import { getCategoryKind } from '../../domain/categories/categoryCatalog';
+import type { CalendarDate } from '../../domain/dates/calendarDate';
+import { ITEM_DEFAULTS, type ItemKind } from '../../domain/items/item';
+import { createItemFormValues, getItemFormValues, type ItemFormValues } from '../../domain/items/itemForm';
+import type { Services } from '../../services/services';
+import type { AccessServices } from '../businesses/businessAccess';
+import { loadBusinessScope } from '../businesses/businessScope';
+import { loadRecord } from '../records/loadRecord';
+
+/** What the screen that opens the editor already knows about the new item. */
+export type NewItemRequest = {
+  kind?: ItemKind;
+  captureId?: string;
+  /** Starts a refund of this purchase. */
+  purchaseId?: string;
+  businessId?: string;
+  categoryId?: string;
+  eventId?: string;
+  date?: CalendarDate;
+};
+
+export async function loadNewItemValues(
+  services: AccessServices & Pick<Services, 'clock'>,
+  request: NewItemRequest,
+): Promise<ItemFormValues> {
+  const { kind = 'expense', captureId, purchaseId, eventId } = request;
+  // A scanned receipt is often months old, so its date stays empty unless OCR reads one.
+  const date = request.date ?? (captureId ? null : services.clock.getToday());
+
+  if (purchaseId) {
+    const purchase = await loadRecord(services, 'item', purchaseId);
+    const refund = {
+      ...purchase,
+      ...ITEM_DEFAULTS,
+      linkedPurchaseId: purchaseId,
+      paymentLabelId: purchase.paymentLabelId,
+    };
+    return { ...getItemFormValues(refund), kind: 'refund', amountCents: '', date };
+  }
+
+  const event = eventId ? await loadRecord(services, 'event', eventId) : null;
+  const businessId =
+    event?.businessId ?? request.businessId ?? (await loadBusinessScope(services)).defaultBusinessId ?? '';
+  const category = (await loadCategoryCatalog(services.database)).get(request.categoryId ?? '');
+  return {
+    ...createItemFormValues({ kind, date, businessId }),
+    ...(category?.kind === getCategoryKind(kind) && { categoryId: category.id }),
+    eventId: event?.id ?? null,
+    captureIds: captureId ? [captureId] : [],
+  };
+}
