@@ -8,7 +8,7 @@ import { TRAVEL_VENDORS } from './travelVendors';
 export type KnownMerchant = { name: string; categoryId: string | null };
 
 /** One trade name or alias of a known merchant. */
-export type MerchantSpelling = { key: string; displayName: string; isAmbiguous: boolean; merchant: KnownMerchant };
+export type MerchantSpelling = { displayName: string; isAlias: boolean; isAmbiguous: boolean; merchant: KnownMerchant };
 
 export const MERCHANT_GROUPS = [...RESTAURANTS, ...RETAILERS, ...TRAVEL_VENDORS, ...SERVICE_VENDORS];
 
@@ -31,8 +31,12 @@ function buildMerchantIndex(): Map<string, MerchantSpelling> {
   const ambiguousNames = new Set(AMBIGUOUS_NAMES);
   const index = new Map<string, MerchantSpelling>();
   function addSpelling(text: string, displayName: string, merchant: KnownMerchant): void {
-    const key = createNameKey(text);
-    index.set(key, { key, displayName, isAmbiguous: ambiguousNames.has(text), merchant });
+    index.set(createNameKey(text), {
+      displayName,
+      isAlias: text !== displayName,
+      isAmbiguous: ambiguousNames.has(text),
+      merchant,
+    });
   }
 
   for (const { categoryId, entries } of MERCHANT_GROUPS) {

@@ -1,0 +1,16 @@
+const MINOR_WORDS = ['and', 'of', 'the', 'on', 'at', 'by', 'de'];
+const ABBREVIATIONS = ['st', 'mr', 'mrs', 'dr', 'mt', 'ft', 'jr', 'sr', 'ltd'];
+
+function formatWord(word: string, offset: number): string {
+  const lowerCaseWord = word.toLowerCase();
+  if (offset > 0 && MINOR_WORDS.includes(lowerCaseWord)) return lowerCaseWord;
+  const isInitialism = /^([B-DF-HJ-NP-TV-XZ]{1,4}|USA|NYC?)$/.test(word) && !ABBREVIATIONS.includes(lowerCaseWord);
+  if (isInitialism) return word;
+  return lowerCaseWord.replace(/^.|(?<=^mc|^[od]['’])./g, (letter) => letter.toUpperCase());
+}
+
+/** Converts a name in capitals to title case. A name in mixed case is returned unchanged. */
+export function formatName(name: string): string {
+  if (name !== name.toUpperCase()) return name;
+  return name.replace(/[\p{L}\d][\p{L}\d'’]*/gu, formatWord);
+}

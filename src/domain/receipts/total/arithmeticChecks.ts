@@ -1,0 +1,48 @@
+import type { LabelKind } from './classifyLabel';
+import { filterByKind, type PrintedAmount } from './listAmounts';
+
+const MAX_ADDEND_COUNT = 6;
+const SURCHARGE_KINDS: LabelKind[] = ['tax', 'tip', 'fee'];
+const TENDER_KINDS: LabelKind[] = ['cash', 'change', 'cashBack'];
+
+/** `result` equals `base` plus the amounts printed between them. */
+export type PrintedSum = { base: PrintedAmount; result: PrintedAmount };
+
+function getSignedCents({ cents, isNegative, kind }: PrintedAmount): number {
+  return isNegative || kind === 'discount' ? -cents : cents;
+}
+
+/** Finds runs such as subtotal, tax, total. One label in a run is enough, because OCR can destroy the others. */
+export function listPrintedSums(amounts: PrintedAmount[]): PrintedSum[] {
+  return amounts.flatMap((result, resultIndex) => {
+    if (result.kind === 'subtotal' || result.kind === 'discount') return [];
+    let addendCents = 0;
+    let hasSurcharge = false;
+    const precedingAmounts = amounts.slice(Math.max(0, resultIndex - MAX_ADDEND_COUNT), resultIndex).reverse();
+    for (const base of precedingAmounts) {
+      if (TENDER_KINDS.includes(base.kind)) break;
+      const isLabelled = hasSurcharge || base.kind === 'subtotal' || base.kind === 'total';
+      const isSum = addendCents !== 0 && base.cents + addendCents === result.cents;
+      // A total that is printed twice is not an addend of itself, and a sum of taxes is not a total.
+      if (isLabelled && isSum && addendCents !== base.cents && base.kind !== 'tax') return [{ base, result }];
+      addendCents += getSignedCents(base);
+      hasSurcharge ||= SURCHARGE_KINDS.includes(base.kind);
+    }
+    return [];
+  });
+}
+
+/** Returns the last subtotal plus the taxes, tips and fees after it, or null when either is missing. */
+export function computeTotalFromSubtotal(amounts: PrintedAmount[]): number | null {
+  const subtotal = filterByKind(amounts, 'subtotal').at(-1);
+  if (!subtotal) return null;
+  const surcharges = filterByKind(amounts.slice(amounts.indexOf(subtotal)), ...SURCHARGE_KINDS);
+  return surcharges.length === 0 ? null : surcharges.reduce((sum, { cents }) => sum + cents, subtotal.cents);
+}
+
+/** Returns the amount tendered minus the change, or null when either is missing. */
+export function computeTotalFromChange(amounts: PrintedAmount[]): number | null {
+  const [change] = filterByKind(amounts, 'change');
+  const tendered = filterByKind(amounts, 'cash')[0] ?? filterByKind(amounts, 'payment')[0];
+  return change && tendered && tendered.cents > change.cents ? tendered.cents - change.cents : null;
+}

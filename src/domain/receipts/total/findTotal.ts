@@ -1,0 +1,93 @@
+import { MAX_AMOUNT_CENTS } from '../../money/amounts';
+import { selectCandidate, type Selection, sumWeights } from '../candidates';
+import { computeTotalFromChange, computeTotalFromSubtotal, listPrintedSums, type PrintedSum } from './arithmeticChecks';
+import type { LabelKind } from './classifyLabel';
+import { filterByKind, type PrintedAmount } from './listAmounts';
+
+const MIN_SCORE = 2;
+const TOTAL_KINDS: LabelKind[] = ['finalTotal', 'total', 'amountDue', 'payment'];
+const COMPONENT_KINDS: LabelKind[] = ['tax', 'tip', 'fee', 'discount', 'change', 'cashBack'];
+
+const WEIGHTS = {
+  hasFinalTotalLabel: 6,
+  hasTotalLabel: 5,
+  hasAmountDueLabel: 4.5,
+  hasPaymentLabel: 3.5,
+  hasOrderTypeLabel: 2,
+  hasSubtotalLabel: 0.5,
+  isExactCash: 1.5,
+  isPrintedSum: 4,
+  equalsSubtotalPlusSurcharges: 2,
+  equalsTenderedMinusChange: 4,
+  isRepeated: 0.75,
+  isLargest: 1,
+  isOnlyComponent: -2,
+  isUnprinted: -1.5,
+};
+
+function groupKindsByCents(amounts: PrintedAmount[]): Map<number, LabelKind[]> {
+  const kindsByCents = new Map<number, LabelKind[]>();
+  for (const { cents, kind } of amounts) {
+    const kinds = kindsByCents.get(cents) ?? [];
+    kinds.push(kind);
+    kindsByCents.set(cents, kinds);
+  }
+  return kindsByCents;
+}
+
+function scoreAmounts(amounts: PrintedAmount[], sums: PrintedSum[]): { value: number; score: number }[] {
+  const kindsByCents = groupKindsByCents(amounts);
+  const sumResults = new Set(sums.map(({ result }) => result.cents));
+  const totalFromSubtotal = computeTotalFromSubtotal(amounts);
+  const totalFromChange = computeTotalFromChange(amounts);
+  const largestCents = amounts.reduce(
+    (max, { cents, kind }) => (kind === 'cash' && cents % 100 === 0 ? max : Math.max(max, cents)),
+    0,
+  );
+
+  return [...new Set([...kindsByCents.keys(), totalFromSubtotal, totalFromChange])]
+    .filter((cents): cents is number => cents !== null && cents <= MAX_AMOUNT_CENTS)
+    .map((cents) => {
+      const kinds = kindsByCents.get(cents) ?? [];
+      const score = sumWeights(WEIGHTS, {
+        hasFinalTotalLabel: kinds.includes('finalTotal'),
+        hasTotalLabel: kinds.includes('total'),
+        hasAmountDueLabel: kinds.includes('amountDue'),
+        hasPaymentLabel: kinds.includes('payment'),
+        hasOrderTypeLabel: kinds.includes('orderType'),
+        hasSubtotalLabel: kinds.includes('subtotal'),
+        isExactCash: kinds.includes('cash') && totalFromChange === null,
+        isPrintedSum: sumResults.has(cents),
+        equalsSubtotalPlusSurcharges: cents === totalFromSubtotal,
+        equalsTenderedMinusChange: cents === totalFromChange,
+        isRepeated: kinds.length > 1,
+        isLargest: cents === largestCents,
+        isOnlyComponent: kinds.length > 0 && kinds.every((kind) => COMPONENT_KINDS.includes(kind)),
+        isUnprinted: kinds.length === 0,
+      });
+      return { value: cents, score };
+    });
+}
+
+/** Returns the printed total that adds a tip or a fee to `cents`, or that leaves out cash back. Else `cents`. */
+function findFinalCents(cents: number, amounts: PrintedAmount[], sums: PrintedSum[]): number {
+  const printedTotals = new Set(filterByKind(amounts, ...TOTAL_KINDS).map((amount) => amount.cents));
+  const adjustedTotals = [
+    ...filterByKind(amounts, 'cashBack').map((cashBack) => cents - cashBack.cents),
+    ...filterByKind(amounts, 'tip').map((tip) => cents + tip.cents),
+    ...sums
+      .filter(({ base, result }) => base.cents === cents && result.cents > cents)
+      .map(({ result }) => result.cents),
+  ];
+  return adjustedTotals.find((adjustedCents) => printedTotals.has(adjustedCents)) ?? cents;
+}
+
+/** Selects the amount that was paid, in cents: with any printed tip, and without cash back. */
+export function findTotal(printedAmounts: PrintedAmount[]): Selection<number> {
+  const amounts = printedAmounts.filter(({ cents, kind }) => cents > 0 && kind !== 'informational');
+  const sums = listPrintedSums(amounts);
+  const candidates = scoreAmounts(amounts, sums).filter(({ score }) => score > 0);
+  const { proposed } = selectCandidate(candidates, MIN_SCORE);
+  if (proposed !== null) candidates.push({ value: findFinalCents(proposed, amounts, sums), score: Infinity });
+  return selectCandidate(candidates, MIN_SCORE);
+}
