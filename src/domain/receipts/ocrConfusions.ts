@@ -16,5 +16,5 @@ export function restoreLetters(text: string): string {
 
 /** Maps similar glyphs in lower-case `text` to one of them, so that two readings of a word compare equal. */
 export function foldSimilarGlyphs(text: string): string {
-  return restoreLetters(text).replace(/rn/g, 'm').replace(/i/g, 'l').replace(/v/g, 'u').replace(/q/g, 'o');
+  return restoreLetters(text).replace(/r?n/g, 'm').replace(/i/g, 'l').replace(/v/g, 'u').replace(/q/g, 'o');
 }

@@ -6,6 +6,7 @@ import { findMerchant } from './merchant/findMerchant';
 import { findCardLastFour } from './payment/findCardLastFour';
 import { findForeignCurrency } from './payment/findForeignCurrency';
 import { isReturnReceipt } from './payment/isReturnReceipt';
+import { showsCardNumber } from './payment/showsCardNumber';
 import type { ReceiptProposal } from './receiptProposal';
 import type { TextLine } from './textLine';
 import { findTotal } from './total/findTotal';
@@ -14,9 +15,14 @@ import { listAmounts } from './total/listAmounts';
 /** Longer than any printed row. It bounds the time that a pattern can take. */
 const MAX_ROW_LENGTH = 200;
 
-function normalizeRow(row: Row): Row {
-  const text = redactCardNumbers(row.text).replace(/(?:\s|[._]{3,})+/g, ' ');
-  return { ...row, text: text.slice(0, MAX_ROW_LENGTH) };
+function normalizeRowText(text: string): string {
+  return redactCardNumbers(text)
+    .replace(/(?:\s|[._]{3,})+/g, ' ')
+    .slice(0, MAX_ROW_LENGTH);
+}
+
+function normalizeRow({ text, lines }: Row): Row {
+  return { text: normalizeRowText(text), lines: lines.map((line) => ({ ...line, text: normalizeRowText(line.text) })) };
 }
 
 /** Reads the receipt whose OCR lines are `pages`. docs/receipt-reading.md describes each step. */
@@ -42,6 +48,6 @@ export function parseReceipt(pages: TextLine[][], today: CalendarDate): ReceiptP
     cardLastFour: findCardLastFour(rowTexts),
     isReturn: isReturnReceipt(rowTexts, amounts, total.proposed),
     foreignCurrency,
-    showsCardNumber: printedRows.some(({ text }) => redactCardNumbers(text) !== text),
+    showsCardNumber: showsCardNumber(printedRows.map((row) => row.text)),
   };
 }

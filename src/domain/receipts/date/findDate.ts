@@ -23,10 +23,13 @@ const UNRELATED_LABEL_PATTERN =
   /\bexp\b|expir|valid|until|through|(?<!drive.?)thru|before|\bby\W*$|\bdue\b|\bends?\b|birth|\bdob\b|since|next|renew|policy|redeem/i;
 const SERVICE_LABEL_PATTERN = /arriv|check.?in|period|deliver|ship|orig|\d ?(-|–|to) ?$/i;
 const RANGE_CONTINUATION_PATTERN = /^ ?(-|–|to) ?(\d\d?\/|[a-z]{3,9} \d)/i;
+const PRECEDING_FIELD_PATTERN = /^.*\d (?=[a-z ]*date)/i;
 const MAX_LABEL_LENGTH = 28;
 
 function scoreMatch(match: DateMatch, text: string, previousText: string, today: CalendarDate): number {
-  const label = text.slice(Math.max(0, match.startIndex - MAX_LABEL_LENGTH), match.startIndex);
+  const label = text
+    .slice(Math.max(0, match.startIndex - MAX_LABEL_LENGTH), match.startIndex)
+    .replace(PRECEDING_FIELD_PATTERN, '');
   return sumWeights(WEIGHTS, {
     hasReliableFormat: match.isReliable,
     hasTime: TIME_PATTERN.test(text),

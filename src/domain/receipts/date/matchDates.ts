@@ -27,8 +27,9 @@ const US_FORMATS = [
   createFormat(String.raw`(?<!\d)(20\d\d)[/.-](\d\d?)[/.-](\d\d?)(?=${TIME}|\D|$)`, 'ymd'),
   // March 14, 2026 and Mar14'26
   createFormat(String.raw`${MONTH}[ ./-]{0,2}${DAY}[ ,.'’"/-]{1,3}${YEAR}(?!\.\d)`, 'mdy'),
-  // Mar142026, whose separator OCR dropped
-  createFormat(String.raw`${MONTH} ?(?!20\d\d\b(?! ${TIME}))([0-3]\d)${YEAR}`, 'mdy'),
+  // Mar1426 and Mar 142026, whose separator OCR dropped
+  createFormat(String.raw`${MONTH}(?!20\d\d\b(?! ${TIME}))([0-3]\d)${YEAR}`, 'mdy'),
+  createFormat(String.raw`${MONTH} ([0-3]?\d)(20\d\d)`, 'mdy'),
   // Mar 14 09:30:00 2026
   createFormat(String.raw`${MONTH} ?${DAY} ?${TIME}(?::\d\d)? ?(?:[a-z]{2,3} )?(20\d\d)`, 'mdy'),
   // 14-Mar-2026
@@ -36,7 +37,7 @@ const US_FORMATS = [
   // 03/14/26 joined to a preceding number, and with one slash misread
   createFormat(String.raw`(?<=\d)([01]\d)/(\d\d)/${YEAR}`, 'mdy', false),
   createFormat(String.raw`(?<![\d/])(\d\d?)[17 .,]?(\d\d)/${YEAR}(?!/)`, 'mdy', false),
-  createFormat(String.raw`(?<![\d/])(\d\d?)/(\d\d)[17 .,]?${YEAR}(?!/)`, 'mdy', false),
+  createFormat(String.raw`(?<![\d/])(\d\d?)/(?!20\d\d\b)(\d\d)[17 .,]?${YEAR}(?!/)`, 'mdy', false),
 ];
 const DAY_FIRST_FORMAT = createFormat(String.raw`(?<![\d/.-])(\d\d?)[/.-](\d\d?)[/.-]${YEAR}`, 'dmy');
 const NOISY_DATE_PATTERN = /[\dOoIl]{1,2}\/[\dOoDQIilZSB]{1,2}\/[\dOoIilZSB]{2}(?:[\dOoIilZSB]{2}(?![a-z]))?/g;

@@ -3,7 +3,7 @@ import { getCenterY, overlapsHorizontally, sortTopToBottom } from './geometry';
 import { removeSkew } from './removeSkew';
 import { rotateUpright } from './rotateUpright';
 
-const MAX_ROW_SPREAD_IN_LINE_HEIGHTS = 0.65;
+const MAX_ROW_SPREAD_IN_LINE_HEIGHTS = 0.9;
 const MAX_LINES_PER_ROW = 40;
 
 /** One printed row. `lines` run from left to right, and `text` joins them. */

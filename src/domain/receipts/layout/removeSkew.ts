@@ -6,7 +6,7 @@ const SLOPE_STEP_COUNT = 30;
 const SLOPE_STEPS_PER_LINE_HEIGHT = 8;
 const ALIGNMENT_TOLERANCE_IN_LINE_HEIGHTS = 0.4;
 const MIN_TEXT_HEIGHT_RATIO = 0.3;
-const HEIGHT_VARIATION_WEIGHT = 8;
+const HEIGHT_VARIATION_WEIGHT = 3;
 
 type Offset = { deltaX: number; deltaY: number };
 

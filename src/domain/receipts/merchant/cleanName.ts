@@ -1,5 +1,5 @@
 const GREETING_PATTERN =
-  /^.{0,12}?(we[l1i] ?c[o0][mn]e ?t[o0]|thanks? ?(you)? ?f[o0]r ?(shopping|dining|choosing|visiting|eating|coming|stopping|staying|riding)( ?(at|with|to|by)\b)?)/i;
+  /^.{0,12}?([wuvh]e[l1i] ?c[o0][mn]e ?t[o0]|thanks? ?(you)? ?f[o0]r ?(shopping|dining|choosing|visiting|eating|coming|stopping|staying|riding)( ?(at|with|to|by)\b)?)/i;
 const STORE_NUMBER_PATTERN = /(\b(store|unit|no\.?|location) ?)?#.*$|\b(store|unit|no\.) ?\d+.*$| \d{3,}$/i;
 const LOCATION_SUFFIX_PATTERN = / [-–|@] .*$| \(.*$/;
 const LEGAL_SUFFIX_PATTERN = /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i;
@@ -29,5 +29,6 @@ export function cleanName(text: string): string {
     .replace(LEGAL_SUFFIX_PATTERN, '')
     .replace(/[^\p{L}\d]+$/u, '')
     .replace(/ ?(['’]) ?(s)\b/gi, '$1$2')
+    .replace(/ & ?|& /g, ' & ')
     .replace(/[a-z\d]+/gi, restoreWord);
 }

@@ -1,16 +1,47 @@
-import { selectCandidate, type Selection } from '../candidates';
+import { type Candidate, selectCandidate, type Selection } from '../candidates';
 import type { Row } from '../layout/groupRows';
 import { MAX_MERCHANT_LENGTH } from '../receiptProposal';
 import { formatName } from './formatName';
-import { listHeaderNames } from './listHeaderNames';
-import { listMentions } from './listMentions';
+import { listHeaderNames, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
+import { listDomains, listMentions } from './listMentions';
+import { createFoldedKey } from './matchKnownMerchant';
+import { resolveName } from './resolveName';
+import { scoreHeaderNames } from './scoreHeaderNames';
 
 const MIN_SCORE = 2;
 
+/** Keeps the best of the candidates that differ only in spacing, punctuation or similar glyphs. */
+function removeRespellings(candidates: Candidate<string>[]): Candidate<string>[] {
+  const candidatesByKey = new Map<string, Candidate<string>>();
+  for (const candidate of candidates) {
+    const key = createFoldedKey(candidate.value);
+    if (candidate.score > (candidatesByKey.get(key)?.score ?? 0)) candidatesByKey.set(key, candidate);
+  }
+  return [...candidatesByKey.values()];
+}
+
 /** Selects the merchant's name from the header and from mentions elsewhere on the receipt. */
 export function findMerchant(rows: Row[]): Selection<string> {
-  const candidates = [...listHeaderNames(rows), ...listMentions(rows.map((row) => row.text))]
+  const rowTexts = rows.map((row) => row.text);
+  const domains = listDomains(rowTexts);
+  const mentions = listMentions(rowTexts, domains);
+  const context = {
+    headerRows: rowTexts.slice(0, MAX_HEADER_ROW_COUNT),
+    domains,
+    mentionedChains: mentions.filter(({ isChain }) => isChain).map(({ value }) => value),
+  };
+  const headerCandidates = scoreHeaderNames(listHeaderNames(rows), rowTexts, domains)
+    .filter(({ score }) => score > 0)
+    .map(({ value, score }) => ({ value: resolveName(value, context), score }));
+
+  const headerKeys = headerCandidates
+    .filter(({ score }) => score >= MIN_SCORE)
+    .map(({ value }) => createFoldedKey(value));
+  const newMentions = mentions.filter(
+    ({ value, isChain }) => isChain || !headerKeys.some((key) => key.startsWith(createFoldedKey(value))),
+  );
+  const candidates = [...headerCandidates, ...newMentions]
     .map(({ value, score }) => ({ value: formatName(value), score }))
-    .filter(({ value, score }) => score > 0 && value.length <= MAX_MERCHANT_LENGTH);
-  return selectCandidate(candidates, MIN_SCORE);
+    .filter(({ value }) => value.length <= MAX_MERCHANT_LENGTH);
+  return selectCandidate(removeRespellings(candidates), MIN_SCORE);
 }

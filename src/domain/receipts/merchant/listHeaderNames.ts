@@ -1,130 +1,102 @@
-import { type Candidate, sumWeights } from '../candidates';
+import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { computeMedian } from '../layout/geometry';
 import type { Row } from '../layout/groupRows';
-import { cleanName, hasGreeting } from './cleanName';
-import { listDomains } from './listMentions';
-import { createFoldedKey, matchKnownName } from './matchKnownMerchant';
+import { cleanName } from './cleanName';
+import { matchKnownName } from './matchKnownMerchant';
 import {
   BUSINESS_TYPE_PATTERN,
   isAddress,
-  PHONE_PATTERN,
-  SENTENCE_PATTERN,
+  isAddressOrPhone,
+  isOnlyBusinessType,
+  isSentence,
   TRANSACTION_TEXT_PATTERN,
   WEB_ADDRESS_PATTERN,
 } from './textPatterns';
 
-const MAX_HEADER_ROW_COUNT = 20;
-const LARGE_TEXT_RATIO = 1.3;
-const BASE_SCORE = 2;
+export const MAX_HEADER_ROW_COUNT = 20;
+const MAX_NAME_LENGTH = 70;
+const MAX_COLUMN_COUNT = 4;
+const COLUMN_GAP_IN_CHARACTERS = 3;
+const MIN_TITLE_HEIGHT_RATIO = 1.3;
+const MAX_TITLE_HEIGHT_DIFFERENCE = 0.15;
+const PRICED_ROW_PATTERN = /(?<![\d.])\d+\.\d\d( ?[A-Z])?$/;
+const CUSTOMER_LABEL_PATTERN = /^(bill(ed)?|ship|sold|deliver) ?to\b/i;
 
-const WEIGHTS = {
-  isKnown: 7,
-  isFirstName: 2,
-  isLarge: 1,
-  precedesAddress: 1.5,
-  isGreeted: 3,
-  hasBusinessType: 1.5,
-  matchesDomain: 3,
-  isRepeated: 1,
-  followsAddress: -2.5,
-  followsTransactionText: -1.5,
-  isSentence: -4,
-  isShort: -2,
-  startsInLowerCase: -1.5,
-  isCity: -3,
-  isOnlyBusinessType: -3,
+/** Text near the top that could be the merchant's name. */
+export type HeaderName = {
+  name: string;
+  printedText: string;
+  firstRowIndex: number;
+  lastRowIndex: number;
+  /** The text height divided by that of the body text. */
+  heightRatio: number;
+  knownSpelling: MerchantSpelling | null;
 };
 
-type HeaderText = { text: string; name: string; rowIndex: number; height: number };
+type Column = { text: string; height: number };
 
-function getRowHeight(row: Row): number {
-  return computeMedian(row.lines.map((line) => line.height));
-}
-
-function isContactText(text: string): boolean {
-  return isAddress(text) || PHONE_PATTERN.test(text);
-}
-
-function isOnlyBusinessType(name: string): boolean {
-  const remainder = name
-    .replace(new RegExp(BUSINESS_TYPE_PATTERN, 'gi'), '')
-    .replace(/\b(and|the|italian|mexican|chinese|japanese|thai|indian|american|family|fine)\b/gi, '');
-  return !/[a-z\d]{2}/i.test(remainder);
-}
-
-function canBeName({ name }: HeaderText): boolean {
-  const letterCount = name.replace(/[^\p{L}]/gu, '').length;
-  if (letterCount < 2) return false;
-  if (WEB_ADDRESS_PATTERN.test(name)) return false;
-  return (
-    matchKnownName(name) !== null ||
-    (letterCount * 2 > name.length && !isContactText(name) && !TRANSACTION_TEXT_PATTERN.test(name))
-  );
-}
-
-function splitColumns(row: Row): string[] {
-  const columns: string[] = [];
-  row.lines.forEach((line, index) => {
-    const previous = row.lines[index - 1];
-    const isAdjacent = previous && line.x - previous.x - previous.width < (3 * previous.width) / previous.text.length;
-    columns.push(isAdjacent ? `${columns.pop()} ${line.text}` : line.text);
+/** Splits a row at its wide gaps, because an invoice prints the name and a title side by side. */
+function splitColumns({ lines }: Row): Column[] {
+  const columns: Column[] = [];
+  lines.forEach(({ text, x, height }, index) => {
+    const previous = lines[index - 1];
+    const column = columns.at(-1);
+    const gapInCharacters = previous ? ((x - previous.x - previous.width) * previous.text.length) / previous.width : 0;
+    if (column && gapInCharacters < COLUMN_GAP_IN_CHARACTERS) column.text += ` ${text.trim()}`;
+    else columns.push({ text: text.trim(), height });
   });
-  return columns;
+  return columns.slice(0, MAX_COLUMN_COUNT);
 }
 
-function listHeaderTexts(rows: Row[]): HeaderText[] {
-  const firstPriceIndex = rows.findIndex(({ text }, index) => index > 1 && /\d\.\d\d( ?[A-Z])?$/.test(text));
-  return rows
-    .slice(0, Math.min(MAX_HEADER_ROW_COUNT, firstPriceIndex < 0 ? rows.length : firstPriceIndex))
-    .flatMap((row, rowIndex) =>
-      splitColumns(row)
-        .filter((text) => text.length < 80 && !(isAddress(text) && !matchKnownName(text)))
-        .map((text) => ({ text, name: cleanName(text), rowIndex, height: getRowHeight(row) })),
-    )
-    .filter(canBeName);
+function canBeName({ name, printedText, knownSpelling }: HeaderName): boolean {
+  if (WEB_ADDRESS_PATTERN.test(name)) return false;
+  if (knownSpelling) return true;
+  const letterCount = name.replace(/[^\p{L}]/gu, '').length;
+  const isMostlyLetters = letterCount >= 2 && letterCount * 2 >= name.replaceAll(' ', '').length;
+  return isMostlyLetters && !isAddress(printedText) && !isAddressOrPhone(name) && !TRANSACTION_TEXT_PATTERN.test(name);
 }
 
-export function listHeaderNames(rows: Row[]): Candidate<string>[] {
-  const texts = rows.map((row) => row.text);
-  const rowKeys = texts.map(createFoldedKey);
-  const domainKeys = listDomains(texts).map(createFoldedKey);
-  const bodyHeight = computeMedian(rows.map(getRowHeight));
-  const header = texts.slice(0, MAX_HEADER_ROW_COUNT);
-  const addressIndex = header.findIndex(isContactText);
-  const transactionIndex = header.findIndex((t) => TRANSACTION_TEXT_PATTERN.test(t));
-  const headerTexts = listHeaderTexts(rows);
-  const first = headerTexts.find(({ name }) => name.length > 3 && !SENTENCE_PATTERN.test(name));
-  return headerTexts.map((headerText, index) => {
-    const { text, rowIndex, height } = headerText;
-    const next = headerTexts[index + 1];
-    const joins =
-      next?.rowIndex === rowIndex + 1 && isOnlyBusinessType(next.name) && !BUSINESS_TYPE_PATTERN.test(headerText.name);
-    const name = joins ? `${headerText.name} ${next.name}` : headerText.name;
-    const key = createFoldedKey(headerText.name);
-    const spelling = (next && matchKnownName(`${headerText.name} ${next.name}`)) ?? matchKnownName(name);
-    const others = rowKeys.flatMap((rowKey, i) =>
-      i !== rowIndex && key.length > 3 && rowKey.includes(key) ? [texts[i] ?? ''] : [],
-    );
-    const score = sumWeights(WEIGHTS, {
-      isKnown: spelling !== null,
-      isFirstName: headerText === first,
-      isLarge: height > bodyHeight * LARGE_TEXT_RATIO,
-      precedesAddress: rowIndex + (joins ? 2 : 1) === addressIndex,
-      isGreeted:
-        hasGreeting(text) || (hasGreeting(texts[rowIndex - 1] ?? '') && cleanName(texts[rowIndex - 1] ?? '') === ''),
-      hasBusinessType: BUSINESS_TYPE_PATTERN.test(text) || joins,
-      matchesDomain:
-        key.length > 3 &&
-        domainKeys.some((domain) => domain.includes(key) || (domain.length > 3 && key.startsWith(domain))),
-      isRepeated: others.some((other) => !isAddress(other)),
-      followsAddress: addressIndex >= 0 && rowIndex > addressIndex,
-      followsTransactionText: transactionIndex >= 0 && rowIndex >= transactionIndex && rowIndex > addressIndex,
-      isSentence: SENTENCE_PATTERN.test(name),
-      isShort: key.length <= 3,
-      startsInLowerCase: /^[a-z]/.test(name),
-      isCity: others.some(isAddress),
-      isOnlyBusinessType: isOnlyBusinessType(name),
-    });
-    return { value: spelling?.displayName ?? name, score: BASE_SCORE + score };
+/** True when `lower` is the second line of a name that `upper` begins. */
+function continuesName(upper: HeaderName, lower: HeaderName): boolean {
+  if (lower.firstRowIndex !== upper.lastRowIndex + 1) return false;
+  const joinedSpelling = matchKnownName(`${upper.name} ${lower.name}`);
+  if (joinedSpelling) return joinedSpelling !== upper.knownSpelling && joinedSpelling !== lower.knownSpelling;
+  if (isSentence(lower.name) || lower.name.toLowerCase().includes(upper.name.toLowerCase())) return false;
+  if (/(&|\b(and|of|the))$/i.test(upper.printedText) || /^(&|and\b)/i.test(lower.printedText)) return true;
+  if (BUSINESS_TYPE_PATTERN.test(upper.name) || /\d/.test(lower.printedText)) return false;
+  const isOneTitle =
+    Math.min(upper.heightRatio, lower.heightRatio) >= MIN_TITLE_HEIGHT_RATIO &&
+    Math.abs(1 - upper.heightRatio / lower.heightRatio) <= MAX_TITLE_HEIGHT_DIFFERENCE;
+  return isOnlyBusinessType(lower.name) || (isOneTitle && !upper.name.includes(' '));
+}
+
+function createHeaderName(printedText: string, rowIndex: number, heightRatio: number): HeaderName {
+  const name = cleanName(printedText);
+  const knownSpelling = matchKnownName(name);
+  return { name, printedText, firstRowIndex: rowIndex, lastRowIndex: rowIndex, heightRatio, knownSpelling };
+}
+
+/** Lists the possible names above the first price, top to bottom. A name printed on two rows is joined. */
+export function listHeaderNames(rows: Row[]): HeaderName[] {
+  const bodyHeight = computeMedian(rows.flatMap((row) => row.lines.map((line) => line.height)));
+  const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
+  const endIndex = topRows.findIndex(
+    ({ text }, index) => (index > 1 && PRICED_ROW_PATTERN.test(text)) || CUSTOMER_LABEL_PATTERN.test(text),
+  );
+  const names = (endIndex < 0 ? topRows : topRows.slice(0, endIndex)).flatMap((row, rowIndex) =>
+    splitColumns(row)
+      .filter(({ text }) => text.length <= MAX_NAME_LENGTH)
+      .map(({ text, height }) => createHeaderName(text, rowIndex, height / bodyHeight))
+      .filter(canBeName),
+  );
+
+  return names.map((upper, index) => {
+    const lower = names[index + 1];
+    if (!lower || !continuesName(upper, lower)) return upper;
+    const printedText = `${upper.printedText} ${lower.printedText}`;
+    return {
+      ...createHeaderName(printedText, upper.firstRowIndex, upper.heightRatio),
+      lastRowIndex: lower.lastRowIndex,
+    };
   });
 }

@@ -1,7 +1,7 @@
 const STATE =
   'A[LKZR]|C[AOT]|D[EC]|FL|GA|HI|I[DLNA]|K[SY]|LA|M[EDAINSOT]|N[EVHJMYCD]|[O0][HKR]|P[AR]|RI|S[CD]|T[NX]|UT|V[TA]|W[AVIY]';
 const STREET_TYPE =
-  'st|street|ave?|avenue|blvd|boulevard|rd|road|dr|drive|hwy|highway|pkwy|parkway|ln|lane|way|pike|plaza|pl|ct|court|route|rte|broadway|circle|trail';
+  'st|street|ave?|avenue|blvd|boulevard|rd|road|dr|drive|hwy|highway|pkwy|parkway|ln|lane|way|pike|plaza|plz|pl|sq|ct|court|route|rte|broadway|circle|trail';
 
 const ADDRESS_PATTERNS = [
   new RegExp(String.raw`^\W?\d.*\b(${STREET_TYPE})\b`, 'i'),
@@ -25,27 +25,62 @@ export const BUSINESS_TYPE_PATTERN = new RegExp(
     'market|grocery|foods|pharmacy|hardware|lumber|supply|supplies|liquor|boutique|nursery|florist|outlet',
     'car ?wash|automotive|motors|cleaners|printing|plumbing|electric|roofing|landscap|construction|rental|storage',
     'hotel|motel|resort|suites|parking|garage|company|studio|services|associates|consulting|insurance|realty',
-    String.raw`\b(bar|pub|deli|diner|bbq|tacos?|inn|mart|shop|shoppe|salon|spa|auto|tires?|house|club|taxi|inc|llc|llp|ltd|corp|co|group)\b`,
+    String.raw`\b(bar|gas|pub|deli|diner|bbq|tacos?|inn|mart|shop|shoppe|salon|spa|auto|tires?|house|club|taxi|inc|llc|llp|ltd|corp|co|group)\b`,
   ].join('|'),
   'i',
 );
 
+const FIELD_LABEL = [
+  'table|tab|store|station|seat|lane|pump|unit|room|location|terminal|register|reg|merchant|host|associate|guests?',
+  'bill|check|ticket|trans|date|time|phone|ph|account|member|page|item|sale|purchase|return|refund',
+  'paid|cash|visa|debit|credit|total|tax',
+].join('|');
+
 /** Field labels and document titles that are printed near the name. */
 export const TRANSACTION_TEXT_PATTERN = new RegExp(
   [
-    String.raw`^\W*(your )?(server|cashier|manager|mgr|host|clerk|operator|employee|associate|guests?|order(ed)?|check|chk|tbl|ticket|trans(action)?|terminal|merchant|register|reg|date|time|tel|telephone|phone|ph|fax|customer|account|member|page|qty|item|description|amount|sale|purchase|return|refund|paid|cash|visa|debit|credit|sub ?total|total|tax)(?![a-z])`,
-    String.raw`^\W*(table|tab|store|station|seat|lane|pump|unit|room|location|bill)\W*(no|id|number)?\W*(\d|$)`,
-    'receipt|invoice|statement|folio|duplicate|reprint|(customer|merchant|guest) ?copy|(bill(ed)?|ship|sold) ?to|manager|cashier',
-    String.raw`dine.?in\b|take.?out|carry.?out|drive.?thru|^\W*(to.?go|for here|eat.?in|pick.?up|delivery|welcome( ?to)?)\W*$`,
+    String.raw`^\W*(your )?(server|mgr|clerk|operator|employee|order(ed)?|chk|tbl|transaction|tel|telephone|fax|customer|qty|description|amount|sub ?total)(?![a-z])`,
+    String.raw`^\W*(${FIELD_LABEL})( ?(no|id|number|name|count|type|date|due|paid|card|sale))*[^a-z\d]*(\d|$)`,
+    'receipt|invoice|statement|duplicate|reprint|(customer|merchant|guest) ?copy|(bill(ed)?|ship|sold) ?to|a[nh]ager|cashier',
+    String.raw`^\W*(dine.?in|take.?out|carry.?out|drive.?thru|to.?go|for here|eat.?in|pick.?up|delivery|(guest )?folio|welcome( ?to)?)[^a-z]*$`,
     String.raw`\d:\d\d|\d/\d\d?/\d|\d[.,]\d\d\b|[a-z] ?: ?\w`,
   ].join('|'),
   'i',
 );
 
-/** Words of surveys, offers and greetings, which are rare in a name. */
-export const SENTENCE_PATTERN =
-  /thank|survey|feedback|chance|sweepstake|coupon|please|purchase|experience|everyday|prices|\b(you|your|our|we|us|win|visit|free|save|get|will|with|for|is|are|to|this|open|hours|back|see|code|days|within)\b/i;
+const PROMOTIONAL_WORD_PATTERN =
+  /thank|survey|feedback|chance|sweepstake|coupon|please|purchase|shopping$|prices|\b(you|your|we|visit|again|hours)\b/i;
+const FUNCTION_WORD_PATTERN =
+  /\b(our|us|win|free|save|get|will|with|for|or|is|are|to|this|open|back|see|have|within)\b/i;
+const MAX_SHORT_PHRASE_WORD_COUNT = 3;
+const MAX_NAME_WORD_COUNT = 7;
 
+const DESCRIPTOR_PATTERN = new RegExp(
+  String.raw`${BUSINESS_TYPE_PATTERN.source}|\b(and|the|italian|mexican|chinese|japanese|thai|indian|korean|vietnamese|asian|greek|mediterranean|american|authentic|family|fine|steak|food)\b`,
+  'gi',
+);
+
+/** True for "Mexican Restaurant" or "Bar & Grill", which describe a business without naming it. */
+export function isOnlyBusinessType(text: string): boolean {
+  return !/[a-z\d]{2}/i.test(text.replace(DESCRIPTOR_PATTERN, ' '));
+}
+
+export function isAddressOrPhone(text: string): boolean {
+  return isAddress(text) || PHONE_PATTERN.test(text);
+}
+
+function endsWithBusinessType(text: string): boolean {
+  return BUSINESS_TYPE_PATTERN.test(/ ([a-z]{3,})$/i.exec(text)?.[1] ?? '');
+}
+
+/** True for a street or a city line, but not for a name such as "5th Street Grill". */
 export function isAddress(text: string): boolean {
-  return ADDRESS_PATTERNS.some((pattern) => pattern.test(text));
+  return ADDRESS_PATTERNS.some((pattern) => pattern.test(text)) && !endsWithBusinessType(text);
+}
+
+/** True for the text of a survey, an offer or a slogan. */
+export function isSentence(text: string): boolean {
+  const wordCount = text.split(' ').length;
+  if (wordCount > MAX_NAME_WORD_COUNT || PROMOTIONAL_WORD_PATTERN.test(text)) return true;
+  return wordCount > MAX_SHORT_PHRASE_WORD_COUNT && FUNCTION_WORD_PATTERN.test(text) && !endsWithBusinessType(text);
 }

@@ -1,7 +1,7 @@
 import { selectCandidate, sumWeights } from '../candidates';
 
 const MIN_SCORE = 2;
-const WEIGHTS = { isMasked: 1, hasBrand: 2, hasAccountLabel: 1, isNearBrand: 1, hasLoyaltyLabel: -4 };
+const WEIGHTS = { isMasked: 1, hasCardLength: 1, hasBrand: 2, hasAccountLabel: 1, isNearBrand: 1, hasLoyaltyLabel: -4 };
 
 const BRAND = String.raw`visa|master ?card|\bmc\b|amex|american express|discover|debit|credit`;
 const BRAND_PATTERN = new RegExp(BRAND, 'i');
@@ -12,6 +12,7 @@ const LABELLED_NUMBER_PATTERN = new RegExp(
   String.raw`(?:${BRAND}|card|ending(?: in| with)?|last (?:4|four))[ :#([x*•.…-]{0,6}${LAST_FOUR}`,
   'i',
 );
+const FULL_MASK_PATTERN = /([x*•] ?){11}\d/i;
 const ACCOUNT_LABEL_PATTERN = /card|acct|account|ending/i;
 const LOYALTY_LABEL_PATTERN = /reward|member|loyal|gift|club|customer|phone|points|advantage|extra|plus|###-###-/i;
 
@@ -23,6 +24,7 @@ export function findCardLastFour(rows: string[]): string | null {
     if (value === undefined) return [];
     const score = sumWeights(WEIGHTS, {
       isMasked: maskedDigits !== undefined,
+      hasCardLength: FULL_MASK_PATTERN.test(text),
       hasBrand: BRAND_PATTERN.test(text),
       hasAccountLabel: ACCOUNT_LABEL_PATTERN.test(text),
       isNearBrand: rows.slice(Math.max(0, rowIndex - 2), rowIndex + 3).some((row) => BRAND_PATTERN.test(row)),

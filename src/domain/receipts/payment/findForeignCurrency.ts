@@ -26,7 +26,7 @@ const CODE_PATTERN = new RegExp(`(?<![A-Za-z])${CODE}(?![A-Za-z])`);
 const DOLLAR_PREFIX_PATTERN = /(?:^| )([A-Z]{1,3})\$ ?\d/;
 const TOTAL_ROW_PATTERN =
   /total|amount|balance|paid|charged|currency|prices|visa|mastercard|summe|betrag|montant|importe/i;
-const BARE_AMOUNT_ROW_PATTERN = /^([A-Z]{3} ?\$? ?[\d,.]+[.,]\d\d|\$?[\d,.]+[.,]\d\d ?[A-Z]{3})$/;
+const BARE_AMOUNT_ROW_PATTERN = /^\D{0,5}[\d,.]+[.,]\d\d\D{0,4}$/;
 const US_DOLLAR_AMOUNT_PATTERN = /(USD|US\$) ?\$? ?\d|\d ?USD/;
 
 /** Countries whose receipts print a plain "$" or no symbol. Both patterns must match. */
@@ -35,6 +35,10 @@ const COUNTRY_RULES: [code: string, taxPattern: RegExp, identifierPattern: RegEx
   ['MXN', /\bI\.?V\.?A\b/, /\bR\.?F\.?C\b|\bpesos\b/i],
   ['AUD', /\bGST\b/, /\bABN\b/],
 ];
+
+function canBeTotalRow(text: string): boolean {
+  return TOTAL_ROW_PATTERN.test(text) || BARE_AMOUNT_ROW_PATTERN.test(text);
+}
 
 function findCodeOnTotalRow(text: string): string | undefined {
   return CODE_PATTERN.exec(text)?.[1] ?? CODES_BY_DOLLAR_PREFIX[DOLLAR_PREFIX_PATTERN.exec(text)?.[1] ?? ''];
@@ -47,14 +51,14 @@ function findCodeBySymbol(rows: string[]): string | undefined {
   const dollarRowCount = listPricedRows('$').length;
   return Object.entries(CODES_BY_SYMBOL).find(([symbol]) => {
     const pricedRows = listPricedRows(symbol);
-    const isConfirmed = pricedRows.length > 2 || pricedRows.some((text) => TOTAL_ROW_PATTERN.test(text));
+    const isConfirmed = pricedRows.length > 2 || pricedRows.some(canBeTotalRow);
     return isConfirmed && pricedRows.length > dollarRowCount;
   })?.[1];
 }
 
 /** Returns the ISO 4217 code of the receipt's currency, or null when it was charged in US dollars. */
 export function findForeignCurrency(rows: string[]): string | null {
-  const totalRows = rows.filter((text) => TOTAL_ROW_PATTERN.test(text) || BARE_AMOUNT_ROW_PATTERN.test(text));
+  const totalRows = rows.filter(canBeTotalRow);
   const explicitCode = totalRows.map(findCodeOnTotalRow).find(Boolean) ?? findCodeBySymbol(rows);
   if (explicitCode) return explicitCode;
   if (totalRows.some((text) => US_DOLLAR_AMOUNT_PATTERN.test(text))) return null;

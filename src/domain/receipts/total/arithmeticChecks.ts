@@ -2,11 +2,12 @@ import type { LabelKind } from './classifyLabel';
 import { filterByKind, type PrintedAmount } from './listAmounts';
 
 const MAX_ADDEND_COUNT = 6;
+const MAX_SURCHARGE_RATIO = 0.5;
 const SURCHARGE_KINDS: LabelKind[] = ['tax', 'tip', 'fee'];
 const TENDER_KINDS: LabelKind[] = ['cash', 'change', 'cashBack'];
 
-/** `result` equals `base` plus the amounts printed between them. */
-export type PrintedSum = { base: PrintedAmount; result: PrintedAmount };
+/** `result` equals `base` plus `addends`, the amounts printed between them. */
+export type PrintedSum = { base: PrintedAmount; addends: PrintedAmount[]; result: PrintedAmount };
 
 function getSignedCents({ cents, isNegative, kind }: PrintedAmount): number {
   return isNegative || kind === 'discount' ? -cents : cents;
@@ -24,7 +25,9 @@ export function listPrintedSums(amounts: PrintedAmount[]): PrintedSum[] {
       const isLabelled = hasSurcharge || base.kind === 'subtotal' || base.kind === 'total';
       const isSum = addendCents !== 0 && base.cents + addendCents === result.cents;
       // A total that is printed twice is not an addend of itself, and a sum of taxes is not a total.
-      if (isLabelled && isSum && addendCents !== base.cents && base.kind !== 'tax') return [{ base, result }];
+      if (isLabelled && isSum && addendCents !== base.cents && base.kind !== 'tax') {
+        return [{ base, addends: precedingAmounts.slice(0, precedingAmounts.indexOf(base)), result }];
+      }
       addendCents += getSignedCents(base);
       hasSurcharge ||= SURCHARGE_KINDS.includes(base.kind);
     }
@@ -32,12 +35,23 @@ export function listPrintedSums(amounts: PrintedAmount[]): PrintedSum[] {
   });
 }
 
-/** Returns the last subtotal plus the taxes, tips and fees after it, or null when either is missing. */
+/** Returns the last subtotal plus the taxes, tips and fees after it, or null when they are missing or implausible. */
 export function computeTotalFromSubtotal(amounts: PrintedAmount[]): number | null {
   const subtotal = filterByKind(amounts, 'subtotal').at(-1);
   if (!subtotal) return null;
   const surcharges = filterByKind(amounts.slice(amounts.indexOf(subtotal)), ...SURCHARGE_KINDS);
-  return surcharges.length === 0 ? null : surcharges.reduce((sum, { cents }) => sum + cents, subtotal.cents);
+  const surchargeCents = surcharges.reduce((sum, { cents }) => sum + cents, 0);
+  const isPlausible = surchargeCents > 0 && surchargeCents <= subtotal.cents * MAX_SURCHARGE_RATIO;
+  return isPlausible ? subtotal.cents + surchargeCents : null;
+}
+
+/** Finds runs of total, amount tendered and change, which also hold where a label slipped to a neighboring row. */
+export function listTotalsBeforeTender(amounts: PrintedAmount[]): number[] {
+  return amounts.flatMap(({ cents }, index) => {
+    const [tendered, change] = amounts.slice(index + 1, index + 3);
+    if (!tendered || !change || filterByKind([tendered, change], ...TENDER_KINDS).length === 0) return [];
+    return tendered.cents - change.cents === cents ? [cents] : [];
+  });
 }
 
 /** Returns the amount tendered minus the change, or null when either is missing. */

@@ -31,7 +31,8 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
   ['informational', /(previous|prior|last)(payment|bill|statement)|numberof|itemssold|totalgallons|taxable|eligible/],
   ['cashBack', /cashback/],
   ['change', /^(your|cash|total)?change|changedue|change$|^chng/],
-  ['finalTotal', /total(incl|with|after)|grandtotal|finaltotal|total(amount)?(paid|charged)/],
+  ['finalTotal', /total(incl|taxincl|with|wtax|wtip|after)|grandtotal|finaltotal|total(amount)?(paid|charged)/],
+  ['total', /^totalcharges/],
   ['discount', /saving|saved|yousave|discount|coupon|promo/],
   [
     'subtotal',
@@ -39,12 +40,12 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
   ],
   ['tip', /^(add|added|total|plus|card)?tips?(amount|amt|added|paid|total)?$|gratuit/],
   ['tax', /tax(?!i)|^(vat|gst|hst|tx)$/],
-  ['fee', /fees?$|surcharge|(service|svc|delivery)(charge|chg)|shipping|freight/],
-  ['cash', /cash(?!less|ier)|^(total|amount|amt)?tender/],
+  ['fee', /(?<!cof)fees?$|surcharge|(service|svc|delivery)(charge|chg)|shipping|freight/],
+  ['cash', /cash(?!less|ier|ew|mere)|^(total|amount|amt)?tender/],
   ['amountDue', /(amount|amt|total|balance|bal|payment)due|balance|^bal$|^due$|pleasepay|paythis|topay|youowe/],
   ['total', /total|^tot$|^totl|ttl$/],
   ['payment', /visa|master|amex|americanexpress|discover|credit|debit|^mc|card$|cashless|(apple|google)pay|paypal/],
-  ['payment', /amount|^amt|payment|paid|purchase|sale$|^charged?$|^usd$|approved|^refund/],
+  ['payment', /amount|^amt|amt$|payment|paid|purchase|sale$|^charged?$|^usd$|approved|^refund/],
   ['orderType', /^(dinein|eatin|takeout|carryout|togo|drivethru|forhere)$/],
 ];
 

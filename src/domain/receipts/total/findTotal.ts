@@ -1,6 +1,12 @@
 import { MAX_AMOUNT_CENTS } from '../../money/amounts';
-import { selectCandidate, type Selection, sumWeights } from '../candidates';
-import { computeTotalFromChange, computeTotalFromSubtotal, listPrintedSums, type PrintedSum } from './arithmeticChecks';
+import { type Candidate, selectCandidate, type Selection, sumWeights } from '../candidates';
+import {
+  computeTotalFromChange,
+  computeTotalFromSubtotal,
+  listPrintedSums,
+  listTotalsBeforeTender,
+  type PrintedSum,
+} from './arithmeticChecks';
 import type { LabelKind } from './classifyLabel';
 import { filterByKind, type PrintedAmount } from './listAmounts';
 
@@ -17,12 +23,15 @@ const WEIGHTS = {
   hasSubtotalLabel: 0.5,
   isExactCash: 1.5,
   isPrintedSum: 4,
-  equalsSubtotalPlusSurcharges: 2,
+  equalsSubtotalPlusSurcharges: 3,
   equalsTenderedMinusChange: 4,
   isRepeated: 0.75,
+  isRepeatedPayment: 1.5,
   isLargest: 1,
+  isOnlyAmount: 3,
+  isAddend: -4,
   isOnlyComponent: -2,
-  isUnprinted: -1.5,
+  isUnprinted: -0.5,
 };
 
 function groupKindsByCents(amounts: PrintedAmount[]): Map<number, LabelKind[]> {
@@ -35,9 +44,13 @@ function groupKindsByCents(amounts: PrintedAmount[]): Map<number, LabelKind[]> {
   return kindsByCents;
 }
 
-function scoreAmounts(amounts: PrintedAmount[], sums: PrintedSum[]): { value: number; score: number }[] {
+function scoreAmounts(amounts: PrintedAmount[], sums: PrintedSum[]): Candidate<number>[] {
   const kindsByCents = groupKindsByCents(amounts);
   const sumResults = new Set(sums.map(({ result }) => result.cents));
+  const addends = new Set(
+    sums.flatMap((sum) => sum.addends.map(({ cents }) => cents).filter((cents) => cents < sum.base.cents)),
+  );
+  const totalsBeforeTender = new Set(listTotalsBeforeTender(amounts));
   const totalFromSubtotal = computeTotalFromSubtotal(amounts);
   const totalFromChange = computeTotalFromChange(amounts);
   const largestCents = amounts.reduce(
@@ -59,10 +72,14 @@ function scoreAmounts(amounts: PrintedAmount[], sums: PrintedSum[]): { value: nu
         isExactCash: kinds.includes('cash') && totalFromChange === null,
         isPrintedSum: sumResults.has(cents),
         equalsSubtotalPlusSurcharges: cents === totalFromSubtotal,
-        equalsTenderedMinusChange: cents === totalFromChange,
+        equalsTenderedMinusChange: cents === totalFromChange || totalsBeforeTender.has(cents),
         isRepeated: kinds.length > 1,
+        isRepeatedPayment: kinds.length > 2 && kinds.includes('payment'),
+        isOnlyAmount: kindsByCents.size === 1 && !kinds.includes('tax') && !kinds.includes('subtotal'),
         isLargest: cents === largestCents,
-        isOnlyComponent: kinds.length > 0 && kinds.every((kind) => COMPONENT_KINDS.includes(kind)),
+        isAddend: addends.has(cents) && !sumResults.has(cents),
+        isOnlyComponent:
+          !sumResults.has(cents) && kinds.length > 0 && kinds.every((kind) => COMPONENT_KINDS.includes(kind)),
         isUnprinted: kinds.length === 0,
       });
       return { value: cents, score };
@@ -79,7 +96,9 @@ function findFinalCents(cents: number, amounts: PrintedAmount[], sums: PrintedSu
       .filter(({ base, result }) => base.cents === cents && result.cents > cents)
       .map(({ result }) => result.cents),
   ];
-  return adjustedTotals.find((adjustedCents) => printedTotals.has(adjustedCents)) ?? cents;
+  const [finalCents = cents, ...alternatives] = new Set(adjustedTotals.filter((total) => printedTotals.has(total)));
+  // Several tipped totals are suggestions.
+  return alternatives.length === 0 ? finalCents : cents;
 }
 
 /** Selects the amount that was paid, in cents: with any printed tip, and without cash back. */

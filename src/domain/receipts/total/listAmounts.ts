@@ -19,8 +19,7 @@ function matchAmounts(text: string): AmountMatch[] {
     const [printed, dollars = '', fraction] = match;
     const endIndex = match.index + printed.length;
     const isNegative =
-      /(?<!-)[-−(](\$ ?)?$|(?<!-)- \$$/.test(text.slice(0, match.index)) ||
-      /^(-(?!-)| ?CR\b)/.test(text.slice(endIndex));
+      /(?<!-)[-−(](\$ ?)?$/.test(text.slice(0, match.index)) || /^(-(?!-)| ?CR\b)/.test(text.slice(endIndex));
     return { cents: Number(dollars.replace(/\D/g, '') + fraction), isNegative, startIndex: match.index, endIndex };
   });
 }
@@ -34,7 +33,7 @@ function matchIrregularAmount(text: string): AmountMatch[] {
 
 /** A row such as "18%: Tip 3.60 Total 23.60" shows what could be paid, not what was. */
 function isTipSuggestion(text: string, amountCount: number): boolean {
-  return /(?<![\d.])(1[058]|2[025]|30)(\.0+)? ?%/.test(text) && (amountCount > 1 || /^\W*\d|total/i.test(text));
+  return /(?<![\d.])([12]\d|30)(\.0+)? ?%/.test(text) && (amountCount > 1 || /^\W*\d|total/i.test(text));
 }
 
 /** Finds the label of an amount that is alone on its row: the row above or, failing that, below. */

@@ -1,0 +1,75 @@
+import { findDate } from './findDate';
+
+const TODAY = '2026-12-31';
+
+test.each([
+  '03/04/2026',
+  '3/4/26',
+  '03-04-26',
+  '03.04.2026',
+  '2026-03-04',
+  '2026/03/04',
+  '2026-03-04T09:30:00',
+  'March 4, 2026',
+  'March 4th, 2026',
+  'Mar. 4 2026',
+  "Mar04'26 01:13PM",
+  'Mar0426 01:13PM',
+  '4-Mar-2026',
+  '04MAR26',
+  '4 March 2026',
+  'Wed Mar 4 20:49:53 2026',
+  '03/04/202612:30PM',
+  '03/04/20261:30PM',
+  '03/04/2612:30',
+  '03/04/26 20:15',
+  'O3/O4/2O26',
+  '03/ 04/ 2026',
+  '12:3003/04/2026',
+  '03/0472026 12:30',
+])('reads "%s" as March 4, 2026', (row) => {
+  expect(findDate([row], TODAY, false)).toEqual({ proposed: '2026-03-04', runnerUps: [] });
+});
+
+test.each([
+  'March 2026',
+  'Mar 2026 10:30',
+  '03/2026',
+  '10/2026',
+  'March 4',
+  'Mar 4 10:30',
+  'Exp 12/26',
+  '02/30/2026',
+  '360-10-12-26',
+  '1/2 PT 10/12',
+  '01/01/2027',
+])('proposes nothing for "%s"', (row) => {
+  expect(findDate([row], TODAY, false).proposed).toBeNull();
+});
+
+test.each([
+  ['a return deadline', ['Return by 06/02/2026', '03/04/2026']],
+  ['a deadline under its label', ['Policy expires on', '06/02/2026', '03/04/2026']],
+  ['a due date', ['Due date: 04/03/2026', 'Invoice date: 03/04/2026']],
+  ['a due date on the same row', ['Due 04/03/2026 Date 03/04/2026']],
+  ['an arrival date', ['Arrival 03/01/2026', 'Departure 03/04/2026']],
+  ['a billing period', ['Feb 1, 2026 - Feb 28, 2026', 'March 4, 2026']],
+])('prefers the transaction date to %s', (_, rows) => {
+  expect(findDate(rows, TODAY, false).proposed).toBe('2026-03-04');
+});
+
+test('only offers a deadline that is the sole date', () => {
+  expect(findDate(['Return by 06/02/2026'], TODAY, false)).toEqual({ proposed: null, runnerUps: ['2026-06-02'] });
+});
+
+test('never reads a US receipt day first', () => {
+  expect(findDate(['25/03/2026'], TODAY, false).proposed).toBeNull();
+});
+
+test('reads an unambiguous foreign date day first', () => {
+  expect(findDate(['25/03/2026'], TODAY, true).proposed).toBe('2026-03-25');
+});
+
+test('offers both readings of an ambiguous foreign date', () => {
+  expect(findDate(['03/04/2026'], TODAY, true)).toEqual({ proposed: null, runnerUps: ['2026-03-04', '2026-04-03'] });
+});
