@@ -10,7 +10,7 @@ export const AMBIGUOUS_NAMES = [
   'Village Inn', 'Woodcraft', 'Yelp', 'Zara', 'Zoom',
 ];
 
-/** Bank abbreviations, slogans and survey sites, by the merchant that they identify. They are never displayed. */
+/** Bank abbreviations, slogans, loyalty programs and survey sites, by merchant. They are never displayed. */
 export const MERCHANT_ALIASES: Record<string, string[]> = {
   Amazon: ['AMZN', 'Amazon Mktpl', 'Amazon Mktplace', 'Amazon Marketplace', 'Amazon Prime', 'Amazon Business'],
   'American Airlines': ['American Air'],
@@ -34,7 +34,7 @@ export const MERCHANT_ALIASES: Record<string, string[]> = {
   Publix: ['Where shopping is a pleasure'],
   'Southwest Airlines': ['Southwes'],
   'Taco Bell': ['tellthebell'],
-  Target: ['Expect more. Pay less.', 'informtarget'],
+  Target: ['Expect more. Pay less.', 'informtarget', 'Target Circle', 'Target RedCard', 'Target Run'],
   Walmart: ['Save money. Live better.', 'Always low prices', 'WM Supercenter'],
   "Wendy's": ['talktowendys', 'wendyswantstoknow'],
   'Whole Foods Market': ['WHOLEFDS', "America's healthiest grocery store"],

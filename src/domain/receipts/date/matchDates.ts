@@ -41,6 +41,7 @@ const US_FORMATS = [
 ];
 const DAY_FIRST_FORMAT = createFormat(String.raw`(?<![\d/.-])(\d\d?)[/.-](\d\d?)[/.-]${YEAR}`, 'dmy');
 const NOISY_DATE_PATTERN = /[\dOoIl]{1,2}\/[\dOoDQIilZSB]{1,2}\/[\dOoIilZSB]{2}(?:[\dOoIilZSB]{2}(?![a-z]))?/g;
+const NOISY_NUMBER_PATTERN = /\b(?=[OoIlSB]{0,3}\d)[\dOoIlSB]{2,6}\b/g;
 
 function parseMonth(text: string): number {
   return /^\d+$/.test(text) ? Number(text) : MONTH_KEYS.indexOf(foldSimilarGlyphs(text.slice(0, 3).toLowerCase())) + 1;
@@ -60,7 +61,7 @@ function matchFormat(text: string, { pattern, order, isReliable }: DateFormat): 
 /** Lists the complete dates in `text`. A numeric date is month first, and also day first if `allowsDayFirst`. */
 export function matchDates(text: string, allowsDayFirst: boolean): DateMatch[] {
   if (!/\d/.test(text)) return [];
-  const restoredText = text.replace(NOISY_DATE_PATTERN, restoreDigits);
+  const restoredText = text.replace(NOISY_DATE_PATTERN, restoreDigits).replace(NOISY_NUMBER_PATTERN, restoreDigits);
   const formats = allowsDayFirst ? [...US_FORMATS, DAY_FIRST_FORMAT] : US_FORMATS;
   return formats.flatMap((format) => matchFormat(restoredText, format));
 }

@@ -1,6 +1,7 @@
 const GREETING_PATTERN =
-  /^.{0,12}?([wuvh]e[l1i] ?c[o0][mn]e ?t[o0]|thanks? ?(you)? ?f[o0]r ?(shopping|dining|choosing|visiting|eating|coming|stopping|staying|riding)( ?(at|with|to|by)\b)?)/i;
-const STORE_NUMBER_PATTERN = /(\b(store|unit|no\.?|location) ?)?#.*$|\b(store|unit|no\.) ?\d+.*$| \d{3,}$/i;
+  /^.{0,12}?([wuvh]e[l1i] ?c[o0][mn]e ?t[o0]|thanks? ?(you)? ?f[o0]r ?(shopping|dining|choosing|visiting|eating|coming|stopping|staying)( ?(at|with|to|by)\b)?)/i;
+const STORE_NUMBER_PATTERN =
+  /(\b(store|unit|no\.?|location) ?)?#.*$|\b(store|unit|no\.) ?\d+.*$|( |(?<=[a-z]{4}))\d{3,}$/i;
 const LOCATION_SUFFIX_PATTERN = / [-–|@] .*$| \(.*$/;
 const LEGAL_SUFFIX_PATTERN = /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i;
 

@@ -38,6 +38,16 @@ test.each([
   ['a garbled logo', [{ text: 'Jvnlpr', scale: 3 }, 'Juniper Cafe']],
   ['a name on two rows', ['JUNIPER', 'CAFE']],
   ['a slogan', ['Juniper Cafe', 'Good food is good for the soul']],
+  ['a written date', ['Paid on March 4, 2026', 'Juniper Cafe']],
+  ['a town that shares a name with a chain', ['Juniper Cafe', 'Burlington']],
+  ['a delivery service', ['Juniper Cafe', 'DoorDash']],
+  [
+    'the customer in a second column',
+    [
+      ['Juniper Cafe', 'Bill to'],
+      ['Suite 4', 'Costco'],
+    ],
+  ],
   ['a document title', [['Juniper Cafe', 'INVOICE']]],
   ['a greeting on its own row', ['Welcome to', 'Juniper Cafe']],
 ])('finds the name in a header with %s', (_, header) => {

@@ -20,7 +20,7 @@ const COLUMN_GAP_IN_CHARACTERS = 3;
 const MIN_TITLE_HEIGHT_RATIO = 1.3;
 const MAX_TITLE_HEIGHT_DIFFERENCE = 0.15;
 const PRICED_ROW_PATTERN = /(?<![\d.])\d+\.\d\d( ?[A-Z])?$/;
-const CUSTOMER_LABEL_PATTERN = /^(bill(ed)?|ship|sold|deliver) ?to\b/i;
+const CUSTOMER_LABEL_PATTERN = /\b(bill(ed)?|ship|sold|deliver) ?to\b/i;
 
 /** Text near the top that could be the merchant's name. */
 export type HeaderName = {
@@ -76,12 +76,13 @@ function createHeaderName(printedText: string, rowIndex: number, heightRatio: nu
   return { name, printedText, firstRowIndex: rowIndex, lastRowIndex: rowIndex, heightRatio, knownSpelling };
 }
 
-/** Lists the possible names above the first price, top to bottom. A name printed on two rows is joined. */
+/** Lists the possible names above the first price and the customer's address. A name on two rows is joined. */
 export function listHeaderNames(rows: Row[]): HeaderName[] {
   const bodyHeight = computeMedian(rows.flatMap((row) => row.lines.map((line) => line.height)));
   const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
   const endIndex = topRows.findIndex(
-    ({ text }, index) => (index > 1 && PRICED_ROW_PATTERN.test(text)) || CUSTOMER_LABEL_PATTERN.test(text),
+    ({ text }, index) =>
+      (index > 1 && PRICED_ROW_PATTERN.test(text)) || CUSTOMER_LABEL_PATTERN.test(topRows[index - 1]?.text ?? ''),
   );
   const names = (endIndex < 0 ? topRows : topRows.slice(0, endIndex)).flatMap((row, rowIndex) =>
     splitColumns(row)

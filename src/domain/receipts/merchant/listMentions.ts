@@ -2,7 +2,7 @@ import { getMerchantIndex, type MerchantSpelling, splitNameWords } from '../../m
 import type { Candidate } from '../candidates';
 import { cleanName, hasGreeting } from './cleanName';
 import { createFoldedKey, listEmbeddedSpellings, matchKnownName } from './matchKnownMerchant';
-import { isAddress, isSentence, TRANSACTION_TEXT_PATTERN } from './textPatterns';
+import { isAddress, isSentence, THIRD_PARTY_PATTERN, TRANSACTION_TEXT_PATTERN } from './textPatterns';
 
 const SCORES = {
   greetedChain: 9,
@@ -19,9 +19,6 @@ const MIN_WORD_LENGTH = 3;
 
 const PRICE_PATTERN = /\d[.,]\d\d(?!\d)/;
 const DOMAIN_PATTERN = /(?<![a-z\d-])([a-z\d-]{2,40}) ?[.,] ?(?:c[o0]m|net|org|biz)(?![a-z]{2}|e\b)/g;
-/** Sites and services that other merchants' receipts advertise. */
-const THIRD_PARTY_PATTERN =
-  /^(facebook|instagram|twitter|linkedin|yelp|google|apple$|gmail|yahoo|hotmail|outlook|aol|doordash|grubhub|postmates|uber|toasttab|clover|squareup|stripe|paypal|shopify|quickbooks|intuit)/i;
 
 export type Mention = Candidate<string> & { isChain: boolean };
 

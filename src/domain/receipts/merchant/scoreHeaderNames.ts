@@ -1,3 +1,4 @@
+import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { type Candidate, sumWeights } from '../candidates';
 import { cleanName, hasGreeting } from './cleanName';
 import { type HeaderName, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
@@ -8,6 +9,7 @@ import {
   isAddressOrPhone,
   isOnlyBusinessType,
   isSentence,
+  THIRD_PARTY_PATTERN,
   TRANSACTION_TEXT_PATTERN,
 } from './textPatterns';
 
@@ -33,12 +35,22 @@ const WEIGHTS = {
   startsInLowerCase: -1.5,
   isShort: -2,
   followsAddress: -2.5,
-  isCity: -3,
+  isStreet: -2.5,
   isOnlyBusinessType: -3,
   isSecondLine: -3,
   isRestatedBelow: -3.5,
+  isCity: -4,
   isSentence: -4,
 };
+
+function isStreetAddress(text: string): boolean {
+  return /^\d/.test(text) && isAddress(text);
+}
+
+/** Below another name, "Ross" is more likely a server and "DoorDash" an order type. */
+function isDistinctive({ displayName, isAmbiguous }: MerchantSpelling): boolean {
+  return !isAmbiguous && !THIRD_PARTY_PATTERN.test(displayName);
+}
 
 /** OCR garbles or splits a logo, so the plain text that repeats it is the better reading. */
 function restatesLogo(logo: HeaderName, other: HeaderName): boolean {
@@ -56,7 +68,7 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
   const headerRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
   const firstName = names.find(({ name }) => name.length >= MIN_DISTINCTIVE_KEY_LENGTH && !isSentence(name));
   const addressIndex = headerRows.findIndex(isAddressOrPhone);
-  const streetIndex = headerRows.findIndex((text) => /^\d/.test(text) && isAddress(text));
+  const streetIndex = headerRows.findIndex(isStreetAddress);
   const transactionIndex = headerRows.findIndex((text) => TRANSACTION_TEXT_PATTERN.test(text));
 
   return names.map((headerName, index) => {
@@ -70,7 +82,7 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
     const precedesAddress = [addressIndex, streetIndex].includes(lastRowIndex + 1);
     const isAboveAddress = precedesAddress || firstRowIndex <= addressIndex;
     const score = sumWeights(WEIGHTS, {
-      isKnown: knownSpelling !== null,
+      isKnown: knownSpelling !== null && (index === 0 || headerName === firstName || isDistinctive(knownSpelling)),
       isGreeted:
         hasGreeting(printedText) || (isAboveAddress && hasGreeting(previousRow) && cleanName(previousRow) === ''),
       matchesDomain: !isShort && domainKeys.some((domainKey) => domainKey.includes(key) || key.startsWith(domainKey)),
@@ -85,7 +97,8 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
       startsInLowerCase: /^[a-z]/.test(name),
       isShort,
       followsAddress: !isAboveAddress && addressIndex >= 0 && !hasGreeting(printedText),
-      isCity: repetitions.some(isAddress),
+      isStreet: repetitions.some(isStreetAddress),
+      isCity: repetitions.some((text) => isAddress(text) && createFoldedKey(text).startsWith(key)),
       isOnlyBusinessType: isOnlyBusinessType(name),
       isSecondLine:
         names[index - 1]?.firstRowIndex !== firstRowIndex && names[index - 1]?.lastRowIndex === firstRowIndex,

@@ -17,6 +17,10 @@ const ADDRESS_PATTERNS = [
 export const PHONE_PATTERN = /(?<!\d)\(? ?\d{3} ?[)/.-]{0,2} ?\d{3} ?[.-]? ?\d{4}(?!\d)/;
 export const WEB_ADDRESS_PATTERN = /www|https?:|@\w|\. ?(com|net|org|biz)\b/i;
 
+/** Sites and services that other merchants' receipts advertise. */
+export const THIRD_PARTY_PATTERN =
+  /^(facebook|instagram|twitter|linkedin|yelp|google|apple$|gmail|yahoo|hotmail|outlook|aol|doordash|grubhub|postmates|uber|toasttab|clover|squareup|stripe|paypal|shopify|quickbooks|intuit)/i;
+
 /** Words that say what kind of business a name belongs to. The longer ones may be joined to another word. */
 export const BUSINESS_TYPE_PATTERN = new RegExp(
   [
@@ -39,10 +43,11 @@ const FIELD_LABEL = [
 /** Field labels and document titles that are printed near the name. */
 export const TRANSACTION_TEXT_PATTERN = new RegExp(
   [
-    String.raw`^\W*(your )?(server|mgr|clerk|operator|employee|order(ed)?|chk|tbl|transaction|tel|telephone|fax|customer|qty|description|amount|sub ?total)(?![a-z])`,
+    String.raw`^\W*(your )?(date|server|mgr|clerk|operator|employee|order(ed)?|chk|tbl|transaction|tel|telephone|fax|customer|qty|description|amount|sub ?total)(?![a-z])`,
     String.raw`^\W*(${FIELD_LABEL})( ?(no|id|number|name|count|type|date|due|paid|card|sale))*[^a-z\d]*(\d|$)`,
     'receipt|invoice|statement|duplicate|reprint|(customer|merchant|guest) ?copy|(bill(ed)?|ship|sold) ?to|a[nh]ager|cashier',
     String.raw`^\W*(dine.?in|take.?out|carry.?out|drive.?thru|to.?go|for here|eat.?in|pick.?up|delivery|(guest )?folio|welcome( ?to)?)[^a-z]*$`,
+    String.raw`\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? \d\d?\b`,
     String.raw`\d:\d\d|\d/\d\d?/\d|\d[.,]\d\d\b|[a-z] ?: ?\w`,
   ].join('|'),
   'i',

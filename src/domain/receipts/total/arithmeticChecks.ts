@@ -41,7 +41,7 @@ export function computeTotalFromSubtotal(amounts: PrintedAmount[]): number | nul
   if (!subtotal) return null;
   const surcharges = filterByKind(amounts.slice(amounts.indexOf(subtotal)), ...SURCHARGE_KINDS);
   const surchargeCents = surcharges.reduce((sum, { cents }) => sum + cents, 0);
-  const isPlausible = surchargeCents > 0 && surchargeCents <= subtotal.cents * MAX_SURCHARGE_RATIO;
+  const isPlausible = surcharges.length > 0 && surchargeCents <= subtotal.cents * MAX_SURCHARGE_RATIO;
   return isPlausible ? subtotal.cents + surchargeCents : null;
 }
 

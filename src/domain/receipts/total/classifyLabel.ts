@@ -44,7 +44,10 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
   ['cash', /cash(?!less|ier|ew|mere)|^(total|amount|amt)?tender/],
   ['amountDue', /(amount|amt|total|balance|bal|payment)due|balance|^bal$|^due$|pleasepay|paythis|topay|youowe/],
   ['total', /total|^tot$|^totl|ttl$/],
-  ['payment', /visa|master|amex|americanexpress|discover|credit|debit|^mc|card$|cashless|(apple|google)pay|paypal/],
+  [
+    'payment',
+    /visa|master|amex|americanexpress|discover|credit|debit|^mc|card$|tend$|cashless|(apple|google)pay|paypal/,
+  ],
   ['payment', /amount|^amt|amt$|payment|paid|purchase|sale$|^charged?$|^usd$|approved|^refund/],
   ['orderType', /^(dinein|eatin|takeout|carryout|togo|drivethru|forhere)$/],
 ];

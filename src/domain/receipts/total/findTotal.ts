@@ -9,6 +9,7 @@ import {
 } from './arithmeticChecks';
 import type { LabelKind } from './classifyLabel';
 import { filterByKind, type PrintedAmount } from './listAmounts';
+import { realignLabels } from './realignLabels';
 
 const MIN_SCORE = 2;
 const TOTAL_KINDS: LabelKind[] = ['finalTotal', 'total', 'amountDue', 'payment'];
@@ -29,6 +30,7 @@ const WEIGHTS = {
   isRepeatedPayment: 1.5,
   isLargest: 1,
   isOnlyAmount: 3,
+  isAlsoDiscount: -2,
   isAddend: -4,
   isOnlyComponent: -2,
   isUnprinted: -0.5,
@@ -77,6 +79,7 @@ function scoreAmounts(amounts: PrintedAmount[], sums: PrintedSum[]): Candidate<n
         isRepeatedPayment: kinds.length > 2 && kinds.includes('payment'),
         isOnlyAmount: kindsByCents.size === 1 && !kinds.includes('tax') && !kinds.includes('subtotal'),
         isLargest: cents === largestCents,
+        isAlsoDiscount: kinds.includes('discount'),
         isAddend: addends.has(cents) && !sumResults.has(cents),
         isOnlyComponent:
           !sumResults.has(cents) && kinds.length > 0 && kinds.every((kind) => COMPONENT_KINDS.includes(kind)),
@@ -86,11 +89,14 @@ function scoreAmounts(amounts: PrintedAmount[], sums: PrintedSum[]): Candidate<n
     });
 }
 
-/** Returns the printed total that adds a tip or a fee to `cents`, or that leaves out cash back. Else `cents`. */
+/** Adds a tip or a fee to `cents`, or subtracts cash back, if the receipt confirms the result. */
 function findFinalCents(cents: number, amounts: PrintedAmount[], sums: PrintedSum[]): number {
+  const [cashBack] = filterByKind(amounts, 'cashBack');
+  if (cashBack && cents - cashBack.cents === computeTotalFromSubtotal(amounts)) return cents - cashBack.cents;
+
   const printedTotals = new Set(filterByKind(amounts, ...TOTAL_KINDS).map((amount) => amount.cents));
   const adjustedTotals = [
-    ...filterByKind(amounts, 'cashBack').map((cashBack) => cents - cashBack.cents),
+    ...(cashBack ? [cents - cashBack.cents] : []),
     ...filterByKind(amounts, 'tip').map((tip) => cents + tip.cents),
     ...sums
       .filter(({ base, result }) => base.cents === cents && result.cents > cents)
@@ -103,7 +109,7 @@ function findFinalCents(cents: number, amounts: PrintedAmount[], sums: PrintedSu
 
 /** Selects the amount that was paid, in cents: with any printed tip, and without cash back. */
 export function findTotal(printedAmounts: PrintedAmount[]): Selection<number> {
-  const amounts = printedAmounts.filter(({ cents, kind }) => cents > 0 && kind !== 'informational');
+  const amounts = realignLabels(printedAmounts).filter(({ cents, kind }) => cents > 0 && kind !== 'informational');
   const sums = listPrintedSums(amounts);
   const candidates = scoreAmounts(amounts, sums).filter(({ score }) => score > 0);
   const { proposed } = selectCandidate(candidates, MIN_SCORE);

@@ -33,6 +33,7 @@ function matchIrregularAmount(text: string): AmountMatch[] {
 
 /** A row such as "18%: Tip 3.60 Total 23.60" shows what could be paid, not what was. */
 function isTipSuggestion(text: string, amountCount: number): boolean {
+  if (amountCount === 2 && /tip.*total/i.test(text)) return true;
   return /(?<![\d.])([12]\d|30)(\.0+)? ?%/.test(text) && (amountCount > 1 || /^\W*\d|total/i.test(text));
 }
 
