@@ -1,6 +1,7 @@
-import { type Zippable, zipSync } from 'fflate';
+import { unzipSync, type Zippable, zipSync } from 'fflate';
 import type { FileStorage } from '../../src/services/fileStorage';
-import type { ZipArchiver } from '../../src/services/zipArchiver';
+import type { ZipArchiver, ZipEntry } from '../../src/services/zipArchiver';
+import { createParentDirectory } from './fileTree';
 
 export function createFakeZipArchiver(fileStorage: FileStorage): ZipArchiver {
   async function readTree(directoryUri: string, signal?: AbortSignal): Promise<Zippable> {
@@ -15,6 +16,27 @@ export function createFakeZipArchiver(fileStorage: FileStorage): ZipArchiver {
   return {
     async zipDirectory(directoryUri, zipUri, { signal, onProgress } = {}) {
       await fileStorage.writeFile(zipUri, zipSync(await readTree(directoryUri, signal), { level: 1 }));
+      onProgress?.(1);
+    },
+
+    async listEntries(zipUri) {
+      const entries: ZipEntry[] = [];
+      unzipSync(await fileStorage.readFile(zipUri), {
+        filter({ name, originalSize }) {
+          entries.push({ path: name, sizeBytes: originalSize, isDirectory: name.endsWith('/') });
+          return false;
+        },
+      });
+      return entries;
+    },
+
+    async extractArchive(zipUri, directoryUri, { onProgress } = {}) {
+      const files = unzipSync(await fileStorage.readFile(zipUri), { filter: ({ name }) => !name.endsWith('/') });
+      for (const [path, bytes] of Object.entries(files)) {
+        const uri = `${directoryUri}/${path.split('/').map(encodeURIComponent).join('/')}`;
+        await createParentDirectory(fileStorage, uri);
+        await fileStorage.writeFile(uri, bytes);
+      }
       onProgress?.(1);
     },
   };
