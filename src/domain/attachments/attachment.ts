@@ -16,6 +16,12 @@ export const attachmentSchema = recordMetadataSchema.extend({
   captureId: idSchema,
   pageIndex: z.int().nonnegative(),
   type: z.enum(['image', 'pdf', 'audio', 'other']),
+  /** The name of an imported file. Null for a scan, a library photo or a voice memo. */
+  fileName: z.string().nullable(),
+  /** Why the file can be neither shown nor read. Such a file is stored unchanged. */
+  problem: z.enum(['empty', 'damaged', 'passwordProtected', 'unknownType']).nullable(),
+  /** Set for a voice memo. */
+  durationMs: z.int().nonnegative().nullable(),
   filePath: storedPathSchema,
   thumbnailPath: storedPathSchema.nullable(),
   sizeBytes: z.int().nonnegative(),

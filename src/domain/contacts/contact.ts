@@ -10,3 +10,6 @@ export const contactSchema = recordMetadataSchema.extend({
   note: z.string(),
 });
 export type Contact = z.infer<typeof contactSchema>;
+
+/** What a business card or the system picker supplies. An unknown field is the empty string. */
+export type ContactDetails = Pick<Contact, 'name' | 'company' | 'phone' | 'email'>;

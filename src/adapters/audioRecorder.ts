@@ -1,0 +1,37 @@
+import { AudioModule, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import type { AudioRecorder } from '../services/audioRecorder';
+
+// Mono AAC in .m4a, about 0.5 MB a minute. The constructor takes the iOS options at the top level.
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  ...RecordingPresets.HIGH_QUALITY.ios,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+};
+
+export const audioRecorder: AudioRecorder = {
+  async startRecording() {
+    if (!(await requestRecordingPermissionsAsync()).granted) return null;
+    // iOS rejects allowsRecording without playsInSilentMode.
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    await recorder.prepareToRecordAsync();
+    // A reset of the system's media services points the recorder at a new, empty file, so the URI is read now.
+    const { uri } = recorder;
+    if (uri === null) throw new Error('recorder.uri must be set after prepareToRecordAsync, got null');
+    recorder.record();
+
+    return {
+      getStatus() {
+        const { isRecording, durationMillis } = recorder.getStatus();
+        return { isRecording, durationMs: durationMillis };
+      },
+      async stopRecording() {
+        await recorder.stop();
+        recorder.release();
+        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(console.warn);
+        return uri;
+      },
+    };
+  },
+};

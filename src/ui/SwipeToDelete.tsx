@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { SPACING } from './theme';
+import { useColors } from './uiContext';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+/**
+ * Gives a row a Delete button behind a swipe to the left, and the same as a VoiceOver action. The screen must also have
+ * a visible way to delete. In a virtualized list, give it the row's `key`, so that a recycled row starts closed.
+ */
+export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }): ReactNode {
+  const colors = useColors();
+
+  function renderDeleteButton({ close }: SwipeableMethods): ReactNode {
+    return (
+      <Touchable
+        aria-hidden
+        onPress={() => {
+          close();
+          onDelete();
+        }}
+        style={[styles.button, { backgroundColor: colors.danger }]}
+      >
+        <Icon name="trash" size={20} color="onAccent" />
+        <Text variant="caption" color="onAccent">
+          Delete
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={(_progress, _translation, methods) => renderDeleteButton(methods)}
+    >
+      <View
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+        style={{ backgroundColor: colors.surface }}
+      >
+        {children}
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', gap: 2, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+});
