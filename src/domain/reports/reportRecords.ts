@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, recordMetadataSchema, yearSchema } from '../records/recordMetadata';
+import { idSchema, instantSchema, recordMetadataSchema, yearSchema } from '../records/recordMetadata';
 
 const businessYearMetadataSchema = recordMetadataSchema.extend({ businessId: idSchema, year: yearSchema });
 
@@ -8,7 +8,9 @@ export const businessYearSchema = businessYearMetadataSchema.extend({
   openingInventoryCents: z.int().nonnegative().nullable(),
   closingInventoryCents: z.int().nonnegative().nullable(),
   homeOfficeSquareFeet: z.int().nonnegative().nullable(),
+  homeOfficeMonthCount: z.int().min(1).max(12).default(12),
 });
+export type BusinessYear = z.infer<typeof businessYearSchema>;
 
 /** The owner's reason for leaving a row of the accountant checklist as it is. */
 export const checklistAnswerSchema = businessYearMetadataSchema.extend({
@@ -19,4 +21,11 @@ export const checklistAnswerSchema = businessYearMetadataSchema.extend({
 });
 
 /** The last export of a business's year. */
-export const exportRecordSchema = businessYearMetadataSchema;
+export const exportRecordSchema = businessYearMetadataSchema.extend({
+  /** When the export read the records. */
+  exportedAt: instantSchema,
+  // The exported figures reveal a later change that no item or trip shows, such as a new mileage rate.
+  incomeCents: z.int(),
+  estimatedDeductionCents: z.int(),
+});
+export type ExportRecord = z.infer<typeof exportRecordSchema>;

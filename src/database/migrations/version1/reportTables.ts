@@ -6,7 +6,8 @@ CREATE TABLE business_year (${RECORD_COLUMNS},
   year INTEGER NOT NULL,
   openingInventoryCents INTEGER CHECK (openingInventoryCents >= 0),
   closingInventoryCents INTEGER CHECK (closingInventoryCents >= 0),
-  homeOfficeSquareFeet INTEGER CHECK (homeOfficeSquareFeet >= 0)
+  homeOfficeSquareFeet INTEGER CHECK (homeOfficeSquareFeet >= 0),
+  homeOfficeMonthCount INTEGER NOT NULL CHECK (homeOfficeMonthCount BETWEEN 1 AND 12)
 ) STRICT;
 
 CREATE TABLE checklist_answer (${RECORD_COLUMNS},
@@ -19,6 +20,14 @@ CREATE TABLE checklist_answer (${RECORD_COLUMNS},
 
 CREATE TABLE export_record (${RECORD_COLUMNS},
   businessId TEXT NOT NULL,
-  year INTEGER NOT NULL
+  year INTEGER NOT NULL,
+  exportedAt INTEGER NOT NULL,
+  incomeCents INTEGER NOT NULL,
+  estimatedDeductionCents INTEGER NOT NULL
 ) STRICT;
+
+-- Gifts, vehicle costs and a vehicle's miles are read across businesses.
+CREATE INDEX allocation_by_category_and_date ON allocation (categoryId, date);
+CREATE INDEX trip_business_distance ON trip (date, businessId, vehicleId, distanceTenths, deletedAt)
+  WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business';
 `;
