@@ -2,15 +2,11 @@ import { createNameKey, splitNameWords } from '../merchants/merchantIndex';
 import { selectCandidate, sumWeights } from '../receipts/candidates';
 import { sortTopToBottom } from '../receipts/layout/geometry';
 import { rotateUpright } from '../receipts/layout/rotateUpright';
+import { isAddressOrPhone } from '../receipts/merchant/addresses';
+import { hasBusinessType, isOnlyBusinessType } from '../receipts/merchant/businessTypes';
+import { hasWebAddress, listDomains } from '../receipts/merchant/domains';
 import { formatName } from '../receipts/merchant/formatName';
-import { listDomains } from '../receipts/merchant/listMentions';
-import {
-  BUSINESS_TYPE_PATTERN,
-  isAddressOrPhone,
-  isOnlyBusinessType,
-  isSentence,
-  WEB_ADDRESS_PATTERN,
-} from '../receipts/merchant/textPatterns';
+import { isSentence } from '../receipts/merchant/textPatterns';
 import type { TextLine } from '../receipts/textLine';
 
 export type BusinessCard = { name: string; company: string; phone: string; email: string };
@@ -74,7 +70,7 @@ function findNameLine(lines: TextLine[], email: string, domainKeys: string[]): T
       isBesideJobTitle:
         CREDENTIAL_PATTERN.test(line.text) || JOB_TITLE_PATTERN.test(`${line.text} ${lines[index + 1]?.text ?? ''}`),
       spellsDomain: domainKeys.includes(createNameKey(name)),
-      hasBusinessType: BUSINESS_TYPE_PATTERN.test(JOB_TITLE_PATTERN.test(line.text) ? name : line.text),
+      hasBusinessType: hasBusinessType(JOB_TITLE_PATTERN.test(line.text) ? name : line.text),
     });
     return [{ value: line, score }];
   });
@@ -93,7 +89,7 @@ function findCompany(lines: TextLine[], domainKeys: string[]): string {
       matchesDomain:
         key.length >= MIN_KEY_LENGTH &&
         domainKeys.some((domainKey) => domainKey.includes(key) || key.includes(domainKey)),
-      hasBusinessType: BUSINESS_TYPE_PATTERN.test(text),
+      hasBusinessType: hasBusinessType(text),
       isLargest: line.height === maxHeight,
       isOnlyBusinessType: isOnlyBusinessType(text),
       isSentence: isSentence(text),
@@ -114,8 +110,7 @@ export function parseBusinessCard(lines: TextLine[]): BusinessCard {
   const domainKeys = listDomains(texts).map(createNameKey);
 
   const wordLines = sortedLines.filter(
-    ({ text }) =>
-      /\p{L}{2}/u.test(text) && !/@/.test(text) && !isAddressOrPhone(text) && !WEB_ADDRESS_PATTERN.test(text),
+    ({ text }) => /\p{L}{2}/u.test(text) && !/@/.test(text) && !isAddressOrPhone(text) && !hasWebAddress(text),
   );
   const nameLine = findNameLine(wordLines, email, domainKeys);
   const companyLines = wordLines.filter((line) => line !== nameLine && !JOB_TITLE_PATTERN.test(line.text));

@@ -27,13 +27,20 @@ export function createNameKey(name: string): string {
   return splitNameWords(name).join('');
 }
 
+/** A trade name that adds little to the usual name, such as "Starbucks Coffee", is displayed as the usual name. */
+function selectDisplayName(usualName: string, tradeName: string): string {
+  const addsLittle =
+    tradeName.startsWith(usualName) && createNameKey(tradeName).length <= 2 * createNameKey(usualName).length;
+  return addsLittle ? usualName : tradeName;
+}
+
 function buildMerchantIndex(): Map<string, MerchantSpelling> {
   const ambiguousNames = new Set(AMBIGUOUS_NAMES);
   const index = new Map<string, MerchantSpelling>();
-  function addSpelling(text: string, displayName: string, merchant: KnownMerchant): void {
+  function addSpelling(text: string, displayName: string, merchant: KnownMerchant, isAlias: boolean): void {
     index.set(createNameKey(text), {
       displayName,
-      isAlias: text !== displayName,
+      isAlias,
       isAmbiguous: ambiguousNames.has(text),
       merchant,
     });
@@ -43,8 +50,10 @@ function buildMerchantIndex(): Map<string, MerchantSpelling> {
     for (const entry of entries) {
       const [name = entry, ...otherNames] = entry.split('|');
       const merchant = { name, categoryId };
-      for (const tradeName of [name, ...otherNames]) addSpelling(tradeName, tradeName, merchant);
-      for (const alias of MERCHANT_ALIASES[name] ?? []) addSpelling(alias, name, merchant);
+      for (const tradeName of [name, ...otherNames]) {
+        addSpelling(tradeName, selectDisplayName(name, tradeName), merchant, false);
+      }
+      for (const alias of MERCHANT_ALIASES[name] ?? []) addSpelling(alias, name, merchant, true);
     }
   }
   return index;

@@ -1,9 +1,24 @@
-const GREETING_PATTERN =
-  /^.{0,12}?([wuvh]e[l1i] ?c[o0][mn]e ?t[o0]|thanks? ?(you)? ?f[o0]r ?(shopping|dining|choosing|visiting|eating|coming|stopping|staying)( ?(at|with|to|by)\b)?)/i;
-const STORE_NUMBER_PATTERN =
-  /(\b(store|unit|no\.?|location) ?)?#.*$|\b(store|unit|no\.) ?\d+.*$|( |(?<=[a-z]{4}))\d{3,}$/i;
-const LOCATION_SUFFIX_PATTERN = / [-–|@] .*$| \(.*$/;
-const LEGAL_SUFFIX_PATTERN = /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i;
+import { PHONE_PATTERN } from './addresses';
+
+const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying';
+const WELCOME = '[wuvh]e[l1i] ?c[o0][mnh]e ?t[o0]';
+const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})( ?(at|with|to|by)\b)?`;
+const GREETING_PATTERN = new RegExp(`^.{0,12}?(${WELCOME}|${THANKS})|^(for )?(shopping at|dining at|choosing) `, 'i');
+const MIN_NAME_LENGTH = 4;
+
+const PREFIX_PATTERNS = [
+  GREETING_PATTERN,
+  /^(thank you|welcome)[!,.]+ (?=[A-Z])|^(your )?(receipt|invoice) from|^(sold by|from|vendor|seller) ?:/i,
+  /^(store ?#? ?|# ?|0)\d+[ -]+(?=[a-z]{3})/i,
+  /^[^\p{L}\d#]+/u,
+];
+const SUFFIX_PATTERNS = [
+  new RegExp(String.raw`(\b(tel|ph|phone)\W*)?${PHONE_PATTERN.source}.*$`, 'i'),
+  /(\b(store|unit|no\.?|location) ?)?#.*$| (store|unit|no\.) ?\d+.*$/i,
+  /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i,
+];
+/** A branch or a number is part of a short name, as in "Pho 888". */
+const BRANCH_SUFFIX_PATTERNS = [/( [-–|@] ?|- | \().*$/, /( |(?<=[a-z]))\d{3,}$/i];
 
 export function hasGreeting(text: string): boolean {
   return GREETING_PATTERN.test(text);
@@ -19,16 +34,17 @@ function restoreWord(word: string): string {
     .replace(/(?!^)1/g, isUpperCase ? 'I' : 'l');
 }
 
-/** Removes the greeting, store number, location, legal form and decoration from a printed name. */
+function removeBranchSuffix(name: string, pattern: RegExp): string {
+  const head = name.replace(pattern, '');
+  return head.length >= MIN_NAME_LENGTH ? head : name;
+}
+
+/** Removes the greeting, store number, phone number, branch, legal form and decoration from a printed name. */
 export function cleanName(text: string): string {
-  return text
-    .replace(GREETING_PATTERN, '')
-    .replace(/^(your )?(receipt|invoice) from|^(sold by|from|vendor|seller) ?:/i, '')
-    .replace(/^[^\p{L}\d]+/u, '')
-    .replace(STORE_NUMBER_PATTERN, '')
-    .replace(LOCATION_SUFFIX_PATTERN, '')
-    .replace(LEGAL_SUFFIX_PATTERN, '')
+  const name = [...PREFIX_PATTERNS, ...SUFFIX_PATTERNS].reduce((result, pattern) => result.replace(pattern, ''), text);
+  return BRANCH_SUFFIX_PATTERNS.reduce(removeBranchSuffix, name)
     .replace(/[^\p{L}\d]+$/u, '')
+    .replace(/^(?:[A-Z] ){3,}[A-Z]$/, (spacedLetters) => spacedLetters.replaceAll(' ', ''))
     .replace(/ ?(['’]) ?(s)\b/gi, '$1$2')
     .replace(/ & ?|& /g, ' & ')
     .replace(/[a-z\d]+/gi, restoreWord);

@@ -17,6 +17,18 @@ test.each([
   ['Taste of Olympia', 'Taste of Olympia'],
   ['Juniper Gri11', 'Juniper Grill'],
   ['5th Street Diner', '5th Street Diner'],
+  ['Pho 888', 'Pho 888'],
+  ['101 Noodle Express', '101 Noodle Express'],
+  ['No. 1 Garden', 'No. 1 Garden'],
+  ['Junction 35', 'Junction 35'],
+  ['Date Palm Cafe', 'Date Palm Cafe'],
+  ['Oma', 'Oma'],
+  ['F E R N', 'Fern'],
+  ['#123 Juniper Cafe', 'Juniper Cafe'],
+  ['Juniper Cafe Tel: 360-555-0100', 'Juniper Cafe'],
+  ['Juniper Cafe-Eastside', 'Juniper Cafe'],
+  ['Casa Chipotle', 'Casa Chipotle'],
+  ['STARBUCKS COFFEE', 'Starbucks'],
   ['Studio 54', 'Studio 54'],
   ['Back Porch', 'Back Porch'],
   ['Phone Repair Pros', 'Phone Repair Pros'],
@@ -48,6 +60,7 @@ test.each([
       ['Suite 4', 'Costco'],
     ],
   ],
+  ['a label without a value', ['Validation Code:', 'Juniper Cafe']],
   ['a document title', [['Juniper Cafe', 'INVOICE']]],
   ['a greeting on its own row', ['Welcome to', 'Juniper Cafe']],
 ])('finds the name in a header with %s', (_, header) => {
@@ -57,6 +70,7 @@ test.each([
 test.each([
   [['www.lowes.com/survey'], "Lowe's"],
   [['Thank you for shopping at Fernwood!'], 'Fernwood'],
+  [['Juniper Cafe'], 'Juniper Cafe'],
   [['Expect More. Pay Less.'], 'Target'],
   [['Join the Blue Door club', 'www.bluedoor.com'], 'Blue Door'],
 ])('finds the name in the footer %j', (footer, expected) => {
@@ -67,6 +81,15 @@ test('ignores advertised sites', () => {
   expect(readMerchant(['Fernwood', ...BODY, 'Review us at yelp.com', 'Order on doordash.com']).proposed).toBe(
     'Fernwood',
   );
+});
+
+test('ignores the internet provider in an email address', () => {
+  expect(readMerchant(['Fernwood', ...BODY, 'orders@comcast.net']).proposed).toBe('Fernwood');
+});
+
+test('corrects a garbled logo from the greeting', () => {
+  const rows = [{ text: 'Fcrnwoad', scale: 2 }, ...BODY, 'Thank you for choosing Fernwood'];
+  expect(readMerchant(rows).proposed).toBe('Fernwood');
 });
 
 test('ignores a brand among the products', () => {

@@ -1,9 +1,10 @@
 import { type Candidate, selectCandidate, type Selection } from '../candidates';
 import type { Row } from '../layout/groupRows';
 import { MAX_MERCHANT_LENGTH } from '../receiptProposal';
+import { listDomains } from './domains';
 import { formatName } from './formatName';
 import { listHeaderNames, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
-import { listDomains, listMentions } from './listMentions';
+import { listMentions } from './listMentions';
 import { createFoldedKey } from './matchKnownMerchant';
 import { resolveName } from './resolveName';
 import { scoreHeaderNames } from './scoreHeaderNames';
@@ -28,17 +29,19 @@ export function findMerchant(rows: Row[]): Selection<string> {
   const context = {
     headerRows: rowTexts.slice(0, MAX_HEADER_ROW_COUNT),
     domains,
-    mentionedChains: mentions.filter(({ isChain }) => isChain).map(({ value }) => value),
+    mentions,
   };
   const headerCandidates = scoreHeaderNames(listHeaderNames(rows), rowTexts, domains)
     .filter(({ score }) => score > 0)
     .map(({ value, score }) => ({ value: resolveName(value, context), score }));
 
+  // A mention that is only part of a header name would displace the complete name.
   const headerKeys = headerCandidates
     .filter(({ score }) => score >= MIN_SCORE)
     .map(({ value }) => createFoldedKey(value));
   const newMentions = mentions.filter(
-    ({ value, isChain }) => isChain || !headerKeys.some((key) => key.startsWith(createFoldedKey(value))),
+    ({ value, isChain, kind }) =>
+      (isChain && kind !== 'chain') || !headerKeys.some((key) => key.includes(createFoldedKey(value))),
   );
   const candidates = [...headerCandidates, ...newMentions]
     .map(({ value, score }) => ({ value: formatName(value), score }))

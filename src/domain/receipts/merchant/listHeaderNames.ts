@@ -1,19 +1,16 @@
 import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { computeMedian } from '../layout/geometry';
 import type { Row } from '../layout/groupRows';
+import { isAddress, isAddressOrPhone } from './addresses';
+import { hasBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName } from './cleanName';
+import { hasWebAddress } from './domains';
 import { matchKnownName } from './matchKnownMerchant';
-import {
-  BUSINESS_TYPE_PATTERN,
-  isAddress,
-  isAddressOrPhone,
-  isOnlyBusinessType,
-  isSentence,
-  TRANSACTION_TEXT_PATTERN,
-  WEB_ADDRESS_PATTERN,
-} from './textPatterns';
+import { isSentence, isTransactionText } from './textPatterns';
 
 export const MAX_HEADER_ROW_COUNT = 20;
+export const LOGO_HEIGHT_RATIO = 1.8;
+const MAX_TAGLINE_HEIGHT_RATIO = 0.75;
 const MAX_NAME_LENGTH = 70;
 const MAX_COLUMN_COUNT = 4;
 const COLUMN_GAP_IN_CHARACTERS = 3;
@@ -49,11 +46,12 @@ function splitColumns({ lines }: Row): Column[] {
 }
 
 function canBeName({ name, printedText, knownSpelling }: HeaderName): boolean {
-  if (WEB_ADDRESS_PATTERN.test(name)) return false;
+  if (hasWebAddress(name)) return false;
   if (knownSpelling) return true;
+  if (printedText.endsWith(':')) return false;
   const letterCount = name.replace(/[^\p{L}]/gu, '').length;
   const isMostlyLetters = letterCount >= 2 && letterCount * 2 >= name.replaceAll(' ', '').length;
-  return isMostlyLetters && !isAddress(printedText) && !isAddressOrPhone(name) && !TRANSACTION_TEXT_PATTERN.test(name);
+  return isMostlyLetters && !isAddress(printedText) && !isAddressOrPhone(name) && !isTransactionText(name);
 }
 
 /** True when `lower` is the second line of a name that `upper` begins. */
@@ -63,8 +61,11 @@ function continuesName(upper: HeaderName, lower: HeaderName): boolean {
   if (joinedSpelling) return joinedSpelling !== upper.knownSpelling && joinedSpelling !== lower.knownSpelling;
   if (isSentence(lower.name) || lower.name.toLowerCase().includes(upper.name.toLowerCase())) return false;
   if (/(&|\b(and|of|the))$/i.test(upper.printedText) || /^(&|and\b)/i.test(lower.printedText)) return true;
-  if (BUSINESS_TYPE_PATTERN.test(upper.name) || /\d/.test(lower.printedText)) return false;
+  if (hasBusinessType(upper.name) || /\d/.test(lower.printedText)) return false;
+  const isTagline = lower.heightRatio < upper.heightRatio * MAX_TAGLINE_HEIGHT_RATIO;
+  if (isTagline && upper.name.length >= lower.name.length) return false;
   const isOneTitle =
+    /^[A-Z]/.test(lower.name) &&
     Math.min(upper.heightRatio, lower.heightRatio) >= MIN_TITLE_HEIGHT_RATIO &&
     Math.abs(1 - upper.heightRatio / lower.heightRatio) <= MAX_TITLE_HEIGHT_DIFFERENCE;
   return isOnlyBusinessType(lower.name) || (isOneTitle && !upper.name.includes(' '));

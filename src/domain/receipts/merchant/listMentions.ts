@@ -1,75 +1,70 @@
 import { getMerchantIndex, type MerchantSpelling, splitNameWords } from '../../merchants/merchantIndex';
 import type { Candidate } from '../candidates';
+import { isAddress } from './addresses';
+import { endsWithBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName, hasGreeting } from './cleanName';
+import { hasWebAddress, isThirdParty, removeProviderDomains } from './domains';
 import { createFoldedKey, listEmbeddedSpellings, matchKnownName } from './matchKnownMerchant';
-import { isAddress, isSentence, THIRD_PARTY_PATTERN, TRANSACTION_TEXT_PATTERN } from './textPatterns';
+import { isSentence, isTransactionText } from './textPatterns';
 
+/** On the scale of `scoreHeaderNames`, where a plain name above the address scores 5.5. */
 const SCORES = {
-  greetedChain: 9,
-  chainDomain: 8,
-  chainAlias: 8,
-  repeatedChain: 7,
-  spelledDomain: 5,
-  chain: 4.5,
-  greetedName: 4.5,
+  greetedChain: 10,
+  chainDomain: 9,
+  chainAlias: 9,
+  repeatedChain: 9,
+  chain: 6.75,
+  spelledDomain: 6,
+  repeatedAmbiguousChain: 5,
+  greetedName: 5,
+  footerName: 3,
   otherDomain: 2,
 };
-const MAX_DOMAIN_COUNT = 5;
 const MIN_WORD_LENGTH = 3;
-
 const PRICE_PATTERN = /\d[.,]\d\d(?!\d)/;
-const DOMAIN_PATTERN = /(?<![a-z\d-])([a-z\d-]{2,40}) ?[.,] ?(?:c[o0]m|net|org|biz)(?![a-z]{2}|e\b)/g;
+const SURVEY_AFFIX_PATTERN = /^(tell|talkto|my)|(listens|feedback|survey|cares|experience)$/g;
+const CAPITALIZED_WORDS_PATTERN = /^([A-Z&][A-Za-z'’.]* ){1,4}[A-Z][A-Za-z]+$/;
 
-export type Mention = Candidate<string> & { isChain: boolean };
+export type Mention = Candidate<string> & { kind: keyof typeof SCORES; isChain: boolean };
 
-function createChainMention({ displayName }: MerchantSpelling, score: number): Mention {
-  return { value: displayName, score, isChain: true };
+function createChainMention({ displayName }: MerchantSpelling, kind: Mention['kind']): Mention {
+  return { value: displayName, score: SCORES[kind], kind, isChain: true };
 }
 
-/** Lists the names of the web and email domains in `rows`, without "www" and ".com". */
-export function listDomains(rows: string[]): string[] {
-  const matches = [...rows.join('\n').toLowerCase().matchAll(DOMAIN_PATTERN)];
-  const domains = matches.map(([, domain = '']) => domain.replace(/^www/, ''));
-  return [...new Set(domains)]
-    .filter((domain) => domain.length > 1 && !THIRD_PARTY_PATTERN.test(domain))
-    .slice(0, MAX_DOMAIN_COUNT);
+function createNameMention(name: string, kind: Mention['kind']): Mention {
+  return { value: name, score: SCORES[kind], kind, isChain: false };
+}
+
+function isPlausibleName(text: string): boolean {
+  return /^[A-Z]\D{2,}$/.test(text) && !isSentence(text) && !isTransactionText(text) && !hasWebAddress(text);
 }
 
 function listGreetingMentions(rows: string[]): Mention[] {
   return rows.flatMap((text, rowIndex) => {
     if (!hasGreeting(text)) return [];
-    const name = cleanName(text) || cleanName(rows[rowIndex + 1] ?? '');
+    const sameRowName = cleanName(text);
+    const name = sameRowName || cleanName(rows[rowIndex + 1] ?? '');
     const spelling = matchKnownName(name);
-    if (spelling) return [createChainMention(spelling, SCORES.greetedChain)];
-    const isName = /^\D{3,}$/.test(name) && !isSentence(name) && !TRANSACTION_TEXT_PATTERN.test(name);
-    return isName ? [{ value: name, score: SCORES.greetedName, isChain: false }] : [];
+    if (spelling) return [createChainMention(spelling, 'greetedChain')];
+    const isGreeted = sameRowName !== '' || /(to|at|choosing)$/i.test(text);
+    return isGreeted && isPlausibleName(name) && !/^(us|our|in)\b/i.test(name)
+      ? [createNameMention(name, 'greetedName')]
+      : [];
   });
 }
 
 /** Returns the words that spell `domain` outside a web address, such as "Blue Door Cafe" for "bluedoorcafe". */
 function findSpelledDomain(domain: string, text: string): string | undefined {
   const spacedLetters = [...domain.replaceAll('-', '')].join("[ '’&.-]{0,3}");
-  return new RegExp(String.raw`(?<![\w@./])${spacedLetters}(?!\w| ?[.,] ?(c[o0]m|net|org|biz))`, 'i').exec(text)?.[0];
+  return new RegExp(String.raw`(?<![\w@#./])${spacedLetters}(?!\w| ?[.,] ?(c[o0]m|net|org|biz))`, 'i').exec(text)?.[0];
 }
 
 function createDomainMention(domain: string, rows: string[]): Mention {
-  const spelling =
-    getMerchantIndex().get(domain) ??
-    matchKnownName(domain.replace(/^(tell|talkto|my)|(listens|feedback|survey|cares)$/g, ''));
-  if (spelling) return createChainMention(spelling, SCORES.chainDomain);
-  const spelledDomain = findSpelledDomain(domain, rows.join('\n'));
-  if (spelledDomain && /^[A-Z]/.test(spelledDomain))
-    return { value: spelledDomain, score: SCORES.spelledDomain, isChain: false };
-  return { value: domain.charAt(0).toUpperCase() + domain.slice(1), score: SCORES.otherDomain, isChain: false };
-}
-
-/** Removes the rows where a brand is a product, such as a gift card or "chipotle mayo". */
-function removeProductRows(rows: string[]): string[] {
-  const startIndex = rows.findIndex((text) => PRICE_PATTERN.test(text));
-  const endIndex = rows.findIndex((text, index) => index >= startIndex && /total/i.test(text));
-  return rows.filter(
-    (text, index) => !PRICE_PATTERN.test(text) && (startIndex < 0 || index < startIndex || index > endIndex),
-  );
+  const spelling = matchKnownName(domain) ?? matchKnownName(domain.replace(SURVEY_AFFIX_PATTERN, ''));
+  if (spelling) return createChainMention(spelling, 'chainDomain');
+  const spelledDomain = findSpelledDomain(domain, rows.filter((text) => !/powered by/i.test(text)).join('\n'));
+  if (spelledDomain && /^[A-Z]/.test(spelledDomain)) return createNameMention(spelledDomain, 'spelledDomain');
+  return createNameMention(domain.charAt(0).toUpperCase() + domain.slice(1), 'otherDomain');
 }
 
 function listWordsAndPairs(text: string): string[] {
@@ -82,7 +77,7 @@ function listWordsAndPairs(text: string): string[] {
 }
 
 function listChainMentions(rows: string[]): Mention[] {
-  const textRows = removeProductRows(rows).filter((text) => !isAddress(text));
+  const textRows = rows.filter((text) => !isAddress(text)).map(removeProviderDomains);
   const embeddedSpellings = listEmbeddedSpellings(textRows.map(createFoldedKey).join('\n'));
   const wordSpellings = textRows
     .flatMap(listWordsAndPairs)
@@ -92,18 +87,31 @@ function listChainMentions(rows: string[]): Mention[] {
 
   return [...new Set(occurrences)].flatMap((spelling) => {
     const isRepeated = occurrences.indexOf(spelling) !== occurrences.lastIndexOf(spelling);
-    if (THIRD_PARTY_PATTERN.test(spelling.displayName)) return [];
-    if (spelling.isAlias) return [createChainMention(spelling, SCORES.chainAlias)];
-    if (spelling.isAmbiguous) return isRepeated ? [createChainMention(spelling, SCORES.chain)] : [];
-    return [createChainMention(spelling, isRepeated ? SCORES.repeatedChain : SCORES.chain)];
+    if (isThirdParty(spelling.displayName)) return [];
+    if (spelling.isAlias) return [createChainMention(spelling, 'chainAlias')];
+    if (spelling.isAmbiguous) return isRepeated ? [createChainMention(spelling, 'repeatedAmbiguousChain')] : [];
+    return [createChainMention(spelling, isRepeated ? 'repeatedChain' : 'chain')];
   });
+}
+
+function listFooterNames(footerRows: string[]): Mention[] {
+  return footerRows
+    .filter((text) => CAPITALIZED_WORDS_PATTERN.test(text) && endsWithBusinessType(text))
+    .filter((text) => isPlausibleName(text) && !isOnlyBusinessType(text))
+    .map((text) => createNameMention(text, 'footerName'));
 }
 
 /** Lists the merchants that greetings, web addresses, slogans and footers name. */
 export function listMentions(rows: string[], domains: string[]): Mention[] {
+  // From the first price to the total, a brand is a product, such as a gift card or "chipotle mayo".
+  const firstPriceIndex = rows.findIndex((text) => PRICE_PATTERN.test(text));
+  const totalIndex = rows.findIndex((text, index) => index >= firstPriceIndex && /total|balance/i.test(text));
+  const headerRows = rows.slice(0, Math.max(firstPriceIndex, 0));
+  const footerRows = rows.slice(Math.max(firstPriceIndex, totalIndex) + 1).filter((text) => !PRICE_PATTERN.test(text));
   return [
     ...listGreetingMentions(rows),
     ...domains.map((domain) => createDomainMention(domain, rows)),
-    ...listChainMentions(rows),
+    ...listChainMentions(firstPriceIndex < 0 ? rows : [...headerRows, ...footerRows]),
+    ...listFooterNames(firstPriceIndex < 0 ? [] : footerRows),
   ];
 }

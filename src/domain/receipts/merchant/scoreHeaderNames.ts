@@ -1,22 +1,17 @@
 import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { type Candidate, sumWeights } from '../candidates';
+import { isAddress, isAddressOrPhone, isStreetAddress } from './addresses';
+import { hasBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName, hasGreeting } from './cleanName';
-import { type HeaderName, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
+import { isThirdParty } from './domains';
+import { type HeaderName, LOGO_HEIGHT_RATIO, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
 import { areKeysSimilar, createFoldedKey } from './matchKnownMerchant';
-import {
-  BUSINESS_TYPE_PATTERN,
-  isAddress,
-  isAddressOrPhone,
-  isOnlyBusinessType,
-  isSentence,
-  THIRD_PARTY_PATTERN,
-  TRANSACTION_TEXT_PATTERN,
-} from './textPatterns';
+import { isSentence, isTransactionText } from './textPatterns';
 
 const BASE_SCORE = 2;
 const LARGE_HEIGHT_RATIO = 1.3;
-const LOGO_HEIGHT_RATIO = 1.8;
 const STYLIZED_LOGO_HEIGHT_RATIO = 2.5;
+const MAX_ROWS_ABOVE_ADDRESS = 5;
 const MIN_DISTINCTIVE_KEY_LENGTH = 4;
 const BRANCH_PATTERN = /\b(mall|plaza|center|centre|square|village|airport|downtown|terminal)$/i;
 
@@ -43,13 +38,9 @@ const WEIGHTS = {
   isSentence: -4,
 };
 
-function isStreetAddress(text: string): boolean {
-  return /^\d/.test(text) && isAddress(text);
-}
-
 /** Below another name, "Ross" is more likely a server and "DoorDash" an order type. */
 function isDistinctive({ displayName, isAmbiguous }: MerchantSpelling): boolean {
-  return !isAmbiguous && !THIRD_PARTY_PATTERN.test(displayName);
+  return !isAmbiguous && !isThirdParty(displayName);
 }
 
 /** OCR garbles or splits a logo, so the plain text that repeats it is the better reading. */
@@ -66,10 +57,16 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
   const rowKeys = rows.map(createFoldedKey);
   const domainKeys = domains.map(createFoldedKey).filter((key) => key.length >= MIN_DISTINCTIVE_KEY_LENGTH);
   const headerRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  const firstName = names.find(({ name }) => name.length >= MIN_DISTINCTIVE_KEY_LENGTH && !isSentence(name));
   const addressIndex = headerRows.findIndex(isAddressOrPhone);
   const streetIndex = headerRows.findIndex(isStreetAddress);
-  const transactionIndex = headerRows.findIndex((text) => TRANSACTION_TEXT_PATTERN.test(text));
+  // Text far above the address belongs to a survey or an offer.
+  const firstName = names.find(
+    ({ name, lastRowIndex }) =>
+      addressIndex - lastRowIndex <= MAX_ROWS_ABOVE_ADDRESS &&
+      name.length >= MIN_DISTINCTIVE_KEY_LENGTH &&
+      !isSentence(name),
+  );
+  const transactionIndex = headerRows.findIndex(isTransactionText);
 
   return names.map((headerName, index) => {
     const { name, printedText, firstRowIndex, lastRowIndex, heightRatio, knownSpelling } = headerName;
@@ -86,9 +83,9 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
       isGreeted:
         hasGreeting(printedText) || (isAboveAddress && hasGreeting(previousRow) && cleanName(previousRow) === ''),
       matchesDomain: !isShort && domainKeys.some((domainKey) => domainKey.includes(key) || key.startsWith(domainKey)),
-      isFirstName: headerName === firstName,
+      isFirstName: headerName === firstName || (index === 0 && isShort && precedesAddress),
       precedesAddress,
-      hasBusinessType: BUSINESS_TYPE_PATTERN.test(`${name} ${printedText}`),
+      hasBusinessType: hasBusinessType(`${name} ${printedText}`),
       isLarge: heightRatio >= LARGE_HEIGHT_RATIO,
       isRepeated: repetitions.some((text) => !isAddress(text)),
       isUnconfirmedLogo: heightRatio >= STYLIZED_LOGO_HEIGHT_RATIO && repetitions.length === 0,

@@ -1,4 +1,4 @@
-import type { LabelKind } from './classifyLabel';
+import { type LabelKind, TOTAL_KINDS } from './classifyLabel';
 import { filterByKind, type PrintedAmount } from './listAmounts';
 
 const MAX_ADDEND_COUNT = 6;
@@ -39,10 +39,23 @@ export function listPrintedSums(amounts: PrintedAmount[]): PrintedSum[] {
 export function computeTotalFromSubtotal(amounts: PrintedAmount[]): number | null {
   const subtotal = filterByKind(amounts, 'subtotal').at(-1);
   if (!subtotal) return null;
-  const surcharges = filterByKind(amounts.slice(amounts.indexOf(subtotal)), ...SURCHARGE_KINDS);
+  const laterAmounts = amounts.slice(amounts.indexOf(subtotal));
+  const totalIndex = laterAmounts.findIndex(({ kind }) => TOTAL_KINDS.includes(kind));
+  const surcharges = filterByKind(
+    totalIndex < 0 ? laterAmounts : laterAmounts.slice(0, totalIndex),
+    ...SURCHARGE_KINDS,
+  );
   const surchargeCents = surcharges.reduce((sum, { cents }) => sum + cents, 0);
   const isPlausible = surcharges.length > 0 && surchargeCents <= subtotal.cents * MAX_SURCHARGE_RATIO;
   return isPlausible ? subtotal.cents + surchargeCents : null;
+}
+
+/** Returns the last total if it is the sum of the earlier ones, as on a check with a total for each seat. */
+export function computeSumOfPartialTotals(amounts: PrintedAmount[]): number | null {
+  const totals = filterByKind(amounts, 'finalTotal', 'total', 'amountDue').map(({ cents }) => cents);
+  const lastTotal = totals.at(-1);
+  const partialSum = totals.filter((cents) => cents !== lastTotal).reduce((sum, cents) => sum + cents, 0);
+  return partialSum === lastTotal ? lastTotal : null;
 }
 
 /** Finds runs of total, amount tendered and change, which also hold where a label slipped to a neighboring row. */

@@ -18,8 +18,12 @@ export type LabelKind =
   | 'informational'
   | 'unknown';
 
+export const TOTAL_KINDS: LabelKind[] = ['finalTotal', 'total', 'amountDue', 'payment'];
+
 // prettier-ignore
-const KEYWORDS = ['total', 'subtotal', 'balance', 'amount', 'change', 'charge', 'payment', 'gratuity', 'savings', 'credit', 'debit'];
+const KEYWORDS = [
+  'total', 'subtotal', 'balance', 'amount', 'change', 'charge', 'payment', 'gratuity', 'savings', 'credit', 'debit',
+];
 
 /** Each pattern is tested against the label without spaces. The first match decides. */
 const LABEL_RULES: [LabelKind, RegExp][] = [

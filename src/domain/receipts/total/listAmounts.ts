@@ -7,6 +7,7 @@ export type PrintedAmount = { cents: number; isNegative: boolean; kind: LabelKin
 type AmountMatch = { cents: number; isNegative: boolean; startIndex: number; endIndex: number };
 
 const MAX_DETACHED_LABEL_LENGTH = 24;
+const TIP_PERCENT_PATTERN = /(?<![\d.])([12]\d|30)(\.0+)? ?%/;
 const NOISY_AMOUNT_PATTERN = /(?<![A-Za-z])[\dOoIl][\dOoIilSB]{0,5}[.,][\dOoIilSB]{2}(?![A-Za-z]{2})/g;
 const AMOUNT_PATTERN =
   /(?<!\d|\d[.,/:])(?:(\d{1,2}(?:,\d{3}){2}|\d{1,3}[,.] ?\d{3}|\d{1,7}) ?[.,] ?|\.)(\d\d)(?!\d|[./]\d| ?%)/g;
@@ -31,10 +32,12 @@ function matchIrregularAmount(text: string): AmountMatch[] {
   return [{ cents: Number(digits), isNegative: false, startIndex: match.index, endIndex: text.length }];
 }
 
-/** A row such as "18%: Tip 3.60 Total 23.60" shows what could be paid, not what was. */
-function isTipSuggestion(text: string, amountCount: number): boolean {
+/** A row such as "18%: Tip 3.60 Total 23.60" shows what could be paid. A lone "18% Gratuity 3.60" was charged. */
+function isTipSuggestion(rows: string[], rowIndex: number, amountCount: number): boolean {
+  const [previousText = '', text = '', nextText = ''] = [rows[rowIndex - 1], rows[rowIndex], rows[rowIndex + 1]];
   if (amountCount === 2 && /tip.*total/i.test(text)) return true;
-  return /(?<![\d.])([12]\d|30)(\.0+)? ?%/.test(text) && (amountCount > 1 || /^\W*\d|total/i.test(text));
+  if (!TIP_PERCENT_PATTERN.test(text)) return false;
+  return amountCount > 1 || /total/i.test(text) || TIP_PERCENT_PATTERN.test(`${previousText}\n${nextText}`);
 }
 
 /** Finds the label of an amount that is alone on its row: the row above or, failing that, below. */
@@ -58,7 +61,7 @@ export function listAmounts(rows: string[]): PrintedAmount[] {
     const matches = matchesByRow[rowIndex] ?? [];
     function classifyMatch({ startIndex, endIndex }: AmountMatch, matchIndex: number): LabelKind {
       const precedingKind = classifyLabel(text.slice(matches[matchIndex - 1]?.endIndex ?? 0, startIndex));
-      if (precedingKind !== 'tax' && isTipSuggestion(text, matches.length)) return 'informational';
+      if (precedingKind !== 'tax' && isTipSuggestion(rows, rowIndex, matches.length)) return 'informational';
       if (precedingKind !== 'unknown' || matchIndex < matches.length - 1) return precedingKind;
       const otherText = `${text.slice(0, startIndex)} ${text.slice(endIndex)}`;
       return /[a-z]{2}/i.test(otherText)
