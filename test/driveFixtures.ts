@@ -1,46 +1,19 @@
-import { Geodesic } from 'geographiclib-geodesic';
+import { type DriveLeg, generateDrive } from '../dev/fakes/driveGenerator';
 import {
   addFixes,
   createDistanceState,
   summarizeDistance,
   type DistanceSummary,
 } from '../src/domain/distance/distanceEstimator';
-import type { Coordinate, LocationFix } from '../src/domain/distance/locationFix';
+import type { LocationFix } from '../src/domain/distance/locationFix';
+
+export { moveCoordinate } from '../dev/fakes/driveGenerator';
 
 export const DRIVE_START_MS = Date.UTC(2026, 5, 1, 15);
 
-/** A part of a drive at constant speed. `turnDegrees` is spread evenly over `seconds`. */
-type DriveLeg = { seconds: number; metersPerSecond: number; turnDegrees?: number };
-
 /** Returns exact fixes of a drive that starts northward. The fix at index n is n seconds after `DRIVE_START_MS`. */
 export function generateFixes(...legs: DriveLeg[]): LocationFix[] {
-  let headingDegrees = 0;
-  let fix: LocationFix = {
-    timestampMs: DRIVE_START_MS,
-    latitude: 40,
-    longitude: -105,
-    accuracyMeters: 5,
-    speedMetersPerSecond: legs[0]?.metersPerSecond ?? 0,
-  };
-  const fixes = [fix];
-  for (const { seconds, metersPerSecond, turnDegrees = 0 } of legs) {
-    for (let second = 0; second < seconds; second++) {
-      headingDegrees += turnDegrees / seconds;
-      fix = {
-        ...moveCoordinate(fix, metersPerSecond, headingDegrees),
-        timestampMs: fix.timestampMs + 1000,
-        speedMetersPerSecond: metersPerSecond,
-      };
-      fixes.push(fix);
-    }
-  }
-  return fixes;
-}
-
-/** The default heading is east, which is across a generated drive's initial direction. */
-export function moveCoordinate<Value extends Coordinate>(value: Value, meters: number, headingDegrees = 90): Value {
-  const { lat2, lon2 } = Geodesic.WGS84.Direct(value.latitude, value.longitude, headingDegrees, meters);
-  return { ...value, latitude: lat2, longitude: lon2 };
+  return generateDrive(DRIVE_START_MS, legs);
 }
 
 export function summarizeFixes(fixes: LocationFix[]): DistanceSummary {

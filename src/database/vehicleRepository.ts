@@ -1,5 +1,5 @@
 import { DEFAULT_VEHICLE, type VehicleFields } from '../domain/vehicles/vehicle';
-import { createVehicleYear, type VehicleYearFields } from '../domain/vehicles/vehicleYear';
+import { createVehicleYear, getVehicleYearId, type VehicleYearFields } from '../domain/vehicles/vehicleYear';
 import { findLiveRecord, listLiveRecords } from './recordStore';
 import type { Database } from './schema';
 
@@ -9,7 +9,11 @@ export async function listVehicles(database: Database): Promise<VehicleFields[]>
   return vehicles.some(({ id }) => id === DEFAULT_VEHICLE.id) ? vehicles : [DEFAULT_VEHICLE, ...vehicles];
 }
 
+/** `year` is a calendar year. A missing start reading defaults to the end reading of the previous year. */
 export async function loadVehicleYear(database: Database, vehicleId: string, year: number): Promise<VehicleYearFields> {
   const defaults = createVehicleYear(vehicleId, year);
-  return (await findLiveRecord(database, 'vehicle_year', defaults.id)) ?? defaults;
+  const vehicleYear = (await findLiveRecord(database, 'vehicle_year', defaults.id)) ?? defaults;
+  if (vehicleYear.startOdometerMiles !== null) return vehicleYear;
+  const previousYear = await findLiveRecord(database, 'vehicle_year', getVehicleYearId(vehicleId, year - 1));
+  return { ...vehicleYear, startOdometerMiles: previousYear?.endOdometerMiles ?? null };
 }

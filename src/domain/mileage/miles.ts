@@ -3,6 +3,7 @@ import type { ParseResult } from '../text/parseResult';
 
 export const MAX_TRIP_DISTANCE_TENTHS = 15_000;
 
+const METERS_PER_MILE = 1609.344;
 const MILES_PATTERN = /^(-?)(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 
 /** Parses the typed miles of one trip to tenths of a mile, rounding half up. */
@@ -21,4 +22,13 @@ export function parseMiles(text: string): ParseResult<number> {
 /** "1,234.5" */
 export function formatMiles(distanceTenths: number): string {
   return `${groupThousands(Math.floor(distanceTenths / 10))}.${distanceTenths % 10}`;
+}
+
+/** "1,234.5 mi" */
+export function formatDistance(distanceTenths: number): string {
+  return `${formatMiles(distanceTenths)} mi`;
+}
+
+export function convertMetersToTenths(meters: number): number {
+  return Math.round((meters / METERS_PER_MILE) * 10);
 }

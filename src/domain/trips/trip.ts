@@ -3,6 +3,17 @@ import { calendarDateSchema } from '../dates/calendarDate';
 import { idSchema, instantSchema, type RecordFields, recordMetadataSchema } from '../records/recordMetadata';
 import { DEFAULT_VEHICLE } from '../vehicles/vehicle';
 
+export const tripTypeSchema = z.enum(['business', 'commuting', 'personal']);
+
+export const TRIP_TYPE_NAMES: Record<z.infer<typeof tripTypeSchema>, string> = {
+  business: 'Business',
+  commuting: 'Commuting',
+  personal: 'Personal',
+};
+
+const latitudeSchema = z.number().min(-90).max(90).nullable();
+const longitudeSchema = z.number().min(-180).max(180).nullable();
+
 export const tripSchema = recordMetadataSchema.extend({
   businessId: idSchema,
   vehicleId: idSchema,
@@ -11,7 +22,9 @@ export const tripSchema = recordMetadataSchema.extend({
   startLabel: z.string(),
   endLabel: z.string(),
   purpose: z.string(),
-  tripType: z.enum(['business', 'commuting', 'personal']),
+  tripType: tripTypeSchema,
+  /** When true, `distanceTenths` covers both directions. */
+  isRoundTrip: z.boolean(),
   source: z.enum(['manual', 'gps', 'import']),
   /** A trip in `review` counts in no total. */
   status: z.enum(['review', 'saved']),
@@ -19,6 +32,15 @@ export const tripSchema = recordMetadataSchema.extend({
   endedAt: instantSchema.nullable(),
   /** What GPS measured, kept when the owner edits `distanceTenths`. */
   measuredDistanceTenths: z.int().nonnegative().nullable(),
+  /** The time without GPS. */
+  gapSeconds: z.int().nonnegative(),
+  /** The part of `measuredDistanceTenths` that is straight lines across that time. */
+  gapDistanceTenths: z.int().nonnegative(),
+  /** The endpoints of a GPS trip, from which later trips get suggestions. The route is never stored. */
+  startLatitude: latitudeSchema,
+  startLongitude: longitudeSchema,
+  endLatitude: latitudeSchema,
+  endLongitude: longitudeSchema,
 });
 export type Trip = z.infer<typeof tripSchema>;
 export type TripFields = RecordFields<Trip>;
@@ -30,11 +52,18 @@ export const TRIP_DEFAULTS = {
   endLabel: '',
   purpose: '',
   tripType: 'business',
+  isRoundTrip: false,
   source: 'manual',
   status: 'saved',
   startedAt: null,
   endedAt: null,
   measuredDistanceTenths: null,
+  gapSeconds: 0,
+  gapDistanceTenths: 0,
+  startLatitude: null,
+  startLongitude: null,
+  endLatitude: null,
+  endLongitude: null,
 } satisfies Partial<TripFields>;
 
 /** "Shop → Market" */

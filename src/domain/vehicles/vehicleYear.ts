@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, type RecordFields, recordMetadataSchema, yearSchema } from '../records/recordMetadata';
 
-/** The facts of one vehicle in one tax year. A null field is unanswered. */
+/** The facts of one vehicle in one calendar year. A null field is unanswered. */
 export const vehicleYearSchema = recordMetadataSchema.extend({
   vehicleId: idSchema,
   year: yearSchema,
@@ -19,10 +19,14 @@ export const vehicleYearSchema = recordMetadataSchema.extend({
 });
 export type VehicleYearFields = RecordFields<z.infer<typeof vehicleYearSchema>>;
 
+export function getVehicleYearId(vehicleId: string, year: number): string {
+  return `${vehicleId}:${year}`;
+}
+
 /** Returns the values that hold while no record exists, under the id that the record will have. */
 export function createVehicleYear(vehicleId: string, year: number): VehicleYearFields {
   return {
-    id: `${vehicleId}:${year}`,
+    id: getVehicleYearId(vehicleId, year),
     vehicleId,
     year,
     method: 'standard',
