@@ -1,40 +1,140 @@
-import { sql } from 'kysely';
-import type { DateRange } from '../domain/dates/calendarDate';
-import type { DatedDistance } from '../domain/mileage/valuation';
-import type { CategorySum } from '../domain/reports/report';
+import { type RawBuilder, sql } from 'kysely';
+import type { Business } from '../domain/businesses/business';
+import type { CalendarDate, DateRange } from '../domain/dates/calendarDate';
+import { getYearRange } from '../domain/dates/periods';
+import type { DistanceSum } from '../domain/reports/journal';
+import type { AllocationDetail, AllocationSum } from '../domain/tax/allocations';
+import type { AnnualDistance } from '../domain/tax/vehicleUse';
+import { decodeRow } from './rowCodec';
 import type { Database } from './schema';
 
-export function sumByCategory(
-  database: Database,
-  visibleBusinessIds: string[],
-  range: DateRange,
-): Promise<CategorySum[]> {
-  return database
-    .selectFrom('allocation')
-    .select([
-      'categoryId',
-      sql<number>`coalesce(sum(amountCents) FILTER (WHERE kind <> 'refund'), 0)`.as('grossCents'),
-      sql<number>`coalesce(sum(amountCents) FILTER (WHERE kind = 'refund'), 0)`.as('refundedCents'),
-    ])
-    .where('businessId', 'in', visibleBusinessIds)
-    .where((eb) => eb.between('date', range.startDate, range.endDate))
-    .groupBy('categoryId')
-    .execute();
+// These literals repeat the condition of the partial index, which a bound parameter would not match.
+const BUSINESS_TRIPS = sql`trip INDEXED BY trip_business_distance
+  WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business'`;
+
+export function matchRange(column: string, { startDate, endDate }: DateRange): RawBuilder<boolean> {
+  return sql`${sql.raw(column)} BETWEEN ${startDate} AND ${endDate}`;
 }
 
-export function sumBusinessDistanceByDate(
+export function matchAny(column: string, values: string[]): RawBuilder<boolean> {
+  return values.length > 0 ? sql`${sql.raw(column)} IN (${sql.join(values)})` : sql`FALSE`;
+}
+
+/** Includes locked and deleted businesses. The caller must not display them. */
+export async function listAllBusinesses(database: Database): Promise<Business[]> {
+  const rows = await database.selectFrom('business').selectAll().orderBy('createdAt').orderBy('id').execute();
+  return rows.map((row) => decodeRow('business', row));
+}
+
+type SumFilter = { businessIds: string[]; range: DateRange; omittedCategoryIds: string[]; isMonthly: boolean };
+
+/** Sums the allocations of income and expenses by business and category and, with `isMonthly`, by month. */
+export async function sumAllocations(database: Database, filter: SumFilter): Promise<AllocationSum[]> {
+  const { rows } = await sql<AllocationSum>`
+    SELECT businessId, categoryId, min(date) AS date, sum(amountCents) AS amountCents
+    FROM allocation NOT INDEXED
+    WHERE ${matchAny('businessId', filter.businessIds)} AND ${matchRange('date', filter.range)} AND kind <> 'refund'
+    GROUP BY categoryId, businessId ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
+  `.execute(database);
+  return rows.filter(({ categoryId }) => !filter.omittedCategoryIds.includes(categoryId));
+}
+
+// One JSON column per row crosses into JavaScript several times faster than fifteen plain ones.
+async function listDetails(database: Database, condition: RawBuilder<boolean>): Promise<AllocationDetail[]> {
+  const { rows } = await sql<{ detail: string }>`
+    SELECT json_object(
+      'businessId', part.businessId, 'categoryId', part.categoryId, 'date', part.date, 'amountCents', part.amountCents,
+      'itemId', part.itemId, 'allocationIndex', part.allocationIndex, 'kind', part.kind, 'merchant', item.merchant,
+      'purchase', CASE WHEN purchase.id IS NOT NULL THEN json_object(
+        'id', purchase.id, 'date', purchase.date, 'createdAt', purchase.createdAt, 'vehicleId', purchase.vehicleId,
+        'allocations', json(purchase.allocations), 'contactIds', json(purchase.contactIds)
+      ) END,
+      'earlierRefundsCents', CASE WHEN purchase.id <> item.id THEN (
+        SELECT coalesce(sum(earlierPart.amountCents), 0)
+        FROM item AS earlier CROSS JOIN allocation AS earlierPart ON earlierPart.itemId = earlier.id
+        WHERE earlier.linkedPurchaseId = purchase.id AND earlier.kind = 'refund'
+          AND (earlier.date, earlier.createdAt, earlier.id) < (item.date, item.createdAt, item.id)
+          AND earlierPart.businessId = part.businessId AND earlierPart.date = earlier.date
+          AND earlierPart.allocationIndex = part.allocationIndex
+      ) ELSE 0 END
+    ) AS detail
+    FROM allocation AS part
+    CROSS JOIN item ON item.id = part.itemId
+    LEFT JOIN item AS purchase ON purchase.id = coalesce(iif(item.kind = 'refund', item.linkedPurchaseId, NULL), item.id)
+      AND purchase.deletedAt IS NULL AND (purchase.id = item.id OR purchase.kind = 'expense')
+    WHERE ${condition}
+  `.execute(database);
+  return rows.map(({ detail }) => JSON.parse(detail) as AllocationDetail);
+}
+
+type DetailFilter = {
+  businessIds: string[];
+  range: DateRange;
+  /** Refunds are listed whatever their category. Null lists every allocation. */
+  categoryIds: string[] | null;
+  omittedCategoryIds: string[];
+};
+
+export function listBusinessDetails(database: Database, filter: DetailFilter): Promise<AllocationDetail[]> {
+  const { businessIds, range, categoryIds, omittedCategoryIds } = filter;
+  const isListed = categoryIds
+    ? sql`(part.kind = 'refund' OR ${matchAny('+part.categoryId', categoryIds)})`
+    : sql`TRUE`;
+  return listDetails(
+    database,
+    sql`${matchAny('part.businessId', businessIds)} AND ${matchRange('part.date', range)}
+      AND ${isListed} AND NOT ${matchAny('part.categoryId', omittedCategoryIds)}`,
+  );
+}
+
+/** Reads every business, locked and deleted ones included. The caller must not display their records. */
+export function listPooledDetails(
   database: Database,
-  visibleBusinessIds: string[],
+  categoryIds: string[],
   range: DateRange,
-): Promise<DatedDistance[]> {
-  return database
-    .selectFrom('trip')
-    .select((eb) => ['date', eb.fn.sum<number>('distanceTenths').as('distanceTenths')])
-    .where('businessId', 'in', visibleBusinessIds)
-    .where((eb) => eb.between('date', range.startDate, range.endDate))
-    .where('deletedAt', 'is', null)
-    .where('status', '=', 'saved')
-    .where('tripType', '=', 'business')
-    .groupBy('date')
-    .execute();
+): Promise<AllocationDetail[]> {
+  return listDetails(database, sql`${matchAny('part.categoryId', categoryIds)} AND ${matchRange('part.date', range)}`);
+}
+
+/** Sums business miles by business, vehicle and month. A month is divided at each of `rateChangeDates`. */
+export async function sumDistances(
+  database: Database,
+  businessIds: string[],
+  range: DateRange,
+  rateChangeDates: CalendarDate[],
+): Promise<DistanceSum[]> {
+  const groups = [
+    sql`substr(date, 1, 7), businessId, vehicleId`,
+    ...rateChangeDates.map((date) => sql`date >= ${date}`),
+  ];
+  const { rows } = await sql<DistanceSum>`
+    SELECT businessId, vehicleId, min(date) AS date, sum(distanceTenths) AS distanceTenths
+    FROM ${BUSINESS_TRIPS} AND ${matchRange('date', range)} AND ${matchAny('businessId', businessIds)}
+    GROUP BY ${sql.join(groups)}
+  `.execute(database);
+  return rows;
+}
+
+/** Reads every business, locked and deleted ones included. The caller must not display their miles. */
+export async function sumAnnualDistances(database: Database, calendarYears: number[]): Promise<AnnualDistance[]> {
+  const distances: AnnualDistance[] = [];
+  for (const year of new Set(calendarYears)) {
+    const { rows } = await sql<Omit<AnnualDistance, 'year'>>`
+      SELECT businessId, vehicleId, sum(distanceTenths) AS distanceTenths
+      FROM ${BUSINESS_TRIPS} AND ${matchRange('date', getYearRange(year, 1))}
+      GROUP BY businessId, vehicleId
+    `.execute(database);
+    distances.push(...rows.map((row) => ({ ...row, year })));
+  }
+  return distances;
+}
+
+export async function hasRecordsInRange(database: Database, businessIds: string[], range: DateRange): Promise<boolean> {
+  const condition = sql`${matchAny('businessId', businessIds)} AND ${matchRange('date', range)}`;
+  const { rows } = await sql`
+    SELECT 1 FROM allocation WHERE ${condition}
+    UNION ALL SELECT 1 FROM trip WHERE ${condition} AND deletedAt IS NULL
+    LIMIT 1
+  `.execute(database);
+  return rows.length > 0;
 }

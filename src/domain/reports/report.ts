@@ -1,66 +1,97 @@
-import { type Category, getDeductiblePercent, type TaxTreatment } from '../categories/category';
-import { type CategoryCatalog, getCategory } from '../categories/categoryCatalog';
+import { ENTITY_TYPES } from '../businesses/business';
 import type { DateRange } from '../dates/calendarDate';
-import type { MileageTotal } from '../mileage/valuation';
-import { multiplyByRatio, sumBy } from '../money/arithmetic';
+import { isInRange } from '../dates/periods';
+import { EXCLUSIONS } from '../tax/exclusions';
+import type { VehicleYearKey } from '../tax/vehicleUse';
+import { compareText } from '../text/compareText';
+import { type Amounts, sumAmounts, sumFigure } from './amounts';
+import type { Journal } from './journal';
+import { computeJournalMileage, type ReportMileage, sumMileage } from './journalMileage';
+import { getSection, type ReportCategory, type Section } from './reportCategories';
+import { listSubtotals, type Subtotal } from './subtotals';
 
-export type CategorySum = { categoryId: string; grossCents: number; refundedCents: number };
+export type CategoryTotal = Amounts & { categoryId: string; category: ReportCategory };
 
-export type CategoryTotal = CategorySum & { category: Category; netCents: number; deductibleCents: number };
+type ExclusionTotal = { category: ReportCategory; reason: string; excludedCents: number };
 
 export type Report = {
   taxYear: number;
   range: DateRange;
+  /** False when any of the businesses files a form other than Schedule C. */
+  hasScheduleCLines: boolean;
+  /** Each list of totals is ranked, largest first. */
   income: CategoryTotal[];
   expenses: CategoryTotal[];
-  /** Amounts that are in neither `incomeCents` nor `expenseCents`. */
+  /** Inventory and home office. Empty unless `range` is a whole fiscal year. */
+  adjustments: CategoryTotal[];
+  /** Amounts that are neither income nor expense. */
   excluded: CategoryTotal[];
-  mileage: MileageTotal;
+  /** Every amount that the estimate leaves out. */
+  exclusions: ExclusionTotal[];
+  mileage: ReportMileage;
+  /** The vehicles whose costs are left out until their odometer readings are entered. */
+  missingOdometers: VehicleYearKey[];
   incomeCents: number;
   expenseCents: number;
   /** `incomeCents − expenseCents − mileage.valueCents` */
   profitCents: number;
+  /** Includes the cost of goods sold, so `incomeCents − estimatedDeductionCents` is line 31 of Schedule C. */
   estimatedDeductionCents: number;
 };
 
-type ReportInput = Pick<Report, 'taxYear' | 'range' | 'mileage'> & { catalog: CategoryCatalog; sums: CategorySum[] };
-type Section = 'income' | 'expenses' | 'excluded';
-
-const TREATMENT_RULES: Record<TaxTreatment, { section: Section; isInEstimate: boolean }> = {
-  income: { section: 'income', isInEstimate: false },
-  customerRefund: { section: 'income', isInEstimate: false },
-  costOfGoods: { section: 'expenses', isInEstimate: true },
-  expense: { section: 'expenses', isInEstimate: true },
-  gift: { section: 'expenses', isInEstimate: false },
-  equipment: { section: 'expenses', isInEstimate: false },
-  vehicleRunningCost: { section: 'excluded', isInEstimate: false },
-  vehicleOwnershipCost: { section: 'excluded', isInEstimate: false },
-  nonBusiness: { section: 'excluded', isInEstimate: false },
-};
-
-function computeCategoryTotal(sum: CategorySum, category: Category, taxYear: number): CategoryTotal {
-  const sign = category.taxTreatment === 'customerRefund' ? -1 : 1;
-  const netCents = sign * (sum.grossCents - sum.refundedCents);
-  const percent = TREATMENT_RULES[category.taxTreatment].isInEstimate ? getDeductiblePercent(category, taxYear) : 0;
-  return { ...sum, category, netCents, deductibleCents: multiplyByRatio(netCents, percent, 100) };
+function listCategoryTotals(subtotals: Subtotal[], section: Section): CategoryTotal[] {
+  const sectionSubtotals = subtotals.filter(({ category }) => getSection(category) === section);
+  return [...Map.groupBy(sectionSubtotals, ({ category }) => category)]
+    .map(([category, parts]) => ({ categoryId: category.id, category, ...sumAmounts(parts) }))
+    .sort((first, second) => second.netCents - first.netCents || compareText(first.categoryId, second.categoryId));
 }
 
-export function computeReport({ taxYear, range, catalog, sums, mileage }: ReportInput): Report {
-  const sections: Record<Section, CategoryTotal[]> = { income: [], expenses: [], excluded: [] };
-  const totals = sums.map((sum) => computeCategoryTotal(sum, getCategory(catalog, sum.categoryId), taxYear));
-  for (const total of totals.sort((first, second) => second.netCents - first.netCents)) {
-    sections[TREATMENT_RULES[total.category.taxTreatment].section].push(total);
+function listExclusionTotals(subtotals: Subtotal[]): ExclusionTotal[] {
+  const totals = new Map<string, ExclusionTotal>();
+  for (const { category, exclusion, excludedCents } of subtotals) {
+    if (exclusion === null) continue;
+    const key = `${category.id}/${exclusion.reason}`;
+    const previousCents = totals.get(key)?.excludedCents ?? 0;
+    totals.set(key, { category, reason: exclusion.reason, excludedCents: previousCents + excludedCents });
   }
-  const incomeCents = sumBy(sections.income, (total) => total.netCents);
-  const expenseCents = sumBy(sections.expenses, (total) => total.netCents);
+  return [...totals]
+    .sort(
+      ([firstKey, first], [secondKey, second]) =>
+        second.excludedCents - first.excludedCents || compareText(firstKey, secondKey),
+    )
+    .map(([, total]) => total)
+    .filter(({ excludedCents }) => excludedCents !== 0);
+}
+
+function listMissingOdometers(journals: Journal[], range: DateRange): VehicleYearKey[] {
+  const keys = new Map<string, VehicleYearKey>();
+  for (const { postings } of journals) {
+    for (const { date, allowance, vehicleYearKey } of postings) {
+      if (vehicleYearKey && allowance.exclusion === EXCLUSIONS.odometerNeeded && isInRange(date, range)) {
+        keys.set(`${vehicleYearKey.vehicleId}/${vehicleYearKey.year}`, vehicleYearKey);
+      }
+    }
+  }
+  return [...keys.values()];
+}
+
+/** `range` is the range for which `journals` were loaded or, if they were loaded by month, any whole months of it. */
+export function computeReport(journals: Journal[], taxYear: number, range: DateRange): Report {
+  const subtotals = journals.flatMap((journal) => listSubtotals(journal, range));
   return {
     taxYear,
     range,
-    ...sections,
-    mileage,
-    incomeCents,
-    expenseCents,
-    profitCents: incomeCents - expenseCents - mileage.valueCents,
-    estimatedDeductionCents: sumBy(totals, (total) => total.deductibleCents) + mileage.valueCents,
+    hasScheduleCLines: journals.every(({ business }) => ENTITY_TYPES[business.entityType].filesScheduleC),
+    income: listCategoryTotals(subtotals, 'income'),
+    expenses: listCategoryTotals(subtotals, 'expenses'),
+    adjustments: listCategoryTotals(subtotals, 'adjustments'),
+    excluded: listCategoryTotals(subtotals, 'excluded'),
+    exclusions: listExclusionTotals(subtotals),
+    mileage: sumMileage(journals.map((journal) => computeJournalMileage(journal, range))),
+    missingOdometers: listMissingOdometers(journals, range),
+    incomeCents: sumFigure('income', subtotals),
+    expenseCents: sumFigure('expenses', subtotals),
+    profitCents: sumFigure('profit', subtotals),
+    estimatedDeductionCents: sumFigure('deduction', subtotals),
   };
 }

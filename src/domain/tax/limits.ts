@@ -1,5 +1,5 @@
-import { addToDate, type CalendarDate, createDate, type DateRange } from '../dates/calendarDate';
-import type { Quarter } from '../dates/periods';
+import { addToDate, type CalendarDate, type DateRange } from '../dates/calendarDate';
+import { getEstimatedTaxRange, type Quarter, QUARTERS } from '../dates/periods';
 
 /** docs/tax-rules.md gives the source of each value. */
 export type TaxLimits = {
@@ -55,18 +55,16 @@ function isBusinessDay(date: CalendarDate): boolean {
   return weekday !== SATURDAY && weekday !== SUNDAY && !isKingDay && !isEmancipationDay;
 }
 
-function getDueDate(year: number, month: number): CalendarDate {
-  let dueDate = createDate(year, month, 15);
+function getDueDate(periodRange: DateRange): CalendarDate {
+  let dueDate = addToDate(periodRange.endDate, { days: 15 });
   while (!isBusinessDay(dueDate)) dueDate = addToDate(dueDate, { days: 1 });
   return dueDate;
 }
 
 /** The four periods of a calendar-year taxpayer, which are 3, 2, 3 and 4 months long. */
 export function listEstimatedTaxPeriods(year: number): EstimatedTaxPeriod[] {
-  return [
-    { number: 1, range: { startDate: `${year}-01-01`, endDate: `${year}-03-31` }, dueDate: getDueDate(year, 4) },
-    { number: 2, range: { startDate: `${year}-04-01`, endDate: `${year}-05-31` }, dueDate: getDueDate(year, 6) },
-    { number: 3, range: { startDate: `${year}-06-01`, endDate: `${year}-08-31` }, dueDate: getDueDate(year, 9) },
-    { number: 4, range: { startDate: `${year}-09-01`, endDate: `${year}-12-31` }, dueDate: getDueDate(year + 1, 1) },
-  ];
+  return QUARTERS.map((number) => {
+    const range = getEstimatedTaxRange(year, number, 1);
+    return { number, range, dueDate: getDueDate(range) };
+  });
 }

@@ -53,16 +53,26 @@ export type LineId = keyof typeof LINES;
 export const LINE_IDS = Object.keys(LINES) as LineId[];
 export const lineIdSchema = z.enum(LINE_IDS);
 
-export function getLineNumber(lineId: LineId, taxYear: number): string {
-  const line: LineDefinition = LINES[lineId];
+/** Adds the lines that come from a business's whole-year figures. No category can be put on them. */
+const REPORT_LINES = {
+  ...LINES,
+  homeOffice: { number: '30', name: 'Business use of home' },
+  openingInventory: { number: '35', name: 'Opening inventory' },
+  closingInventory: { number: '41', name: 'Closing inventory' },
+} satisfies Record<string, LineDefinition>;
+
+export type ReportLineId = keyof typeof REPORT_LINES;
+
+export function getLineNumber(lineId: ReportLineId, taxYear: number): string {
+  const line: LineDefinition = REPORT_LINES[lineId];
   return (line.renumbering?.findLast(({ fromYear }) => fromYear <= taxYear) ?? line).number;
 }
 
-export function getLineName(lineId: LineId): string {
-  return LINES[lineId].name;
+export function getLineName(lineId: ReportLineId): string {
+  return REPORT_LINES[lineId].name;
 }
 
 /** "Line 8 Advertising" */
-export function formatLine(lineId: LineId | null, taxYear: number): string {
+export function formatLine(lineId: ReportLineId | null, taxYear: number): string {
   return lineId === null ? 'Not on Schedule C' : `Line ${getLineNumber(lineId, taxYear)} ${getLineName(lineId)}`;
 }

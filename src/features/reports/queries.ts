@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Report } from '../../domain/reports/report';
-import { buildReport, type ReportRequest } from '../../workflows/reports/buildReport';
+import { buildReport } from '../../workflows/reports/buildReport';
+import type { ReportRequest } from '../../workflows/reports/loadJournals';
 import { useServices } from '../shell/servicesContext';
 
 export function useReportQuery(request: ReportRequest): UseQueryResult<Report> {

@@ -1,0 +1,152 @@
+import { loadCategoryCatalog } from '../../database/categoryRepository';
+import { loadRateTable } from '../../database/mileageRateRepository';
+import { listLiveRecords } from '../../database/recordStore';
+import {
+  listAllBusinesses,
+  listBusinessDetails,
+  listPooledDetails,
+  sumAllocations,
+  sumAnnualDistances,
+  sumDistances,
+} from '../../database/reportRepository';
+import type { Database } from '../../database/schema';
+import { type Business, getCommonFiscalStartMonth } from '../../domain/businesses/business';
+import type { TaxTreatment } from '../../domain/categories/category';
+import { type CategoryCatalog, getCategory } from '../../domain/categories/categoryCatalog';
+import { type DateRange, getYear } from '../../domain/dates/calendarDate';
+import { getFiscalYear, getPeriodRange, getYearRange, isInRange, type Period } from '../../domain/dates/periods';
+import type { Journal } from '../../domain/reports/journal';
+import { listPostings, type PostingSources } from '../../domain/reports/postings';
+import type { AllocationDetail } from '../../domain/tax/allocations';
+import { isVehicleCost } from '../../domain/tax/allowance';
+import { computeYearAdjustments } from '../../domain/tax/yearAdjustments';
+import { type AccessServices, isBusinessVisible } from '../businesses/businessAccess';
+
+export type ReportRequest = Period & { businessIds: string[] };
+
+/** How far SQL aggregates the items that need no rule of their own. The figures are the same for all three. */
+type Granularity = 'period' | 'month' | 'item';
+
+type Selection = { businesses: Business[]; range: DateRange; granularity: Granularity };
+
+function listCategoryIds(catalog: CategoryCatalog, treatments: TaxTreatment[]): string[] {
+  return [...catalog.values()].filter(({ taxTreatment }) => treatments.includes(taxTreatment)).map(({ id }) => id);
+}
+
+/** The cap on a gift depends on every gift of its fiscal year, which for a refund is the year of its purchase. */
+async function listGiftsOutsideRange(
+  database: Database,
+  { businesses, range }: Selection,
+  giftCategoryIds: string[],
+  details: AllocationDetail[],
+): Promise<AllocationDetail[]> {
+  const gifts = details.filter(({ purchase }) =>
+    purchase?.allocations.some(({ categoryId }) => giftCategoryIds.includes(categoryId)),
+  );
+  let { startDate, endDate } = range;
+  for (const { id, fiscalStartMonth } of businesses) {
+    const purchaseDates = gifts
+      .filter(({ businessId }) => businessId === id)
+      .map((gift) => (gift.purchase ?? gift).date);
+    for (const year of new Set(purchaseDates.map((date) => getFiscalYear(date, fiscalStartMonth)))) {
+      const yearRange = getYearRange(year, fiscalStartMonth);
+      if (yearRange.startDate < startDate) startDate = yearRange.startDate;
+      if (yearRange.endDate > endDate) endDate = yearRange.endDate;
+    }
+  }
+  if (startDate === range.startDate && endDate === range.endDate) return [];
+  const yearGifts = await listPooledDetails(database, giftCategoryIds, { startDate, endDate });
+  return yearGifts.filter(({ date }) => !isInRange(date, range));
+}
+
+function spansTwoFiscalYears({ businesses, range }: Selection): boolean {
+  return businesses.some(
+    ({ fiscalStartMonth }) =>
+      getFiscalYear(range.startDate, fiscalStartMonth) !== getFiscalYear(range.endDate, fiscalStartMonth),
+  );
+}
+
+async function loadPostingSources(
+  database: Database,
+  allBusinesses: Business[],
+  selection: Selection,
+): Promise<PostingSources> {
+  const { businesses, range, granularity } = selection;
+  const businessIds = businesses.map(({ id }) => id);
+  const catalog = await loadCategoryCatalog(database);
+  const vehicleYears = await listLiveRecords(database, 'vehicle_year');
+
+  const pooledTreatments: TaxTreatment[] = ['gift', 'vehicleOwnershipCost'];
+  if (vehicleYears.some(({ method }) => method === 'actual')) pooledTreatments.push('vehicleRunningCost');
+  const pooledCategoryIds = listCategoryIds(catalog, pooledTreatments);
+  const equipmentCategoryIds = listCategoryIds(catalog, ['equipment']);
+
+  const sums =
+    granularity === 'item'
+      ? []
+      : await sumAllocations(database, {
+          businessIds,
+          range,
+          omittedCategoryIds: [...pooledCategoryIds, ...equipmentCategoryIds],
+          isMonthly: granularity === 'month' || spansTwoFiscalYears(selection),
+        });
+  const details = [
+    ...(await listPooledDetails(database, pooledCategoryIds, range)),
+    ...(await listBusinessDetails(database, {
+      businessIds,
+      range,
+      categoryIds: granularity === 'item' ? null : equipmentCategoryIds,
+      omittedCategoryIds: pooledCategoryIds,
+    })),
+  ];
+  const otherGifts = await listGiftsOutsideRange(database, selection, listCategoryIds(catalog, ['gift']), details);
+  const vehicleCostYears = details
+    .filter(({ purchase }) =>
+      purchase?.allocations.some(({ categoryId }) => isVehicleCost(getCategory(catalog, categoryId))),
+    )
+    .map((detail) => getYear((detail.purchase ?? detail).date));
+  const vehicleFacts = { vehicleYears, annualDistances: await sumAnnualDistances(database, vehicleCostYears) };
+  return { allBusinesses, catalog, pooledCategoryIds, sums, details: [...details, ...otherGifts], vehicleFacts };
+}
+
+export type PeriodJournals = { journals: Journal[]; range: DateRange; fiscalStartMonth: number };
+
+/**
+ * Loads a journal for each live, unlocked business of `request`. When their fiscal years differ, the period is taken
+ * from the calendar year, and each amount still follows the rules of its own business's tax year.
+ */
+export async function loadJournals(
+  { database, unlockedBusinessIds }: AccessServices,
+  request: ReportRequest,
+  granularity: Granularity,
+): Promise<PeriodJournals> {
+  const allBusinesses = await listAllBusinesses(database);
+  const businesses = allBusinesses.filter(
+    (business) =>
+      request.businessIds.includes(business.id) &&
+      business.deletedAt === null &&
+      isBusinessVisible(business, unlockedBusinessIds),
+  );
+  const fiscalStartMonth = getCommonFiscalStartMonth(businesses);
+  const range = getPeriodRange(request, fiscalStartMonth);
+
+  const sources = await loadPostingSources(database, allBusinesses, { businesses, range, granularity });
+  const businessYears = await listLiveRecords(database, 'business_year');
+  const rateTable = await loadRateTable(database);
+  const midMonthRateDates = rateTable
+    .map(({ effectiveFrom }) => effectiveFrom)
+    .filter((date) => isInRange(date, range) && !date.endsWith('-01'));
+  const businessIds = businesses.map(({ id }) => id);
+  const distances = await sumDistances(database, businessIds, range, midMonthRateDates);
+
+  const journals = businesses.map((business) => ({
+    business,
+    year: request.year,
+    postings: listPostings(business, sources),
+    distances: distances.filter(({ businessId }) => businessId === business.id),
+    rateTable,
+    vehicleYears: sources.vehicleFacts.vehicleYears,
+    adjustments: computeYearAdjustments(business, request.year, allBusinesses, businessYears),
+  }));
+  return { journals, range, fiscalStartMonth };
+}
