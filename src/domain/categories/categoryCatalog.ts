@@ -19,7 +19,7 @@ const TREATMENT_BY_LINE: Partial<Record<LineId, TaxTreatment>> = {
   otherGoodsCosts: 'costOfGoods',
 };
 
-function getLineTreatment(lineId: LineId | null): TaxTreatment {
+export function getLineTreatment(lineId: LineId | null): TaxTreatment {
   return (lineId && TREATMENT_BY_LINE[lineId]) ?? 'expense';
 }
 
@@ -34,7 +34,6 @@ function applyOverride(bundled: Category, override: CategoryRecord): Category {
     ...bundled,
     name: override.name ?? bundled.name,
     lineId: override.lineId ?? bundled.lineId,
-    taxTreatment: override.lineId ? getLineTreatment(override.lineId) : bundled.taxTreatment,
     percentChanges: [...bundled.percentChanges, ...override.percentChanges],
     isArchived: override.isArchived,
   };

@@ -6,12 +6,12 @@ import { getCategory, getCategoryKind } from '../../domain/categories/categoryCa
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { getFiscalYear } from '../../domain/dates/periods';
 import type { ItemKind } from '../../domain/items/item';
-import { formatLine } from '../../domain/tax/scheduleC';
 import { PickerRow } from '../../ui/fields/PickerRow';
 import type { FormBinding } from '../../ui/fields/TextField';
 import { useBusinessScopeQuery } from '../businesses/queries';
 import { useServices } from '../shell/servicesContext';
 import { CategorySheet } from './CategorySheet';
+import { describeCategoryLine } from './describeCategoryLine';
 import { useCategoryCatalog } from './queries';
 
 type CategoryFieldProps<Values extends FieldValues> = FormBinding<Values, string> & {
@@ -50,7 +50,7 @@ export function CategoryField<Values extends FieldValues>({
       <PickerRow
         label="Category"
         valueLabel={isChosen ? category.name : null}
-        caption={taxYear === null || !isChosen ? undefined : formatLine(category.lineId, taxYear)}
+        caption={taxYear === null || !isChosen ? undefined : describeCategoryLine(category, taxYear)}
         isProposed={isProposed}
         onPress={() => setIsOpen(true)}
       />

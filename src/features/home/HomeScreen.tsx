@@ -13,6 +13,7 @@ import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { LedgerRow } from '../records/LedgerRow';
 import { ProfitCard } from '../reports/ProfitCard';
 import { QueryView } from '../shell/QueryView';
+import { AttentionSection } from './AttentionSection';
 import { HomeActions } from './HomeActions';
 import { WelcomeScreen } from './WelcomeScreen';
 import { useHomeSummaryQuery } from './queries';
@@ -41,6 +42,7 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
                 />
               </ListSection>
             )}
+            <AttentionSection />
             {recentEntries.length > 0 ? (
               <ListSection title="Recent">
                 {recentEntries.map((entry) => (

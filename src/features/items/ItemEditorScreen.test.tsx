@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createTestContext, insertExpense, insertReceipt } from '../../../test/records';
+import { createTestServices } from '../../../test/createTestServices';
+import { createTestContext, insertExpense, insertReceipt, insertRecord, insertRefund } from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
+import { listLiveRecords } from '../../database/recordStore';
+import { parseReceipt } from '../../domain/receipts/parseReceipt';
 
 async function openHome(overrideServices = (services) => services) {
   const context = await createTestContext();
@@ -112,4 +115,160 @@ test('opens a stored receipt for zooming', async () => {
   await pressButton('Open receipt page 1');
 
   expect(screen.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+});
+
+describe('suggestions', () => {
+  test('a receipt from a known merchant is filed in two taps outside the camera', async () => {
+    const { services, business } = await createTestContext();
+    const card = await insertRecord(services, 'payment_label', { name: 'Visa', accountType: 'card', lastFour: '4242' });
+    await insertExpense(services, { business, merchant: 'Harbor Hardware', categoryId: 'repairs' });
+    await renderApp(services);
+
+    await scanSample('Harbor Hardware');
+    await pressButton('Save');
+
+    expect((await listLiveRecords(services.database, 'item')).find(({ date }) => date === '2026-10-15')).toMatchObject({
+      paymentLabelId: card.id,
+      allocations: [{ categoryId: 'repairs', amountCents: 4_200 }],
+    });
+  });
+
+  test('a corrected merchant name is proposed at the next scan', async () => {
+    await openHome();
+    await scanSample('Harbor Hardware');
+    await fillField('Merchant', 'Harbor');
+    await pressButton('Save');
+
+    await scanSample('Harbor Hardware');
+
+    expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Harbor');
+  });
+
+  test('a runner-up amount is one tap away', async () => {
+    const { services } = await createTestContext();
+    const { captureId } = await insertReceipt(services, {
+      proposal: { ...parseReceipt([], '2026-10-15'), totalCents: 500, otherTotalsCents: [650] },
+    });
+    await renderApp(services, `/item?captureId=${captureId}`);
+
+    await pressButton('Use $6.50');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('6.50');
+  });
+
+  test.each([
+    [{ foreignCurrency: 'EUR' }, /^This receipt is in EUR/],
+    [{ showsCardNumber: true }, /^This photo shows a full card number/],
+  ])('a receipt with %j says so', async (proposalFields, expectedNotice) => {
+    const { services } = await createTestContext();
+    const { captureId } = await insertReceipt(services, {
+      proposal: { ...parseReceipt([], '2026-10-15'), ...proposalFields },
+    });
+
+    await renderApp(services, `/item?captureId=${captureId}`);
+
+    expect(screen.getByText(expectedNotice)).toBeVisible();
+  });
+
+  test('a return receipt proposes a refund', async () => {
+    const { services } = await createTestContext();
+    const { captureId } = await insertReceipt(services, {
+      proposal: { ...parseReceipt([], '2026-10-15'), isReturn: true },
+    });
+
+    await renderApp(services, `/item?captureId=${captureId}`);
+
+    expect(screen.getByRole('radio', { name: 'Refund' })).toBeChecked();
+  });
+
+  test('a suggested category is withdrawn when the merchant changes', async () => {
+    await openHome();
+    await pressButton('Add expense');
+    await fillField('Merchant', 'Chevron');
+    expect(screen.getByLabelText(/^Category, Gas/)).toBeVisible();
+
+    await fillField('Merchant', 'Corner Florist');
+
+    expect(screen.getByLabelText('Category, Choose')).toBeVisible();
+  });
+
+  test('the category picker lists the most used category first', async () => {
+    const { services, business } = await createTestContext();
+    for (const categoryId of ['office', 'wages', 'wages']) await insertExpense(services, { business, categoryId });
+    await renderApp(services, '/item');
+
+    await pressButton(/^Category/);
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName(/^Wages/);
+  });
+});
+
+describe('drafts', () => {
+  async function killAppWhileTyping(noteText) {
+    const { services } = await openHome();
+    await pressButton('Add expense');
+    await fillField('Amount', '12');
+    await pressButton('Add note');
+    await fillField('Note', noteText);
+    await screen.unmount();
+    await renderApp(createTestServices({ storage: services.storage }));
+  }
+
+  test('a half-filled editor survives a relaunch, without a full card number', async () => {
+    await killAppWhileTyping('Card 4111 1111 1111 1111');
+
+    await pressButton('Unsaved expense');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Card •••• 1111');
+  });
+
+  test('a draft counts in no total', async () => {
+    await killAppWhileTyping('Flour');
+
+    expect(screen.getByLabelText('Expenses $0.00')).toBeVisible();
+  });
+
+  test.each([[['Save']], [['Cancel', 'Discard']]])('a draft is gone after %j', async (buttonNames) => {
+    await killAppWhileTyping('Flour');
+    await pressButton('Unsaved expense');
+
+    for (const name of buttonNames) await pressButton(name);
+
+    expect(screen.getByRole('button', { name: 'Scan' })).toBeVisible();
+    expect(screen.queryByText('Unsaved expense')).toBeNull();
+  });
+});
+
+test('an earlier version can be restored from the history', async () => {
+  const { services, business } = await createTestContext();
+  const { id } = await insertExpense(services, { business, amountCents: 4_200 });
+  await insertExpense(services, { id, business, amountCents: 9_900 });
+  await renderApp(services, `/item?id=${id}`);
+
+  await pressButton(/^History/);
+  await pressButton('Use this version');
+  await pressButton('Save');
+
+  expect(await listLiveRecords(services.database, 'item')).toMatchObject([{ amountCents: 4_200 }]);
+});
+
+test('a refund is linked through a searchable picker that shows what is still refundable', async () => {
+  const { services, business } = await createTestContext();
+  const purchase = await insertExpense(services, {
+    business,
+    merchant: 'Rainier Camera',
+    amountCents: 8_000,
+    categoryId: 'equipment',
+  });
+  await insertRefund(services, { purchase, amountCents: 3_000 });
+  await renderApp(services, '/item?kind=refund');
+
+  await fillField('Amount', '10');
+  await pressButton(/^Linked purchase/);
+  await fillField('Search purchases', 'rainier');
+  await pressButton('Rainier Camera, Mar 3, 2026 · $50.00 refundable');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Rainier Camera, Oct 15 · Refund · Equipment, −$10.00' })).toBeVisible();
 });

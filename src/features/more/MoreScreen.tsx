@@ -1,39 +1,51 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { SymbolName } from '../../services/controls';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabTitle } from '../../ui/TabTitle';
-import { THEME_SETTING } from '../../workflows/settings/themeSetting';
 import { useBusinessScopeQuery } from '../businesses/queries';
-import { useSetting } from '../shell/useSetting';
 
-const THEME_OPTIONS = [
-  { label: 'Dark', value: 'dark' },
-  { label: 'Light', value: 'light' },
-  { label: 'System', value: 'system' },
-] as const;
+function LinkRow({
+  href,
+  ...props
+}: {
+  symbol: SymbolName;
+  title: string;
+  subtitle?: string;
+  href: string;
+}): ReactNode {
+  return <ListRow {...props} hasChevron onPress={() => router.push(href)} />;
+}
 
 export function MoreScreen(): ReactNode {
-  const businesses = useBusinessScopeQuery().data?.visibleBusinesses ?? [];
-  const [theme, setTheme] = useSetting(THEME_SETTING);
+  const { visibleBusinesses = [], lockedBusinesses = [] } = useBusinessScopeQuery().data ?? {};
   return (
     <Screen>
       <TabTitle title="More" />
+      <ListSection>
+        <LinkRow symbol="tray" title="Inbox" href="/inbox" />
+        <LinkRow symbol="repeat" title="Recurring bills" href="/recurring" />
+        <LinkRow symbol="flag" title="Events" href="/events" />
+        <LinkRow symbol="person.2" title="Contacts" href="/contacts" />
+        <LinkRow symbol="car" title="Vehicles" href="/vehicles" />
+        <LinkRow symbol="square.and.arrow.down" title="Statements and imports" href="/import" />
+        <LinkRow symbol="sparkles" title="Tax helper" href="/tax-helper" />
+      </ListSection>
+      <ListSection>
+        <LinkRow symbol="trash" title="Recently Deleted" href="/recently-deleted" />
+        <LinkRow symbol="gearshape" title="Settings" href="/settings" />
+      </ListSection>
       <ListSection title="Businesses">
-        {businesses.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            symbol="briefcase"
-            title={name}
-            hasChevron
-            onPress={() => router.push({ pathname: '/business', params: { id } })}
-          />
+        {visibleBusinesses.map(({ id, name }) => (
+          <LinkRow key={id} symbol="briefcase" title={name} href={`/business?id=${id}`} />
+        ))}
+        {lockedBusinesses.map(({ id, name }) => (
+          <LinkRow key={id} symbol="lock" title={name} subtitle="Locked" href={`/business?id=${id}`} />
         ))}
         <ListRow symbol="plus" title="Add a business" titleColor="accent" onPress={() => router.push('/business')} />
       </ListSection>
-      <SegmentedControl label="Theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
     </Screen>
   );
 }

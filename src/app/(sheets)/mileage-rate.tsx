@@ -1,0 +1,1 @@
+export { MileageRateEditorScreen as default } from '../../features/mileageRates/MileageRateEditorScreen';

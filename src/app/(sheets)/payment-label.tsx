@@ -1,0 +1,1 @@
+export { PaymentLabelEditorScreen as default } from '../../features/paymentLabels/PaymentLabelEditorScreen';

@@ -1,0 +1,1 @@
+export { MileageRatesScreen as default } from '../features/mileageRates/MileageRatesScreen';

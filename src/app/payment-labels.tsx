@@ -1,0 +1,1 @@
+export { PaymentLabelsScreen as default } from '../features/paymentLabels/PaymentLabelsScreen';

@@ -1,0 +1,27 @@
+import { buildCategoryCatalog, getCategory } from './categoryCatalog';
+import { buildCategoryRecord, categoryFormSchema, getCategoryFormValues, listAllowedLineIds } from './categoryForm';
+
+const meals = getCategory(buildCategoryCatalog([]), 'meals');
+
+function editMeals(values) {
+  const form = categoryFormSchema.parse({ ...getCategoryFormValues(meals, 2027), ...values });
+  return buildCategoryRecord('meals', { category: meals, record: null }, form, 2027);
+}
+
+test('renaming a bundled category overrides nothing else', () => {
+  expect(editMeals({ name: 'Lunches' })).toEqual({
+    id: 'meals',
+    name: 'Lunches',
+    lineId: null,
+    percentChanges: [],
+    isArchived: false,
+  });
+});
+
+test('a changed percent is stored with its first year', () => {
+  expect(editMeals({ percent: '80', fromYear: '2026' }).percentChanges).toEqual([{ fromYear: 2026, percent: 80 }]);
+});
+
+test('an expense category cannot move to an income line', () => {
+  expect(listAllowedLineIds(meals)).not.toContain('grossReceipts');
+});

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { ListSection } from '../../ui/ListSection';
+import { useDraftsQuery } from '../editors/queries';
+import type { AttentionRow } from './attentionRow';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function useDraftAttentionRows(): AttentionRow[] {
+  return (useDraftsQuery().data ?? []).map(({ id, title, href }) => ({
+    key: id,
+    symbol: 'pencil',
+    title: `Unsaved ${title}`,
+    href,
+  }));
+}
+
+/** What waits for the owner, most urgent first. */
+export function AttentionSection(): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = [...useDraftAttentionRows()];
+  if (rows.length === 0) return null;
+
+  return (
+    <ListSection
+      title="Needs attention"
+      detail={
+        rows.length > COLLAPSED_ROW_COUNT && (
+          <Button
+            variant="plain"
+            label={isExpanded ? 'Show fewer' : `Show all ${rows.length}`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )
+      }
+    >
+      {rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(({ key, href, ...row }) => (
+        <ListRow key={key} {...row} hasChevron onPress={() => router.push(href)} />
+      ))}
+    </ListSection>
+  );
+}

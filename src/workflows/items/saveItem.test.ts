@@ -1,0 +1,111 @@
+import {
+  buildExpense,
+  buildSplit,
+  createTestContext,
+  insertBusiness,
+  insertExpense,
+  insertReceipt,
+} from '../../../test/records';
+import { listLiveRecords } from '../../database/recordStore';
+import { BusinessLockedError } from '../businesses/businessAccess';
+import { undoChanges } from '../records/undoChanges';
+import { saveItem } from './saveItem';
+
+test('two fast taps on Save store one item', async () => {
+  const { services, business } = await createTestContext();
+  const fields = buildExpense(services, { business });
+
+  await Promise.all([saveItem(services, fields), saveItem(services, fields)]);
+
+  expect(await listLiveRecords(services.database, 'item')).toHaveLength(1);
+});
+
+test.each([
+  ['Pacific/Honolulu', '2027-01-01T09:30:00Z'],
+  ['Pacific/Guam', '2026-12-30T14:30:00Z'],
+])('December 31 stays December 31 in %s', async (zone, now) => {
+  const { services, business } = await createTestContext({ zone, now });
+
+  await saveItem(services, buildExpense(services, { business, date: services.clock.getToday() }));
+
+  expect(await listLiveRecords(services.database, 'item')).toMatchObject([{ date: '2026-12-31' }]);
+});
+
+test('removing the locked part of a split needs that business unlocked', async () => {
+  const { services, business } = await createTestContext();
+  const studio = await insertBusiness(services, { name: 'Studio', isLocked: true });
+  const item = await insertExpense(
+    services,
+    buildSplit({ business, amountCents: 60 }, { business: studio, amountCents: 40 }),
+  );
+
+  await expect(saveItem(services, { ...item, ...buildSplit({ business, amountCents: 100 }) })).rejects.toThrow(
+    BusinessLockedError,
+  );
+});
+
+test('undoing a new item returns its receipt to the Inbox', async () => {
+  const { services, business } = await createTestContext();
+  const { captureId } = await insertReceipt(services);
+  const { changes } = await saveItem(services, buildExpense(services, { business }), { captureIds: [captureId] });
+
+  await undoChanges(services, changes);
+
+  expect(await listLiveRecords(services.database, 'attachment')).toMatchObject([{ itemId: null }]);
+});
+
+test('a save that has been edited since cannot be undone', async () => {
+  const { services, business } = await createTestContext();
+  const fields = buildExpense(services, { business });
+  const { changes } = await saveItem(services, fields);
+  await saveItem(services, { ...fields, note: 'Later edit' });
+
+  await expect(undoChanges(services, changes)).rejects.toThrow('changed again');
+});
+
+describe('duplicates', () => {
+  test.each([
+    [{ date: '2026-03-02' }, 'duplicate'],
+    [{ merchant: ' HARBOR  hardware' }, 'duplicate'],
+    [{ date: '2026-03-05' }, 'saved'],
+    [{ amountCents: 4_201 }, 'saved'],
+    [{ merchant: 'Harbor Foods' }, 'saved'],
+    [{ kind: 'refund' }, 'saved'],
+  ])('beside a $42.00 Harbor Hardware expense of 2026-03-03, %j is %s', async (differences, expectedStatus) => {
+    const { services, business } = await createTestContext();
+    await insertExpense(services, { business });
+
+    expect((await saveItem(services, buildExpense(services, { business, ...differences }))).status).toBe(
+      expectedStatus,
+    );
+  });
+
+  test('the same details in another business are no duplicate', async () => {
+    const { services, business } = await createTestContext();
+    await insertExpense(services, { business: await insertBusiness(services) });
+
+    expect((await saveItem(services, buildExpense(services, { business }))).status).toBe('saved');
+  });
+
+  test('editing the note of an accepted duplicate does not warn again', async () => {
+    const { services, business } = await createTestContext();
+    await insertExpense(services, { business });
+    const item = await insertExpense(services, { business });
+
+    expect((await saveItem(services, { ...item, note: 'Second visit' })).status).toBe('saved');
+  });
+
+  test.each([
+    [false, 'duplicate'],
+    [true, 'saved'],
+  ])('an identical file in another business with isLocked %p is %s', async (isLocked, expectedStatus) => {
+    const { services, business } = await createTestContext();
+    const item = await insertExpense(services, { business: await insertBusiness(services, { isLocked }) });
+    await insertReceipt(services, { item, rows: ['Same'] });
+    const { captureId } = await insertReceipt(services, { rows: ['Same'] });
+
+    const result = await saveItem(services, buildExpense(services, { business }), { captureIds: [captureId] });
+
+    expect(result.status).toBe(expectedStatus);
+  });
+});

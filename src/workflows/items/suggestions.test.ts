@@ -1,0 +1,52 @@
+import { createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
+import { completeMerchant, suggestFiling } from './suggestions';
+
+const REQUEST = { kind: 'expense', merchant: 'harbor hardware', cardLastFour: null, businessId: null };
+
+function insertCard(services, lastFour) {
+  return insertRecord(services, 'payment_label', { name: 'Visa', accountType: 'card', lastFour });
+}
+
+test('suggests how the merchant was last filed', async () => {
+  const { services, business } = await createTestContext();
+  const studio = await insertBusiness(services, { name: 'Studio' });
+  const { id: paymentLabelId } = await insertCard(services, '1111');
+  await insertExpense(services, { business, categoryId: 'supplies', date: '2026-01-01' });
+  await insertExpense(services, { business: studio, categoryId: 'repairs', date: '2026-02-01', paymentLabelId });
+
+  expect(await suggestFiling(services, REQUEST)).toEqual({
+    businessId: studio.id,
+    categoryId: 'repairs',
+    paymentLabelId,
+  });
+});
+
+test('the digits on the receipt outrank the card of the last visit', async () => {
+  const { services, business } = await createTestContext();
+  await insertExpense(services, { business, paymentLabelId: (await insertCard(services, '1111')).id });
+  const printedCard = await insertCard(services, '4242');
+
+  expect((await suggestFiling(services, { ...REQUEST, cardLastFour: '4242' })).paymentLabelId).toBe(printedCard.id);
+});
+
+test('suggests a category for a well-known chain without history', async () => {
+  const { services } = await createTestContext();
+
+  expect((await suggestFiling(services, { ...REQUEST, merchant: 'Chevron' })).categoryId).toBe('fuel');
+});
+
+test('completes each matching merchant once', async () => {
+  const { services, business } = await createTestContext();
+  for (const merchant of ['Harbor Hardware', 'Harbor Hardware', 'Harbor Foods', 'Juniper Cafe'])
+    await insertExpense(services, { business, merchant });
+
+  expect(await completeMerchant(services, 'har')).toEqual(['Harbor Foods', 'Harbor Hardware']);
+});
+
+test('the history of a locked business gives no suggestion and no completion', async () => {
+  const { services } = await createTestContext();
+  await insertExpense(services, { business: await insertBusiness(services, { isLocked: true }) });
+
+  expect(await suggestFiling(services, REQUEST)).toEqual({});
+  expect(await completeMerchant(services, 'har')).toEqual([]);
+});
