@@ -3,6 +3,11 @@ import type { ExpoConfig } from 'expo/config';
 /** Change this to an identifier of your Apple Developer team. Every other identifier derives from it. */
 const BUNDLE_IDENTIFIER = 'com.example.receiptmileagetracker';
 
+const APP_GROUP = `group.${BUNDLE_IDENTIFIER}`;
+const ICLOUD_CONTAINER = `iCloud.${BUNDLE_IDENTIFIER}`;
+
+const LOCATION_USAGE =
+  'Your location measures the miles of a trip, only between Start and Stop. The route is not stored.';
 const CAMERA_USAGE = 'The camera scans your receipts and business cards. The pictures stay on your iPhone.';
 const MICROPHONE_USAGE = 'The microphone records the voice memos that you add to an expense.';
 
@@ -20,6 +25,13 @@ const config: ExpoConfig = {
     bundleIdentifier: BUNDLE_IDENTIFIER,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSFaceIDUsageDescription: 'Face ID opens the businesses that you have locked.' },
+    // Without an NSUbiquitousContainers key the container stays out of Files, where it would expose locked businesses.
+    entitlements: {
+      'com.apple.developer.icloud-container-environment': 'Production',
+      'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER],
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER],
+    },
   },
   plugins: [
     'expo-router',
@@ -37,6 +49,30 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
     ['expo-notifications', { enableRemoteNotifications: false }],
+    ['expo-contacts', { contactsPermission: 'You can copy a contact that you choose. The app sees no others.' }],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          appGroupId: APP_GROUP,
+          activationRule: { supportsImageWithMaxCount: 100, supportsFileWithMaxCount: 100 },
+        },
+      },
+    ],
+    './plugins/withShareExtensionName',
+    [
+      'expo-location',
+      {
+        isIosBackgroundLocationEnabled: true,
+        motionUsagePermission: false,
+        locationWhenInUsePermission: LOCATION_USAGE,
+        locationAlwaysAndWhenInUsePermission: LOCATION_USAGE,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+      },
+    ],
+    ['expo-widgets', { bundleIdentifier: `${BUNDLE_IDENTIFIER}.widgets`, groupIdentifier: APP_GROUP }],
   ],
 };
 

@@ -1,4 +1,4 @@
-const ESM_ONLY_PACKAGES = ['kysely', '@noble', '@shopify/flash-list'];
+const ESM_ONLY_PACKAGES = ['kysely', 'ofx-js', '@noble', '@shopify/flash-list'];
 const REACT_NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
 
 function ignoreAllExcept(packageNames) {

@@ -6,6 +6,7 @@ import { createClock } from '../src/domain/dates/clock';
 import type { Services } from '../src/services/services';
 import { createBrowserFileStorage, startFileWorker } from './browser/fileStorage';
 import { chooseFiles, downloadFile } from './browser/fileTransfer';
+import { shareDroppedFiles } from './browser/shareDroppedFiles';
 import { openBrowserConnection } from './browser/sqliteConnection';
 import { seedDemoData } from './demo/seedDemoData';
 import { DialogHost } from './fakes/DialogHost';
@@ -30,6 +31,7 @@ async function startPreview(): Promise<void> {
     deliverFile: downloadFile,
   });
   const services: Services = { ...fakes, controls: fakeControls };
+  shareDroppedFiles(fakes);
   if (isDemo) await seedDemoData(services);
 
   registerRootComponent(() => (

@@ -3,16 +3,25 @@ export type PropertyList = Record<string, unknown>;
 const REQUIRED_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
 /** Each permitted entitlement, with its reason. */
-const ALLOWED_ENTITLEMENTS: Record<string, string> = {};
+const ALLOWED_ENTITLEMENTS: Record<string, string> = {
+  'com.apple.security.application-groups':
+    'The share extension and the Live Activity exchange data with the app there.',
+  'com.apple.developer.icloud-container-environment': 'iCloud sync.',
+  'com.apple.developer.icloud-container-identifiers': 'iCloud sync.',
+  'com.apple.developer.icloud-services': 'iCloud sync.',
+  'com.apple.developer.ubiquity-container-identifiers': 'iCloud sync.',
+};
 
 /** Each permitted background mode, with its reason. */
 const ALLOWED_BACKGROUND_MODES: Record<string, string> = {
   fetch: 'expo-task-manager always adds it. The app registers no fetch task.',
+  location: 'A running trip is measured while the screen is locked.',
 };
 
 /** `sourcePaths` come from the bundle's source map, and start at the project root. */

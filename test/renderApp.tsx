@@ -5,6 +5,9 @@ import { DialogHost } from '../dev/fakes/DialogHost';
 import { fakeControls } from '../dev/fakes/controls';
 import { ServicesContext } from '../src/features/shell/servicesContext';
 
+// expo-router/testing-library installs a Reanimated mock that lacks the listeners that Swipeable needs.
+jest.dontMock('react-native-reanimated');
+
 const SETTLE_ROUND_COUNT = 6;
 const PRESSABLE_ROLES = /^(button|checkbox|link|radio)$/;
 

@@ -1,6 +1,8 @@
 import type { GeneratedAlways, Kysely } from 'kysely';
 import type { Allocation, Item } from '../domain/items/item';
 import type { RecordOf, RecordType } from '../domain/records/recordTypes';
+import type { RunningTrip } from '../domain/trips/runningTrip';
+import type { SyncTables } from './syncSchema';
 
 /** SQLite holds a boolean as 0 or 1, and an object or array as JSON text. */
 type ColumnOf<Value> = Value extends boolean ? number : Value extends object ? string : Value;
@@ -21,11 +23,11 @@ type LocalTables = {
     replacedAt: number;
     content: string;
   };
+  running_trip: Omit<RunningTrip, 'distanceState'> & { distanceState: string };
   setting: { key: string; value: string };
-  tombstone: { recordType: RecordType; recordId: string; purgedAt: number; versionVector: string };
 };
 
-export type Schema = RecordTables & LocalTables;
+export type Schema = RecordTables & LocalTables & SyncTables;
 
 /** The root instance or a transaction. A query on the root instance inside a transaction deadlocks. */
 export type Database = Kysely<Schema>;

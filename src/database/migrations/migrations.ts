@@ -4,6 +4,7 @@ import { BUSINESS_TABLES } from './version1/businessTables';
 import { CONTACT_TABLES } from './version1/contactTables';
 import { IMPORT_TABLES } from './version1/importTables';
 import { ITEM_TABLES } from './version1/itemTables';
+import { PURGE_TABLES } from './version1/purgeTables';
 import { RECORD_STORE_TABLES } from './version1/recordStoreTables';
 import { RECURRING_TABLES } from './version1/recurringTables';
 import { REPORT_TABLES } from './version1/reportTables';
@@ -23,6 +24,7 @@ const MIGRATIONS: string[][] = [
     RECURRING_TABLES,
     REPORT_TABLES,
     IMPORT_TABLES,
+    PURGE_TABLES,
   ],
 ];
 

@@ -7,6 +7,8 @@ export type Clock = {
   getToday(): CalendarDate;
   /** The date of `epochMs` in the clock's time zone. */
   getLocalDate(epochMs: number): CalendarDate;
+  /** The current hour, 0 to 23, in the clock's time zone. */
+  getLocalHour(): number;
 };
 
 /** `zone` is an IANA name, or 'system' to follow the phone as it travels. */
@@ -15,5 +17,10 @@ export function createClock(getNowMs: () => number, zone: string): Clock {
     const { year, month, day } = DateTime.fromMillis(epochMs, { zone });
     return createDate(year, month, day);
   }
-  return { getNowMs, getLocalDate, getToday: () => getLocalDate(getNowMs()) };
+  return {
+    getNowMs,
+    getLocalDate,
+    getToday: () => getLocalDate(getNowMs()),
+    getLocalHour: () => DateTime.fromMillis(getNowMs(), { zone }).hour,
+  };
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
 import { formatDecimalCents } from '../../domain/money/amounts';
@@ -15,7 +15,8 @@ export type ReceiptReading = { isReading: boolean; receipt: ReceiptProposal | un
 /** Reads each capture that is added to `form`, and fills the untouched fields that are still empty. */
 export function useReceiptReading(form: ItemForm, { proposeValue }: ProposedFields): ReceiptReading {
   const services = useServices();
-  const captureId = useWatch({ control: form.control, name: 'captureIds' }).at(-1);
+  const captureIds = useWatch({ control: form.control, name: 'captureIds' });
+  const startedCaptureIds = useRef(new Set<string>());
   const [lastReceipt, setLastReceipt] = useState<ReceiptProposal>();
   const {
     mutate: startReading,
@@ -37,10 +38,15 @@ export function useReceiptReading(form: ItemForm, { proposeValue }: ProposedFiel
       if (receipt.totalCents && amountCents === '') proposeValue('amountCents', formatDecimalCents(receipt.totalCents));
     },
     meta: { errorTitle: null },
+    // Mutations that share a scope run in order, so the first capture's values win.
+    scope: { id: 'readCapture' },
   });
   useEffect(() => {
-    if (captureId) startReading(captureId);
-  }, [captureId, startReading]);
+    for (const captureId of captureIds.filter((id) => !startedCaptureIds.current.has(id))) {
+      startedCaptureIds.current.add(captureId);
+      startReading(captureId);
+    }
+  }, [captureIds, startReading]);
 
   return { isReading: isPending, receipt: lastReceipt, error };
 }

@@ -72,13 +72,15 @@ export async function saveItem(
 }
 
 /** Files captures under an item that is already recorded. */
-export async function attachCaptures(
+export function attachCaptures(
   services: WriteServices & AccessServices,
   captureIds: string[],
   itemId: string,
 ): Promise<UndoableResult> {
-  const item = await loadRecord(services, 'item', itemId);
   return runWriteTransaction(services, async (transaction) => {
+    const item = await loadRecord({ ...services, database: transaction.database }, 'item', itemId);
+    // Adding a receipt is an edit of the item, so that both outlast a concurrent purge on another phone.
+    await writeRecord(transaction, 'item', item);
     await moveCapturesToItem(transaction, captureIds, itemId);
     return { message: `Receipt added to ${getItemTitle(item)}`, changes: transaction.changes };
   });
