@@ -14,6 +14,7 @@ const PREFIX_PATTERNS = [
 ];
 const SUFFIX_PATTERNS = [
   new RegExp(String.raw`(\b(tel|ph|phone)\W*)?${PHONE_PATTERN.source}.*$`, 'i'),
+  /(?<=.{4}) restaurant ?# ?\d{3}.*$/i,
   /(\b(store|unit|no\.?|location) ?)?#.*$| (store|unit|no\.) ?\d+.*$/i,
   /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i,
 ];

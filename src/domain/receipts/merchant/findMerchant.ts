@@ -40,8 +40,7 @@ export function findMerchant(rows: Row[]): Selection<string> {
     .filter(({ score }) => score >= MIN_SCORE)
     .map(({ value }) => createFoldedKey(value));
   const newMentions = mentions.filter(
-    ({ value, isChain, kind }) =>
-      (isChain && kind !== 'chain') || !headerKeys.some((key) => key.includes(createFoldedKey(value))),
+    ({ value, isChain }) => isChain || !headerKeys.some((key) => key.includes(createFoldedKey(value))),
   );
   const candidates = [...headerCandidates, ...newMentions]
     .map(({ value, score }) => ({ value: formatName(value), score }))

@@ -3,8 +3,7 @@ import { findLeadingSpelling } from '../../merchants/knownMerchants';
 import { createNameKey, getMerchantIndex, type MerchantSpelling } from '../../merchants/merchantIndex';
 import { foldSimilarGlyphs } from '../ocrConfusions';
 
-/** The key lengths that allow a first and a second edit. A shorter name one edit away is often another name. */
-const MIN_KEY_LENGTHS_BY_EDIT = [8, 13];
+const MIN_KEY_LENGTHS = { oneEdit: 6, oneEditEndingInS: 8, twoEdits: 12 };
 const MIN_PREFIX_KEY_LENGTH = 7;
 const MIN_EMBEDDED_KEY_LENGTH = 9;
 const MAX_EDIT_RATIO = 0.4;
@@ -17,13 +16,19 @@ type FoldedIndex = {
   longSpellings: FoldedSpelling[];
 };
 
+/** A short possessive or plural that is one edit from a chain is usually another name: Danny's, Shooters. */
+function getMaxEditCount(key: string): number {
+  if (key.length >= MIN_KEY_LENGTHS.twoEdits) return 2;
+  return key.length >= (key.endsWith('s') ? MIN_KEY_LENGTHS.oneEditEndingInS : MIN_KEY_LENGTHS.oneEdit) ? 1 : 0;
+}
+
 function buildFoldedIndex(): FoldedIndex {
   const spellingsByKey = new Map([...getMerchantIndex()].map(([key, spelling]) => [foldSimilarGlyphs(key), spelling]));
   const longSpellings = [...spellingsByKey]
     .map(([key, spelling]) => ({
       key,
       spelling,
-      maxEditCount: MIN_KEY_LENGTHS_BY_EDIT.filter((length) => key.length >= length).length,
+      maxEditCount: getMaxEditCount(key),
     }))
     .filter(({ spelling, maxEditCount }) => maxEditCount > 0 && !spelling.isAmbiguous);
   return { spellingsByKey, longSpellings };
@@ -56,6 +61,7 @@ function findPrefixSpelling(nameKey: string): MerchantSpelling | undefined {
 }
 
 function findSimilarSpelling(nameKey: string): MerchantSpelling | undefined {
+  if (nameKey.length < MIN_KEY_LENGTHS.oneEdit) return undefined;
   return getFoldedIndex().longSpellings.find(
     ({ key, maxEditCount }) =>
       // The cheap comparisons spare most calls of `distance`.
@@ -65,16 +71,17 @@ function findSimilarSpelling(nameKey: string): MerchantSpelling | undefined {
   )?.spelling;
 }
 
+function findSpelling(name: string): MerchantSpelling | undefined {
+  const nameKey = createFoldedKey(name);
+  const exactSpelling = getFoldedIndex().spellingsByKey.get(nameKey) ?? findLeadingSpelling(name);
+  return exactSpelling ?? findPrefixSpelling(nameKey) ?? findSimilarSpelling(nameKey);
+}
+
 /** Returns the known spelling that `name` begins with or is a misreading of, or null. */
 export function matchKnownName(name: string): MerchantSpelling | null {
-  const nameKey = createFoldedKey(name);
-  return (
-    getFoldedIndex().spellingsByKey.get(nameKey) ??
-    findLeadingSpelling(name) ??
-    findPrefixSpelling(nameKey) ??
-    findSimilarSpelling(nameKey) ??
-    null
-  );
+  // OCR reads the emblem beside a logo as a single character.
+  const coreName = name.replace(/^\S | (\S|restaurant|store|pharmacy|supermarket|supercenter)$/gi, '');
+  return findSpelling(name) ?? (coreName === name ? undefined : findSpelling(coreName)) ?? null;
 }
 
 /** Lists each occurrence in `foldedText` of a known spelling that is too long to occur by chance. */

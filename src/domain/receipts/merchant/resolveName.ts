@@ -40,9 +40,7 @@ function removeBranchName(name: string, context: NameContext): string {
 function isBetterReading(mention: Mention, { name, heightRatio }: HeaderName): boolean {
   const key = createFoldedKey(name);
   const mentionKey = createFoldedKey(mention.value);
-  // A chain named once can be the header's own words, as in "Casa Chipotle".
-  if (key.includes(mentionKey)) return mention.isChain && mention.kind !== 'chain';
-  if (mentionKey.includes(key)) return mention.isChain;
+  if (key.includes(mentionKey) || mentionKey.includes(key)) return mention.isChain;
   const canCorrect = mention.isChain || mention.kind === 'spelledDomain' || heightRatio >= LOGO_HEIGHT_RATIO;
   return canCorrect && mention.kind !== 'otherDomain' && areKeysSimilar(key, mentionKey);
 }

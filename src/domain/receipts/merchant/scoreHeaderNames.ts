@@ -27,8 +27,8 @@ const WEIGHTS = {
   isBranch: -1,
   isUnconfirmedLogo: -1,
   followsTransactionText: -1.5,
-  startsInLowerCase: -1.5,
   isShort: -2,
+  startsInLowerCase: -2.5,
   followsAddress: -2.5,
   isStreet: -2.5,
   isOnlyBusinessType: -3,
@@ -78,8 +78,9 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
     const previousRow = rows[firstRowIndex - 1] ?? '';
     const precedesAddress = [addressIndex, streetIndex].includes(lastRowIndex + 1);
     const isAboveAddress = precedesAddress || firstRowIndex <= addressIndex;
+    const leadsHeader = (index === 0 || headerName === firstName) && (isAboveAddress || addressIndex < 0);
     const score = sumWeights(WEIGHTS, {
-      isKnown: knownSpelling !== null && (index === 0 || headerName === firstName || isDistinctive(knownSpelling)),
+      isKnown: knownSpelling !== null && (leadsHeader || isDistinctive(knownSpelling)),
       isGreeted:
         hasGreeting(printedText) || (isAboveAddress && hasGreeting(previousRow) && cleanName(previousRow) === ''),
       matchesDomain: !isShort && domainKeys.some((domainKey) => domainKey.includes(key) || key.startsWith(domainKey)),
