@@ -1,4 +1,3 @@
-import { cloudContainer } from './src/adapters/cloudContainer';
 import { registerRootComponent } from 'expo';
 import { App } from './src/AppRoot';
 import { appState } from './src/adapters/appState';
@@ -6,6 +5,7 @@ import { appearance } from './src/adapters/appearance';
 import { audioPlayer } from './src/adapters/audioPlayer';
 import { audioRecorder } from './src/adapters/audioRecorder';
 import { authenticator } from './src/adapters/authenticator';
+import { cloudContainer } from './src/adapters/cloudContainer';
 import { contactPicker } from './src/adapters/contactPicker';
 import { controls } from './src/adapters/controls';
 import { dialogs } from './src/adapters/dialogs';

@@ -1,10 +1,10 @@
-import { createFakeCloudContainer } from './cloudContainer';
 import { createDatabase } from '../../src/database/createDatabase';
 import type { Services } from '../../src/services/services';
 import { createFakeAppState, type FakeAppState } from './appState';
 import { createFakeAudioPlayer } from './audio';
 import { createFakeAudioRecorder, type FakeAudioRecorder } from './audio';
 import { createFakeAuthenticator } from './authenticator';
+import { createFakeCloudContainer } from './cloudContainer';
 import { createFakeContactPicker } from './contactPicker';
 import { createFakeDialogs, type FakeDialogs } from './dialogs';
 import { createFakeDocumentScanner } from './documentScanner';

@@ -1,4 +1,3 @@
-import type { CloudContainer } from './cloudContainer';
 import type { Database } from '../database/schema';
 import type { Clock } from '../domain/dates/clock';
 import type { AppState } from './appState';
@@ -6,6 +5,7 @@ import type { Appearance } from './appearance';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioRecorder } from './audioRecorder';
 import type { Authenticator } from './authenticator';
+import type { CloudContainer } from './cloudContainer';
 import type { ContactPicker } from './contactPicker';
 import type { Controls } from './controls';
 import type { DatabaseChanges } from './databaseChanges';

@@ -43,7 +43,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, background && [styles.shaped, { backgroundColor: colors[background] }], style]}
     >
       {isBusy ? <ActivityIndicator color={colors[foreground]} /> : symbol && <Icon name={symbol} color={foreground} />}
@@ -58,7 +58,7 @@ type IconButtonProps = { symbol: SymbolName; label: string; onPress(): void; col
 
 export function IconButton({ symbol, label, onPress, color }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={symbol} color={color} />
     </Touchable>
   );

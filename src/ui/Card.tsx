@@ -18,13 +18,7 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }): React
       {statistics.map(({ label, value, color, onPress }) => {
         const Container = onPress ? Touchable : View;
         return (
-          <Container
-            key={label}
-            accessible
-            aria-label={`${label} ${value}`}
-            onPress={onPress && (() => onPress())}
-            style={styles.statistic}
-          >
+          <Container key={label} accessible aria-label={`${label} ${value}`} onPress={onPress} style={styles.statistic}>
             <Text variant="caption">{label}</Text>
             <Text variant="heading" color={color} isNumeric>
               {value}

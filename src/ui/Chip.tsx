@@ -24,7 +24,7 @@ export function Chip({ label, onPress, accessibilityLabel, symbol, isSelected, h
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: colors.surfaceRaised, borderColor }]}>

@@ -72,7 +72,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             role={isChecked === undefined ? 'button' : 'checkbox'}
             aria-label={accessibilityLabel}
             aria-checked={isChecked}
-            onPress={() => onPress()}
+            onPress={onPress}
             onLongPress={onLongPress}
             style={styles.content}
           >

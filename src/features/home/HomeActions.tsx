@@ -16,7 +16,7 @@ function ActionTile({ label, accessibilityLabel, symbol, onPress }: ActionTilePr
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.tile, { backgroundColor: useColors().surfaceRaised }]}
     >
       <Icon name={symbol} />
