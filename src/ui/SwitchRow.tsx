@@ -7,7 +7,8 @@ import { useColors } from './uiContext';
 type SwitchRowProps = { title: string; subtitle?: string; isOn: boolean; onChange(isOn: boolean): void };
 
 export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): ReactNode {
-  const trackColor = { true: useColors().accent };
+  const { accent, outline } = useColors();
+  const trackColor = { false: outline, true: accent };
   return (
     <ListRow
       title={title}
