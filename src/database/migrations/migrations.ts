@@ -8,6 +8,7 @@ import { PURGE_TABLES } from './version1/purgeTables';
 import { RECORD_STORE_TABLES } from './version1/recordStoreTables';
 import { RECURRING_TABLES } from './version1/recurringTables';
 import { REPORT_TABLES } from './version1/reportTables';
+import { SEARCH_TABLES } from './version1/searchTables';
 import { SETTING_TABLES } from './version1/settingTables';
 import { TRIP_TABLES } from './version1/tripTables';
 
@@ -25,6 +26,7 @@ const MIGRATIONS: string[][] = [
     REPORT_TABLES,
     IMPORT_TABLES,
     PURGE_TABLES,
+    SEARCH_TABLES,
   ],
 ];
 
