@@ -25,6 +25,9 @@ export const notifications: Notifications = {
   },
 
   cancelNotification: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+  listDeliveredIds: async () =>
+    (await ExpoNotifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
+  dismissNotification: (id) => ExpoNotifications.dismissNotificationAsync(id),
 
   addTapListener(listener) {
     let lastDeliveryKey: string | undefined;

@@ -34,15 +34,15 @@ export async function listSettlements(database: Database, templateId: string): P
   return (await mapSettlements(database, [templateId])).get(templateId) ?? [];
 }
 
-/** Returns those of `itemIds` that already record a due date of a live template. */
-export async function listLinkedItemIds(database: Database, itemIds: string[]): Promise<(string | null)[]> {
-  const rows = await database
+/** Returns the id of the live template of which `itemId` records a due date. */
+export async function findLinkedTemplateId(database: Database, itemId: string): Promise<string | null> {
+  const row = await database
     .selectFrom('recurring_occurrence as occurrence')
     .innerJoin('recurring_template as template', 'template.id', 'occurrence.templateId')
-    .select('itemId')
-    .where('itemId', 'in', itemIds)
+    .select('templateId')
+    .where('itemId', '=', itemId)
     .where('occurrence.deletedAt', 'is', null)
     .where('template.deletedAt', 'is', null)
-    .execute();
-  return rows.map(({ itemId }) => itemId);
+    .executeTakeFirst();
+  return row?.templateId ?? null;
 }

@@ -20,6 +20,9 @@ export type Notifications = {
   /** Replaces a pending notification with the same id. iOS keeps at most 64. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  /** Lists the notifications that are in Notification Center. */
+  listDeliveredIds(): Promise<string[]>;
+  dismissNotification(id: string): Promise<void>;
   /** Calls `listener` once for each tap, including the one that launched the app. Returns a function that removes it. */
   addTapListener(listener: (href: string) => void): () => void;
 };

@@ -1,4 +1,5 @@
 import { type CalendarDate, countDaysBetween, createDate, getMonth, getYear } from '../dates/calendarDate';
+import type { Item } from '../items/item';
 import type { Frequency, RecurringOccurrence, RecurringTemplate } from './recurringTemplate';
 
 export type Schedule = Pick<RecurringTemplate, 'frequency' | 'startDate' | 'endDate'>;
@@ -44,15 +45,16 @@ function getMonthShift(oldStartDate: CalendarDate, newStartDate: CalendarDate): 
 }
 
 /**
- * A settlement covers the months of the period that it was made for, not one date, so that it survives an edit of the day
- * or the frequency. One that precedes the schedule's start belongs to an earlier arrangement, and covers nothing.
+ * A settlement covers months, not one date, so that it survives an edit of the day or the frequency. A recorded one covers
+ * the whole period that it paid for, and a skipped one only its own month. One before the schedule's start covers nothing.
  */
 function mapSettlementsByMonth(schedule: Schedule, settlements: Settlement[]): Map<number, Settlement> {
   const settlementsByMonth = new Map<number, Settlement>();
   for (const settlement of settlements) {
     const firstMonthIndex = getMonthIndex(settlement.dueDate) + getMonthShift(settlement.startDate, schedule.startDate);
     if (firstMonthIndex < getMonthIndex(schedule.startDate)) continue;
-    for (let offset = 0; offset < MONTHS_PER_PERIOD[settlement.frequency]; offset++) {
+    const monthCount = settlement.itemId === null ? 1 : MONTHS_PER_PERIOD[settlement.frequency];
+    for (let offset = 0; offset < monthCount; offset++) {
       settlementsByMonth.set(firstMonthIndex + offset, settlement);
     }
   }
@@ -65,6 +67,13 @@ export function findSettlement(
   dueDate: CalendarDate,
 ): Settlement | null {
   return mapSettlementsByMonth(schedule, settlements).get(getMonthIndex(dueDate)) ?? null;
+}
+
+/** The item that a template is made from records the due date in its own month, if the schedule has one. */
+export function listSourceSettlements(schedule: Schedule, sourceItem: Pick<Item, 'id' | 'date'> | null): Settlement[] {
+  const dueDate = sourceItem && findDueDateInSameMonth(schedule, sourceItem.date);
+  const { startDate, frequency } = schedule;
+  return dueDate ? [{ dueDate, itemId: sourceItem.id, startDate, frequency }] : [];
 }
 
 /** Lists the due dates that are neither recorded nor skipped, oldest first. */

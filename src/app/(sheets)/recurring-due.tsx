@@ -1,0 +1,1 @@
+export { DueDateScreen as default } from '../../features/recurring/DueDateScreen';
