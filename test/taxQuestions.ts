@@ -41,3 +41,27 @@ export const DEVELOPMENT_QUESTIONS = [
   ['What line do Facebook ads go on?', 'commonExpenses'],
   ['Do I have to report it if a customer pays me in cash?', 'income'],
 ];
+
+/** Written after the selection was finished. Never tune keywords to these, or their score stops meaning anything. */
+export const HOLDOUT_QUESTIONS = [
+  ['grabbed sandwiches with a prospect while we went over the bid', 'meals'],
+  ['Is the Keurig and the coffee I keep for my employees deductible?', 'staffMeals'],
+  ['Can I put my country club membership through the business?', 'entertainment'],
+  ['I hand out $50 Amazon cards to people who refer me', 'gifts'],
+  ['did the rate go up in july', 'mileageRate'],
+  ['My F-150 needed a new alternator, does that count', 'vehicleMethods'],
+  ['If I get audited what do they want to see for my driving?', 'mileageLog'],
+  ['My wife came with me to the conference in Orlando. Can I deduct her ticket?', 'travel'],
+  ['Just picked up a used skid steer for 18k', 'equipment'],
+  ['I do my books at the kitchen table, does that make it an office?', 'homeOffice'],
+  ['My nephew helped out over the summer and I gave him about $2,400', 'contractors'],
+  ['Etsy sent me a form and the number is bigger than what hit my bank', 'paymentPlatforms'],
+  ['I missed the September payment, when is the next one', 'estimatedTax'],
+  ['I moved 5k from the business checking to cover my mortgage', 'ownerDraws'],
+  ['My dad fronted me the money to get started and I pay him back monthly', 'loans'],
+  ['Is the wax and wicks for my candles supplies or something else?', 'inventory'],
+  ['the ink faded on a bunch of my receipts but I have pics', 'scannedReceipts'],
+  ['Is it safe to toss my 2019 files?', 'retention'],
+  ['Where does QuickBooks go on the Schedule C?', 'commonExpenses'],
+  ['Why do I owe an extra 15% on top of my regular tax?', 'selfEmploymentTax'],
+];

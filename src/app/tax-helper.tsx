@@ -1,0 +1,1 @@
+export { TaxHelperScreen as default } from '../features/taxHelper/TaxHelperScreen';
