@@ -10,6 +10,10 @@ export const SAMPLE_RECEIPTS: SampleReceipt[] = [
   { merchant: 'Paper Trail Supply', product: 'Toner cartridge', totalCents: 11_849 },
 ];
 
+function formatPrintedDate(date: CalendarDate): string {
+  return `${date.slice(5, 7)}/${date.slice(8)}/${date.slice(0, 4)}`;
+}
+
 export function drawSampleReceipt({ merchant, product, totalCents }: SampleReceipt, date: CalendarDate): Uint8Array {
   const subtotalCents = Math.round(totalCents / 1.08);
   return drawReceiptImage([
@@ -17,7 +21,7 @@ export function drawSampleReceipt({ merchant, product, totalCents }: SampleRecei
     '214 Alder Street',
     'Olympia, WA 98501',
     '',
-    [`${date.slice(5, 7)}/${date.slice(8)}/${date.slice(0, 4)}`, '10:42 AM'],
+    [formatPrintedDate(date), '10:42 AM'],
     '',
     [product, formatDecimalCents(subtotalCents)],
     '',
@@ -27,5 +31,46 @@ export function drawSampleReceipt({ merchant, product, totalCents }: SampleRecei
     ['Visa ****4242', formatDecimalCents(totalCents)],
     '',
     'Thank you',
+  ]);
+}
+
+/** The total is on the second page. */
+export function drawTwoPageInvoice(date: CalendarDate): Uint8Array[] {
+  return [
+    drawReceiptImage([
+      'Summit Print Shop',
+      '88 Cedar Avenue',
+      'Olympia, WA 98501',
+      '',
+      ['Date', formatPrintedDate(date)],
+      '',
+      ['500 flyers', '140.00'],
+      ['2 banners', '110.00'],
+      '',
+      'Page 1 of 2',
+    ]),
+    drawReceiptImage([
+      '',
+      ['Subtotal', '250.00'],
+      ['Sales tax', '20.00'],
+      ['Total', '$270.00'],
+      ['Visa ****4242', '270.00'],
+      '',
+      '',
+      'Thank you',
+      '',
+      'Page 2 of 2',
+    ]),
+  ];
+}
+
+export function drawSampleBusinessCard(): Uint8Array {
+  return drawReceiptImage([
+    'Dana Whitfield',
+    'Account Manager',
+    'Evergreen Mills LLC',
+    '',
+    '360-555-0142',
+    'dana@evergreenmills.example',
   ]);
 }

@@ -30,7 +30,7 @@ test('reports a denied camera permission', async () => {
 });
 
 test('lists only the page files in the documents root', async () => {
-  expect(await documentScanner.listLeftoverPageUris()).toEqual([
-    'file:///Documents/DOCUMENT_SCAN_0_20270108_080000.jpg',
+  expect(await documentScanner.listLeftoverPages()).toEqual([
+    { uri: 'file:///Documents/DOCUMENT_SCAN_0_20270108_080000.jpg', pageIndex: 0, timestamp: '20270108_080000' },
   ]);
 });

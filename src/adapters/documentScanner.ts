@@ -3,8 +3,8 @@ import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import NativeScanner from 'react-native-document-scanner-plugin';
 import type { DocumentScanner } from '../services/documentScanner';
 
-// The plugin writes each page to the documents root under this prefix, and never removes it.
-const PAGE_FILE_PREFIX = 'DOCUMENT_SCAN_';
+// The plugin writes each page to the documents root and never removes it. The name holds the page index and the time.
+const PAGE_FILE_PATTERN = /^DOCUMENT_SCAN_(\d+)_(.+)\.jpg$/;
 
 export const documentScanner: DocumentScanner = {
   async scanDocument() {
@@ -15,10 +15,10 @@ export const documentScanner: DocumentScanner = {
     return scannedImages.length > 0 ? { status: 'scanned', pageUris: scannedImages } : { status: 'cancelled' };
   },
 
-  async listLeftoverPageUris() {
-    return Paths.document
-      .list()
-      .filter((entry) => entry.name.startsWith(PAGE_FILE_PREFIX))
-      .map((entry) => entry.uri);
+  async listLeftoverPages() {
+    return Paths.document.list().flatMap(({ name, uri }) => {
+      const [, pageIndex, timestamp] = PAGE_FILE_PATTERN.exec(name) ?? [];
+      return timestamp === undefined ? [] : [{ uri, pageIndex: Number(pageIndex), timestamp }];
+    });
   },
 };

@@ -1,21 +1,24 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { Image as ImageCompressor } from 'react-native-compressor';
-import type { ImageProcessor } from '../services/imageProcessor';
+import type { ImageFile, ImageProcessor } from '../services/imageProcessor';
 
 const JPEG_QUALITY = 0.8;
+// A rotation re-encodes an image that is already compressed, possibly several times.
+const ROTATION_JPEG_QUALITY = 0.9;
+
+async function saveAsJpeg(context: ImageManipulatorContext, quality: number): Promise<ImageFile> {
+  // Both objects hold a decoded bitmap, which a batch of photos must not leave to the garbage collector.
+  const image = await context.renderAsync().finally(() => context.release());
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: quality }).finally(() => image.release());
+}
 
 export const imageProcessor: ImageProcessor = {
   // The compressor copies GPS metadata and raises an NSException on undecodable input, so it only sees scanner pages.
   compressScan: (uri, bounds) =>
     ImageCompressor.compress(uri, { compressionMethod: 'auto', quality: JPEG_QUALITY, ...bounds }),
 
-  async convertToJpeg(uri, bounds) {
-    const context = ImageManipulator.manipulate(uri, bounds);
-    // Both objects hold a decoded bitmap, which a batch of photos must not leave to the garbage collector.
-    const image = await context.renderAsync().finally(() => context.release());
-    const file = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-      .finally(() => image.release());
-    return file.uri;
-  },
+  convertToJpeg: async (uri, bounds) => saveAsJpeg(ImageManipulator.manipulate(uri, bounds), JPEG_QUALITY),
+
+  rotateClockwise: async (uri) =>
+    (await saveAsJpeg(ImageManipulator.manipulate(uri).rotate(90), ROTATION_JPEG_QUALITY)).uri,
 };

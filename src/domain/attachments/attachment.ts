@@ -34,3 +34,14 @@ export const attachmentSchema = recordMetadataSchema.extend({
   proposal: receiptProposalSchema.nullable(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** The first page of a capture in the Inbox, with the fields that its row shows. */
+export type InboxCapture = Pick<
+  Attachment,
+  'captureId' | 'createdAt' | 'type' | 'fileName' | 'problem' | 'thumbnailPath' | 'proposal'
+> & { pageCount: number };
+
+/** True for an image or a PDF that the app can draw, and so also read. */
+export function isViewable({ type, problem }: Pick<Attachment, 'type' | 'problem'>): boolean {
+  return (type === 'image' || type === 'pdf') && problem === null;
+}

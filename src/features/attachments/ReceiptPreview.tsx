@@ -1,52 +1,95 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Sheet } from '../../ui/Sheet';
+import { formatCount } from '../../domain/text/formatting';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { ZoomableImage } from '../../ui/ZoomableImage';
 import { CARD_CORNERS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/uiContext';
-import { getStoredFileUri } from '../../workflows/files/storedFiles';
-import { useServices } from '../shell/servicesContext';
-import { type EditorAttachmentProps, useEditorAttachmentsQuery } from './queries';
+import type { EditorAttachment } from '../../workflows/attachments/listEditorAttachments';
+import { AttachmentViewer } from './AttachmentViewer';
+import { describeUndrawable } from './describeUndrawable';
+import { canDrawAttachment, type EditorAttachmentProps, useEditorAttachmentsQuery, usePageImageQuery } from './queries';
 
 const WINDOW_HEIGHT_FRACTION = 0.28;
 const HEIGHT_WITH_KEYBOARD = 88;
+const MIN_TILE_WIDTH = 120;
 
-/** The receipt at the top of the item editor. It shrinks while the keyboard is open, and a tap enlarges a page. */
+type TileProps = { attachment: EditorAttachment; label: string; onPress(): void };
+
+function ImageTile({ attachment, label, onPress }: TileProps): ReactNode {
+  const firstPage = usePageImageQuery(attachment, 0).data;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+      <Image source={firstPage?.imageUri} cachePolicy="memory" contentFit="contain" style={styles.image} />
+      {attachment.type === 'pdf' && (
+        <Text variant="caption" numberOfLines={1}>
+          {firstPage ? `PDF · ${formatCount(firstPage.pageCount, 'page')}` : 'PDF'}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function UndrawableTile({ attachment, label, onPress }: TileProps): ReactNode {
+  const { symbol, title } = describeUndrawable(attachment);
+  return (
+    <Touchable aria-label={`${label}, ${title}`} onPress={onPress} style={styles.tile}>
+      <Icon name={symbol} size={28} color="textSecondary" />
+      {attachment.fileName !== null && (
+        <Text variant="secondary" color="textPrimary" isCentered numberOfLines={1} style={styles.text}>
+          {attachment.fileName}
+        </Text>
+      )}
+      <Text variant="caption" isCentered numberOfLines={2} style={styles.text}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The attachments at the top of the item editor. It shrinks while the keyboard is open, and a tap opens the viewer. */
 export function ReceiptPreview(props: EditorAttachmentProps): ReactNode {
-  const attachments = useEditorAttachmentsQuery(props).data ?? [];
-  const { fileStorage } = useServices();
+  const attachments = (useEditorAttachmentsQuery(props).data ?? []).filter(({ type }) => type !== 'audio');
   const backgroundColor = useColors().surface;
   const fullHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [openUri, setOpenUri] = useState<string | null>(null);
-  const uris = attachments.map(({ filePath }) => getStoredFileUri(fileStorage, filePath));
-  if (uris.length === 0) return null;
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  if (attachments.length === 0) return null;
+
+  function openViewer(index: number): void {
+    Keyboard.dismiss();
+    setOpenIndex(index);
+  }
 
   return (
     <View style={[styles.frame, { backgroundColor, height: isKeyboardVisible ? HEIGHT_WITH_KEYBOARD : fullHeight }]}>
-      {uris.map((uri, index) => (
-        <Touchable
-          key={uri}
-          aria-label={`Open receipt page ${index + 1}`}
-          onPress={() => setOpenUri(uri)}
-          style={styles.page}
-        >
-          <Image source={uri} cachePolicy="memory" contentFit="contain" style={styles.page} />
-        </Touchable>
-      ))}
-      {openUri !== null && (
-        <Sheet title="Receipt" isScrollable={false} onClose={() => setOpenUri(null)}>
-          <ZoomableImage uri={openUri} label="Receipt image" />
-        </Sheet>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
+        {attachments.map((attachment, index) => {
+          const Tile = canDrawAttachment(attachment) ? ImageTile : UndrawableTile;
+          return (
+            <Tile
+              key={attachment.id}
+              attachment={attachment}
+              label={`Open receipt page ${index + 1}`}
+              onPress={() => openViewer(index)}
+            />
+          );
+        })}
+      </ScrollView>
+      {openIndex !== null && (
+        <AttachmentViewer attachments={attachments} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { ...CARD_CORNERS, flexDirection: 'row', gap: SPACING.sm, padding: SPACING.sm },
-  page: { flex: 1 },
+  frame: { ...CARD_CORNERS, overflow: 'hidden' },
+  tiles: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.sm },
+  tile: { alignItems: 'center', flexGrow: 1, gap: SPACING.xs, justifyContent: 'center', width: MIN_TILE_WIDTH },
+  image: { alignSelf: 'stretch', flex: 1 },
+  text: { alignSelf: 'stretch' },
 });

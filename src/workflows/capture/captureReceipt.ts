@@ -1,42 +1,68 @@
 import { listAttachmentsWithSourceHash } from '../../database/attachmentRepository';
+import { groupPagesByScan, type ScannedPage } from '../../domain/capture/scannedPages';
 import { PermissionDeniedError } from '../../domain/errors/userFacingError';
+import type { DocumentScanner } from '../../services/documentScanner';
 import type { Services } from '../../services/services';
-import { storeImage, type StoreImageServices } from './storeImage';
+import type { SourceFile } from './convertFile';
+import { importFiles, type ImportOptions, type ImportResult } from './importFiles';
+import { runExclusively } from './runExclusively';
+import { type CaptureServices, storeCapture } from './storeCapture';
 
-type ScanServices = StoreImageServices & Pick<Services, 'documentScanner'>;
+type ScanServices = CaptureServices & Pick<Services, 'documentScanner'>;
 
-async function storeCapture(services: StoreImageServices, uris: string[], isScannerPage: boolean): Promise<string> {
-  const captureId = services.idGenerator.generateId();
-  for (const [pageIndex, uri] of uris.entries()) {
-    await storeImage(services, { uri, isScannerPage, captureId, pageIndex });
-  }
-  return captureId;
+type ScanOptions = Pick<ImportOptions, 'onProgress'> & {
+  /** Called for a scan of several pages. Without it, they are one receipt. */
+  shouldSeparatePages?(pageCount: number): Promise<boolean>;
+};
+
+/**
+ * Opens the camera and passes the page files to `handlePages`, or an empty list when the owner cancels.
+ * `recoverScannedPages` waits for `handlePages`, so it never takes these pages for leftovers.
+ */
+export function scanPages<Result>(
+  documentScanner: DocumentScanner,
+  handlePages: (pageUris: string[]) => Promise<Result>,
+): Promise<Result> {
+  return runExclusively(documentScanner, async () => {
+    const result = await documentScanner.scanDocument();
+    if (result.status === 'denied') {
+      throw new PermissionDeniedError('Camera access is off. Turn it on in Settings, or type the details instead.');
+    }
+    return handlePages(result.status === 'scanned' ? result.pageUris : []);
+  });
 }
 
-/** Returns the `captureId` of the stored pages, or null when the owner cancels. */
-export async function scanReceipt(services: ScanServices): Promise<string | null> {
-  const result = await services.documentScanner.scanDocument();
-  if (result.status === 'denied') {
-    throw new PermissionDeniedError('Camera access is off. Turn it on in Settings, or add the expense by hand.');
-  }
-  return result.status === 'scanned' ? storeCapture(services, result.pageUris, true) : null;
+export function scanReceipts(services: ScanServices, options: ScanOptions = {}): Promise<ImportResult> {
+  return scanPages(services.documentScanner, async (pageUris) => {
+    const sources = pageUris.map((uri): SourceFile => ({ origin: 'scanner', uri }));
+    if (sources.length > 1 && (await options.shouldSeparatePages?.(sources.length))) {
+      return importFiles(services, sources, { onProgress: options.onProgress });
+    }
+    const captureIds = sources.length > 0 ? [await storeCapture(services, sources)] : [];
+    return { captureIds, statements: [], failures: [] };
+  });
 }
 
-/** Returns the `captureId` of the stored photo, or null when the owner cancels. */
-export async function pickReceiptPhoto(
-  services: StoreImageServices & Pick<Services, 'photoPicker'>,
-): Promise<string | null> {
-  const uris = await services.photoPicker.pickPhotos();
-  return uris.length > 0 ? storeCapture(services, uris, false) : null;
+async function recoverScan(services: ScanServices, pages: ScannedPage[]): Promise<void> {
+  const { database, fileStorage } = services;
+  const sources: SourceFile[] = [];
+  for (const { uri } of pages) {
+    try {
+      const storedCopies = await listAttachmentsWithSourceHash(database, await fileStorage.computeSha256(uri));
+      if (storedCopies.length === 0) sources.push({ origin: 'scanner', uri });
+      else await fileStorage.deletePath(uri);
+    } catch (error) {
+      console.warn(`Skipped the leftover page at ${uri}`, error);
+    }
+  }
+  if (sources.length > 0) await storeCapture(services, sources);
 }
 
-/** Stores the pages that a crash or a full disk left with the scanner. */
-export async function recoverScannedPages(services: ScanServices): Promise<void> {
-  const { database, documentScanner, fileStorage } = services;
-  for (const uri of await documentScanner.listLeftoverPageUris()) {
-    const stored = await listAttachmentsWithSourceHash(database, await fileStorage.computeSha256(uri));
-    // A leftover page can be truncated, which the compressor does not survive, so it is treated as a photo.
-    if (stored.length === 0) await storeCapture(services, [uri], false);
-    else await fileStorage.deletePath(uri);
-  }
+/** Stores the pages that a crash or a full disk left with the scanner, as one capture for each scan. */
+export function recoverScannedPages(services: ScanServices): Promise<void> {
+  return runExclusively(services.documentScanner, async () => {
+    for (const pages of groupPagesByScan(await services.documentScanner.listLeftoverPages())) {
+      await recoverScan(services, pages).catch(console.warn);
+    }
+  });
 }

@@ -1,43 +1,73 @@
-import { listCaptureAttachments } from '../../database/attachmentRepository';
+import { listCaptureAttachments, listUnreadCaptureIds } from '../../database/attachmentRepository';
 import { writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
+import { type Attachment, isViewable } from '../../domain/attachments/attachment';
+import { PROBLEM_MESSAGES } from '../../domain/attachments/describeAttachment';
+import { UserFacingError } from '../../domain/errors/userFacingError';
 import { buildRows } from '../../domain/receipts/buildRows';
 import { parseReceipt } from '../../domain/receipts/parseReceipt';
 import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
 import type { TextLine } from '../../domain/receipts/textLine';
-import type { Services } from '../../services/services';
-import { getStoredFileUri } from '../files/storedFiles';
+import { type RecognitionServices, recognizeAttachment } from './recognizeAttachment';
+import { runExclusively } from './runExclusively';
 
-/**
- * Returns the proposal for a capture in the Inbox, or null when there is nothing to read. The first call runs OCR and
- * stores the text and the proposal.
- */
-export async function readCapture(
-  services: WriteServices & Pick<Services, 'fileStorage' | 'textRecognizer'>,
+type ReadingServices = WriteServices & RecognitionServices;
+
+/** Runs OCR on `attachments`, which are all those of `captureId`, and stores the text and the proposal. */
+async function recognizeCapture(
+  services: ReadingServices,
   captureId: string,
-): Promise<ReceiptProposal | null> {
-  const pages = await listCaptureAttachments(services.database, captureId);
-  // A filed capture may belong to a locked business.
-  if (pages[0]?.itemId !== null) return null;
-  if (pages[0].proposal) return pages[0].proposal;
-
-  const linesByPageId = new Map<string, TextLine[]>();
-  for (const page of pages) {
-    const imageUri = getStoredFileUri(services.fileStorage, page.filePath);
-    linesByPageId.set(page.id, await services.textRecognizer.recognizeText(imageUri));
+  attachments: Attachment[],
+): Promise<ReceiptProposal> {
+  const pagesByAttachment: TextLine[][][] = [];
+  for (const attachment of attachments) {
+    pagesByAttachment.push(isViewable(attachment) ? await recognizeAttachment(services, attachment) : []);
   }
-  const proposal = parseReceipt([...linesByPageId.values()], services.clock.getToday());
+  const proposal = parseReceipt(pagesByAttachment.flat(), services.clock.getToday());
 
   await runWriteTransaction(services, async (transaction) => {
-    // The pages are read again because the owner may have filed or deleted them during OCR.
-    for (const [index, page] of (await listCaptureAttachments(transaction.database, captureId)).entries()) {
-      const recognizedText = buildRows(linesByPageId.get(page.id) ?? []).join('\n');
+    // The owner may have filed, deleted, rotated or separated the pages during OCR.
+    const currentAttachments = await listCaptureAttachments(transaction.database, captureId);
+    if (currentAttachments.length !== attachments.length) return;
+    for (const [index, attachment] of currentAttachments.entries()) {
       await writeRecord(transaction, 'attachment', {
-        ...page,
-        recognizedText,
+        ...attachment,
+        recognizedText: (pagesByAttachment[index] ?? []).flatMap((lines) => buildRows(lines)).join('\n'),
         proposal: index === 0 ? proposal : null,
       });
     }
   });
   return proposal;
+}
+
+/**
+ * Returns the proposal for a capture in the Inbox, or null when there is nothing to read. Only the first call runs OCR.
+ * Throws a `UserFacingError` that names the cause when no file of the capture can be opened.
+ */
+export async function readCapture(services: ReadingServices, captureId: string): Promise<ReceiptProposal | null> {
+  const attachments = await listCaptureAttachments(services.database, captureId);
+  const [firstAttachment] = attachments;
+  // A filed capture may belong to a locked business.
+  if (firstAttachment?.itemId !== null) return null;
+  if (firstAttachment.proposal) return firstAttachment.proposal;
+  if (!attachments.some(isViewable)) {
+    if (firstAttachment.problem) throw new UserFacingError(PROBLEM_MESSAGES[firstAttachment.problem]);
+    return null;
+  }
+
+  return runExclusively(services.textRecognizer, async () => {
+    // An earlier caller in the queue may have read this capture.
+    const currentAttachments = await listCaptureAttachments(services.database, captureId);
+    return currentAttachments[0]?.proposal ?? recognizeCapture(services, captureId, currentAttachments);
+  });
+}
+
+/** Reads the unread captures in the Inbox one at a time, so that an editor's own read waits for at most one. */
+export async function readInbox(services: ReadingServices): Promise<void> {
+  for (const captureId of await listUnreadCaptureIds(services.database)) {
+    await readCapture(services, captureId).catch((error: unknown) => {
+      // The editor names an expected failure when the owner opens the capture.
+      if (!(error instanceof UserFacingError)) console.warn(`OCR failed for captureId ${captureId}`, error);
+    });
+  }
 }

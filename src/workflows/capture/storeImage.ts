@@ -17,7 +17,7 @@ const THUMBNAIL_BOUNDS: ImageBounds = { maxWidth: 176, maxHeight: 880 };
 async function encodeReceipt(imageProcessor: ImageProcessor, { uri, isScannerPage }: SourceImage): Promise<string> {
   if (isScannerPage) return imageProcessor.compressScan(uri, RECEIPT_BOUNDS);
   try {
-    return await imageProcessor.convertToJpeg(uri, RECEIPT_BOUNDS);
+    return (await imageProcessor.convertToJpeg(uri, RECEIPT_BOUNDS)).uri;
   } catch (error) {
     if (isDiskFullError(error)) throw error;
     throw new UserFacingError('That picture is damaged or isn’t an image. The original is untouched.', {
@@ -38,7 +38,7 @@ export async function storeImage(services: StoreImageServices, source: SourceIma
   const encodedUri = await encodeReceipt(imageProcessor, source);
   if (encodedUri === source.uri) await fileStorage.copyFile(encodedUri, fileUri);
   else await fileStorage.moveFile(encodedUri, fileUri);
-  const thumbnailUri = await imageProcessor.convertToJpeg(fileUri, THUMBNAIL_BOUNDS);
+  const { uri: thumbnailUri } = await imageProcessor.convertToJpeg(fileUri, THUMBNAIL_BOUNDS);
   await fileStorage.moveFile(thumbnailUri, getStoredFileUri(fileStorage, thumbnailPath));
 
   const fields = {

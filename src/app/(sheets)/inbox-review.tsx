@@ -1,0 +1,1 @@
+export { InboxReviewScreen as default } from '../../features/inbox/InboxReviewScreen';

@@ -1,0 +1,60 @@
+import type { Attachment } from '../../domain/attachments/attachment';
+import { getAttachmentTitle } from '../../domain/attachments/describeAttachment';
+import { getFileExtension, removeFileExtension } from '../../domain/attachments/fileTypes';
+import { UserFacingError } from '../../domain/errors/userFacingError';
+import { createSafeName } from '../../domain/export/fileNames';
+import type { Services } from '../../services/services';
+import type { AccessServices } from '../businesses/businessAccess';
+import { runInTemporaryDirectory } from '../files/storedFiles';
+import { locateAttachmentFile } from './attachmentFiles';
+import { renderPdfPage } from './renderPdfPage';
+
+export type PageImage = { imageUri: string; pageCount: number };
+
+/** Returns one page of an image or a PDF as an image. A PDF page stays in the temporary directory until the next launch. */
+export async function loadPageImage(
+  services: Pick<Services, 'database' | 'fileStorage' | 'pdfRenderer'>,
+  attachment: Attachment,
+  pageIndex: number,
+): Promise<PageImage> {
+  const fileUri = await locateAttachmentFile(services, attachment);
+  if (attachment.type !== 'pdf') return { imageUri: fileUri, pageCount: 1 };
+
+  const { fileStorage } = services;
+  const imageUri = `${fileStorage.temporaryDirectoryUri}/${attachment.sha256}-${pageIndex}.jpg`;
+  await fileStorage.createDirectory(fileStorage.temporaryDirectoryUri);
+  const pageCount = await renderPdfPage(services, { pdfUri: fileUri, pageIndex, outputUri: imageUri });
+  return { imageUri, pageCount };
+}
+
+/** Shares a copy that is named after the imported file or the merchant, because the stored name is an id. */
+export async function shareAttachment(
+  services: Pick<Services, 'database' | 'fileStorage' | 'idGenerator' | 'shareSheet'>,
+  attachment: Attachment,
+): Promise<void> {
+  const fileUri = await locateAttachmentFile(services, attachment);
+  const title =
+    attachment.fileName === null ? getAttachmentTitle(attachment) : removeFileExtension(attachment.fileName);
+  await runInTemporaryDirectory(services, async (directoryUri) => {
+    const copyUri = `${directoryUri}/${createSafeName(title, 'Receipt')}.${getFileExtension(attachment.filePath)}`;
+    await services.fileStorage.copyFile(fileUri, copyUri);
+    await services.shareSheet.shareFile(copyUri);
+  });
+}
+
+/** Opens a file that the app cannot draw in the system's viewer. */
+export async function previewAttachment(
+  services: AccessServices & Pick<Services, 'filePreviewer' | 'fileStorage'>,
+  attachment: Attachment,
+): Promise<void> {
+  // The app cannot close the system's viewer, so the file would stay on screen after its business locks again.
+  if (services.unlockedBusinessIds.size > 0) {
+    throw new UserFacingError(
+      'This can’t be opened here while a locked business is open. Use Share to open it in another app.',
+    );
+  }
+  const fileUri = await locateAttachmentFile(services, attachment);
+  if (!(await services.filePreviewer.previewFile(fileUri, getAttachmentTitle(attachment)))) {
+    throw new UserFacingError('Your iPhone can’t show this kind of file. Use Share to open it in another app.');
+  }
+}
