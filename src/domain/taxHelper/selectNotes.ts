@@ -26,23 +26,21 @@ function listInflections(word: string): string[] {
   return [word, plural, `${word}ed`, `${word}ing`, `${doubled}ed`, `${doubled}ing`];
 }
 
-function containsKeyword(questionWords: string[], keyword: string): boolean {
-  const phrase = splitWords(keyword).map(listInflections);
-  return questionWords.some((_, startIndex) =>
-    phrase.every((inflections, offset) => inflections.includes(questionWords[startIndex + offset] ?? '')),
-  );
+function buildKeywordPattern(keyword: string): RegExp {
+  const wordPatterns = splitWords(keyword).map((word) => `(?:${listInflections(word).join('|')})`);
+  return new RegExp(`\\b${wordPatterns.join(' ')}\\b`);
 }
 
-function countMatches(questionWords: string[], keywords: string): number {
-  return keywords.split(',').filter((keyword) => containsKeyword(questionWords, keyword)).length;
+function countMatches(questionText: string, keywords: string): number {
+  return keywords.split(',').filter((keyword) => buildKeywordPattern(keyword).test(questionText)).length;
 }
 
 /** Lists the notes that match `question` at all, best first. */
 function rankNotes(question: string): { id: string; score: number }[] {
-  const words = splitWords(question);
+  const text = splitWords(question).join(' ');
   return NOTE_DEFINITIONS.map(({ id, keywords, weakKeywords }) => ({
     id,
-    score: KEYWORD_SCORE * countMatches(words, keywords) + WEAK_KEYWORD_SCORE * countMatches(words, weakKeywords),
+    score: KEYWORD_SCORE * countMatches(text, keywords) + WEAK_KEYWORD_SCORE * countMatches(text, weakKeywords),
   }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);
