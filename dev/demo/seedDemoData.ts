@@ -12,6 +12,7 @@ import { saveItem } from '../../src/workflows/items/saveItem';
 import { writeTemporaryFile } from '../fakes/host';
 import { drawSampleReceipt } from '../fakes/sampleReceipts';
 import { DEMO_BUSINESSES, type DemoBusiness } from './demoBusinesses';
+import { seedRecurring } from './seedRecurring';
 
 type DemoServices = Omit<Services, 'controls'>;
 
@@ -87,5 +88,6 @@ export async function seedDemoData(services: DemoServices): Promise<void> {
     await seedItems(services, business);
     await seedTrips(services, business);
   }
+  await seedRecurring(services);
   await selectBusiness(services, 'demo-bakery');
 }

@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { useDraftsQuery } from '../editors/queries';
+import { useRecurringAttentionRows } from '../recurring/useRecurringAttentionRows';
 import type { AttentionRow } from './attentionRow';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -20,7 +21,7 @@ function useDraftAttentionRows(): AttentionRow[] {
 /** What waits for the owner, most urgent first. */
 export function AttentionSection(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = [...useDraftAttentionRows()];
+  const rows = [...useDraftAttentionRows(), ...useRecurringAttentionRows()];
   if (rows.length === 0) return null;
 
   return (

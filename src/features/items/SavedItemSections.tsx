@@ -62,6 +62,14 @@ export function SavedItemSections({ item, onDeleted }: { item: Item; onDeleted()
     <>
       <ListSection>
         {item.kind === 'expense' && <RefundRows purchase={item} />}
+        {item.kind !== 'refund' && (
+          <ListRow
+            symbol="repeat"
+            title="Make recurring"
+            hasChevron
+            onPress={() => router.push({ pathname: '/recurring-template', params: { itemId: item.id } })}
+          />
+        )}
         <HistoryRow recordType="item" id={item.id} onRestore={loadVersion} />
       </ListSection>
       <DeleteButton label={`Delete ${item.kind}`} recordType="item" id={item.id} onDeleted={onDeleted} />

@@ -1,12 +1,14 @@
 import { router, useSegments } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useShowToast } from '../../ui/Toast';
+import { watchReminders } from '../../workflows/recurring/reconcileReminders';
 import { useServices } from './servicesContext';
 
 /** Subscribes, for the life of the app, to the events that belong to no screen. */
 export function AppEffects(): ReactNode {
   const services = useServices();
   useEffect(() => services.notifications.addTapListener((href) => router.push(href)), [services]);
+  useEffect(() => watchReminders(services), [services]);
   // An Undo that followed the owner into the next editor would seem to belong to that editor.
   const showToast = useShowToast();
   const isSheetOpen = useSegments()[0] === '(sheets)';
