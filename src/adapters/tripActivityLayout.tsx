@@ -4,6 +4,7 @@ import {
   clipShape,
   font,
   foregroundStyle,
+  frame,
   monospacedDigit,
   opacity,
   padding,
@@ -56,9 +57,18 @@ export function renderTripActivity(props: TripActivityProps, environment: LiveAc
     </HStack>
   );
 
+  // A timer takes all the width that it is offered, which would stretch the Dynamic Island.
+  const compactTimer = progress && (
+    <Text
+      date={new Date(progress.startedAt)}
+      dateStyle="timer"
+      modifiers={[font({ size: 14 }), monospacedDigit(), frame({ width: 56 })]}
+    />
+  );
+
   return {
     banner: summary,
-    compactLeading: icon,
+    compactLeading: compactTimer && !isStale ? compactTimer : icon,
     compactTrailing: <Text modifiers={[monospacedDigit()]}>{progress ? progress.milesText : 'Trip'}</Text>,
     minimal: icon,
     expandedBottom: summary,

@@ -27,6 +27,8 @@ export type RunningTrip = {
   activityUpdatedAt: number;
 };
 
+type MeasuredTrip = Pick<RunningTrip, 'id' | 'businessId' | 'date' | 'startedAt' | 'distanceState'>;
+
 export type TripProgress = {
   distanceTenths: number;
   elapsedSeconds: number;
@@ -39,7 +41,7 @@ export function getStopHref(tripId: string): string {
   return `/stop-trip?id=${tripId}`;
 }
 
-export function getTripProgress({ distanceState, startedAt }: RunningTrip, nowMs: number): TripProgress {
+export function getTripProgress({ distanceState, startedAt }: MeasuredTrip, nowMs: number): TripProgress {
   const { distanceMeters, lastUsableFixMs, gapSeconds } = summarizeDistance(distanceState);
   const outageSeconds = (nowMs - (lastUsableFixMs ?? startedAt)) / 1000;
   const signalWithinTimeout = lastUsableFixMs === null ? 'searching' : 'good';
@@ -56,7 +58,7 @@ function roundDegrees(degrees: number | undefined): number | null {
   return degrees === undefined ? null : Number(degrees.toFixed(4));
 }
 
-export function buildReviewTrip(trip: RunningTrip, vehicleId: string, endedAt: number): TripFields {
+export function buildReviewTrip(trip: MeasuredTrip, vehicleId: string, endedAt: number): TripFields {
   const { firstCoordinate, lastCoordinate, gapMeters } = summarizeDistance(trip.distanceState);
   const { distanceTenths, gapSeconds } = getTripProgress(trip, endedAt);
   return {

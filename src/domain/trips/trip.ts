@@ -71,3 +71,7 @@ export function getTripTitle({ startLabel, endLabel }: Pick<Trip, 'startLabel' |
   if (startLabel && endLabel) return `${startLabel} → ${endLabel}`;
   return endLabel || (startLabel ? `From ${startLabel}` : 'Trip');
 }
+
+export function getTripHref(tripId: string): string {
+  return `/trip?id=${encodeURIComponent(tripId)}`;
+}

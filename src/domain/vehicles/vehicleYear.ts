@@ -19,6 +19,11 @@ export const vehicleYearSchema = recordMetadataSchema.extend({
 });
 export type VehicleYearFields = RecordFields<z.infer<typeof vehicleYearSchema>>;
 
+export const METHOD_NAMES: Record<VehicleYearFields['method'], string> = {
+  standard: 'Standard rate',
+  actual: 'Actual costs',
+};
+
 export function getVehicleYearId(vehicleId: string, year: number): string {
   return `${vehicleId}:${year}`;
 }

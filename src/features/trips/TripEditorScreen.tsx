@@ -1,80 +1,79 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { formatMiles, parseMiles } from '../../domain/mileage/miles';
-import { computeTripValueCents, formatTripValue } from '../../domain/mileage/valuation';
-import { type Trip, TRIP_DEFAULTS } from '../../domain/trips/trip';
-import { tripFormSchema } from '../../domain/trips/tripForm';
-import { ListRow } from '../../ui/ListRow';
+import { getTripHref } from '../../domain/trips/trip';
+import { getTripFormValues, tripFormSchema } from '../../domain/trips/tripForm';
 import { ListSection } from '../../ui/ListSection';
 import { FigureField } from '../../ui/fields/FigureField';
-import { TextField } from '../../ui/fields/TextField';
-import { saveTrip } from '../../workflows/trips/saveTrip';
-import { BusinessField } from '../businesses/BusinessField';
-import { DateField } from '../editors/DateField';
+import type { TripEditorData } from '../../workflows/trips/loadTripEditor';
+import { DeleteButton } from '../editors/DeleteButton';
 import { EditorLoader, EditorScreen } from '../editors/EditorScreen';
+import { HistoryRow } from '../editors/HistoryRow';
 import { useEditor } from '../editors/useEditor';
-import { useServices } from '../shell/servicesContext';
-import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
 import { optionalTextParam, useRouteParams } from '../shell/useRouteParams';
-import { useRateTable, useTripEditorQuery } from './queries';
+import { FrequentRouteChips } from './FrequentRouteChips';
+import { TripDetailFields } from './TripDetailFields';
+import { MeasurementBanner, MeasurementRow, ParkingRow, TripValueLine } from './TripEditorRows';
+import { useTripEditorQuery } from './queries';
+import { setFormValues } from './tripFormState';
+import { useSaveTrip } from './useSaveTrip';
 
 const paramsSchema = z.object({ id: optionalTextParam });
 
+const TITLES_BY_STATUS = { review: 'Trip review', saved: 'Trip' };
+
 export function TripEditorScreen(): ReactNode {
   const { id } = useRouteParams(paramsSchema);
-  return <EditorLoader query={useTripEditorQuery(id)}>{(data) => <TripEditor {...data} />}</EditorLoader>;
+  return <TripEditorLoader key={id} tripId={id} />;
 }
 
-function TripEditor({ trip, defaultBusinessId }: { trip: Trip | null; defaultBusinessId: string }): ReactNode {
-  const services = useServices();
-  const rateTable = useRateTable();
-  const initialFields = trip ?? { ...TRIP_DEFAULTS, businessId: defaultBusinessId, date: services.clock.getToday() };
+export function TripEditorLoader({ tripId }: { tripId: string | undefined }): ReactNode {
+  return <EditorLoader query={useTripEditorQuery(tripId)}>{(data) => <TripEditor {...data} />}</EditorLoader>;
+}
+
+function TripEditor({ trip, suggestion: latestSuggestion }: TripEditorData): ReactNode {
+  // The form holds the first suggestion, so that one's businesses must guard it after a relock has changed the query.
+  const [suggestion] = useState(latestSuggestion);
+  const isNewTrip = trip.id === undefined;
   const editor = useEditor({
     schema: tripFormSchema,
-    defaultValues: { ...initialFields, distanceTenths: trip ? formatMiles(trip.distanceTenths) : '' },
-    recordId: trip?.id,
-    draft: { href: trip ? `/trip?id=${trip.id}` : '/trip', title: 'trip' },
-    getBusinessIds: ({ businessId }) => [businessId, trip?.businessId ?? businessId],
+    defaultValues: getTripFormValues({ ...trip, ...suggestion.values }),
+    recordId: trip.id,
+    draft: { href: trip.id ? getTripHref(trip.id) : '/trip', title: 'trip' },
+    getBusinessIds: ({ businessId }) =>
+      isNewTrip ? [businessId] : [businessId, trip.businessId, ...suggestion.sourceBusinessIds],
   });
-  const { recordId: id, closeEditor } = editor;
-  const { control, handleSubmit } = editor.form;
-  const [date, milesText] = useWatch({ control, name: ['date', 'distanceTenths'] });
-  const distance = parseMiles(milesText);
-  const confirmWithUndo = useConfirmWithUndo();
-  const saveMutation = useMutation({
-    mutationFn: (form: z.output<typeof tripFormSchema>) => saveTrip(services, { ...initialFields, ...form, id }),
-    onSuccess(result) {
-      confirmWithUndo(result);
-      closeEditor();
-    },
-    meta: { errorTitle: 'Couldn’t save this trip' },
-  });
+  const { form, recordId, closeEditor } = editor;
+  const { isSaving, submitForm, duplicateWarning } = useSaveTrip(editor, trip);
 
   return (
     <EditorScreen
       editor={editor}
-      title={trip ? 'Trip' : 'New trip'}
-      isSaving={saveMutation.isPending}
-      onSave={handleSubmit((form) => saveMutation.mutate(form))}
+      title={isNewTrip ? 'New trip' : TITLES_BY_STATUS[trip.status]}
+      isSaving={isSaving}
+      onSave={submitForm}
+      footer={duplicateWarning}
     >
-      <FigureField control={control} name="distanceTenths" label="Miles" autoFocus={trip === null} />
+      {isNewTrip && <FrequentRouteChips form={form} />}
+      <FigureField control={form.control} name="distanceTenths" label="Miles" autoFocus={isNewTrip} />
+      <TripValueLine form={form} />
+      {trip.status === 'review' && <MeasurementBanner trip={trip} />}
+      <TripDetailFields
+        form={form}
+        isNewTrip={isNewTrip}
+        suggestedValues={editor.isDraftRestored ? {} : suggestion.values}
+      />
       <ListSection>
-        <DateField control={control} name="date" label="Date" />
-        <TextField control={control} name="startLabel" label="From" placeholder="Optional" />
-        <TextField control={control} name="endLabel" label="To" placeholder="Destination" />
-        <TextField control={control} name="purpose" label="Purpose" placeholder="Why you drove" />
-        <BusinessField control={control} name="businessId" />
-      </ListSection>
-      {date !== null && distance.isValid && (
-        <ListSection>
-          <ListRow
-            title="Value"
-            value={formatTripValue(computeTripValueCents(rateTable, { date, distanceTenths: distance.value }))}
+        <ParkingRow form={form} />
+        <MeasurementRow trip={trip} />
+        {!isNewTrip && (
+          <HistoryRow
+            recordType="trip"
+            id={recordId}
+            onRestore={(version) => setFormValues(form, getTripFormValues(version))}
           />
-        </ListSection>
-      )}
+        )}
+      </ListSection>
+      {!isNewTrip && <DeleteButton label="Delete trip" recordType="trip" id={recordId} onDeleted={closeEditor} />}
     </EditorScreen>
   );
 }

@@ -1,16 +1,42 @@
 import { loadRateTable } from '../../database/mileageRateRepository';
-import { listSavedTrips } from '../../database/tripRepository';
+import { listLiveRecords } from '../../database/recordStore';
+import type { Database } from '../../database/schema';
+import { listDailyDistances, listReviewTrips, listSavedTrips } from '../../database/tripRepository';
 import { getYearRange } from '../../domain/dates/periods';
-import { computeMileageTotal, type MileageTotal } from '../../domain/mileage/valuation';
 import type { Trip } from '../../domain/trips/trip';
-import type { AccessServices } from '../businesses/businessAccess';
+import { computeTripTotals, type TripTotals, type ValuationRules } from '../../domain/trips/tripTotals';
+import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
 
-export type TripYear = { trips: Trip[]; total: MileageTotal };
+const PAGE_SIZE = 100;
 
-export async function loadTripYear(services: AccessServices, year: number): Promise<TripYear> {
+/** `nextOffset` is null on the last page. */
+export type TripPage = { trips: Trip[]; nextOffset: number | null };
+
+export async function loadValuationRules(database: Database): Promise<ValuationRules> {
+  const vehicleYears = await listLiveRecords(database, 'vehicle_year');
+  return {
+    rateTable: await loadRateTable(database),
+    actualCostVehicleYearIds: vehicleYears.filter(({ method }) => method === 'actual').map(({ id }) => id),
+  };
+}
+
+/** Totals the reviewed business trips of the selected businesses in the fiscal `year`. */
+export async function loadTripTotals(services: AccessServices, year: number): Promise<TripTotals> {
   const { businessIds, fiscalStartMonth } = await loadBusinessScope(services);
-  const trips = await listSavedTrips(services.database, businessIds, getYearRange(year, fiscalStartMonth));
-  const businessTrips = trips.filter((trip) => trip.tripType === 'business');
-  return { trips, total: computeMileageTotal(await loadRateTable(services.database), businessTrips) };
+  const days = await listDailyDistances(services.database, businessIds, getYearRange(year, fiscalStartMonth));
+  return computeTripTotals(await loadValuationRules(services.database), days);
+}
+
+/** Loads one page of the reviewed trips of the selected businesses in the fiscal `year`, newest first. */
+export async function loadTripPage(services: AccessServices, year: number, offset: number): Promise<TripPage> {
+  const { businessIds, fiscalStartMonth } = await loadBusinessScope(services);
+  const range = getYearRange(year, fiscalStartMonth);
+  const trips = await listSavedTrips(services.database, businessIds, range, { offset, limit: PAGE_SIZE });
+  return { trips, nextOffset: trips.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+}
+
+/** Covers every visible business, because the business of a trip is not settled until its review. */
+export async function loadReviewTrips(services: AccessServices): Promise<Trip[]> {
+  return listReviewTrips(services.database, await listVisibleBusinessIds(services));
 }

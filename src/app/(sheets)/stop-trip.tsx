@@ -1,0 +1,1 @@
+export { StopTripScreen as default } from '../../features/trips/StopTripScreen';

@@ -1,0 +1,1 @@
+export { VehicleYearScreen as default } from '../../features/vehicles/VehicleYearScreen';

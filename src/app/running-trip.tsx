@@ -1,0 +1,1 @@
+export { RunningTripScreen as default } from '../features/trips/RunningTripScreen';

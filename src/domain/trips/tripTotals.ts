@@ -1,0 +1,91 @@
+import { type CalendarDate, getMonth, getYear } from '../dates/calendarDate';
+import { findRate, formatRate, type MileageRate } from '../mileage/rates';
+import { computeMileageTotal, computeTripValueCents, formatTripValue } from '../mileage/valuation';
+import { sumBy } from '../money/arithmetic';
+import { getVehicleYearId, METHOD_NAMES } from '../vehicles/vehicleYear';
+import { type Trip, TRIP_TYPE_NAMES } from './trip';
+
+/** Everything outside a trip that decides its value. */
+export type ValuationRules = {
+  rateTable: MileageRate[];
+  /** The vehicle years that deduct actual costs, in which miles have no value of their own. */
+  actualCostVehicleYearIds: string[];
+};
+
+export type DailyDistances = { date: CalendarDate; vehicleId: string; distancesTenths: number[] };
+
+export type Subtotal = { distanceTenths: number; valueCents: number };
+
+export type TripTotals = Subtotal & {
+  /** Keyed by month, 1 to 12. Each value is the sum of the values of that month's rows. */
+  subtotalsByMonth: Record<number, Subtotal>;
+  /** `valueCents`, which is rounded once per rate period, minus the sum of the rows. */
+  roundingCents: number;
+  actualCostDistanceTenths: number;
+  unratedDistanceTenths: number;
+  /** The first calendar year with a trip that no rate covers. */
+  unratedYear: number | null;
+};
+
+function usesActualCosts(rules: ValuationRules, { vehicleId, date }: Pick<Trip, 'vehicleId' | 'date'>): boolean {
+  return rules.actualCostVehicleYearIds.includes(getVehicleYearId(vehicleId, getYear(date)));
+}
+
+/** Returns the dollar value of `trip` or the reason why it has none: `text` for a row, `explanation` for the editor. */
+export function describeTripValue(
+  rules: ValuationRules,
+  trip: Pick<Trip, 'date' | 'distanceTenths' | 'tripType' | 'vehicleId'>,
+): { text: string; explanation: string; isAmount: boolean } {
+  if (trip.tripType !== 'business') {
+    const typeName = TRIP_TYPE_NAMES[trip.tripType];
+    return { text: typeName, explanation: `${typeName} miles aren’t deducted`, isAmount: false };
+  }
+  if (usesActualCosts(rules, trip)) {
+    return { text: METHOD_NAMES.actual, explanation: 'This vehicle deducts actual costs', isAmount: false };
+  }
+  const rate = findRate(rules.rateTable, trip.date);
+  const text = formatTripValue(computeTripValueCents(rules.rateTable, trip));
+  return rate
+    ? { text, explanation: `Worth ${text} at ${formatRate(rate.millsPerMile)} a mile`, isAmount: true }
+    : { text, explanation: `${text} for ${getYear(trip.date)}`, isAmount: false };
+}
+
+/** `days` must lie within twelve consecutive months. */
+export function computeTripTotals(rules: ValuationRules, days: DailyDistances[]): TripTotals {
+  const valuedDays = days.map((day) => {
+    const isStandardMethod = !usesActualCosts(rules, day);
+    const rowValuesCents = (isStandardMethod ? day.distancesTenths : []).map((distanceTenths) =>
+      computeTripValueCents(rules.rateTable, { date: day.date, distanceTenths }),
+    );
+    return {
+      date: day.date,
+      isStandardMethod,
+      isUnrated: rowValuesCents.includes(null),
+      distanceTenths: sumBy(day.distancesTenths, (distanceTenths) => distanceTenths),
+      valueCents: sumBy(rowValuesCents, (valueCents) => valueCents ?? 0),
+    };
+  });
+
+  const subtotalsByMonth: Record<number, Subtotal> = {};
+  for (const day of valuedDays) {
+    const subtotal = (subtotalsByMonth[getMonth(day.date)] ??= { distanceTenths: 0, valueCents: 0 });
+    subtotal.distanceTenths += day.distanceTenths;
+    subtotal.valueCents += day.valueCents;
+  }
+
+  const standardTotal = computeMileageTotal(
+    rules.rateTable,
+    valuedDays.filter((day) => day.isStandardMethod),
+  );
+  const distanceTenths = sumBy(valuedDays, (day) => day.distanceTenths);
+  const unratedYears = valuedDays.filter((day) => day.isUnrated).map((day) => getYear(day.date));
+  return {
+    distanceTenths,
+    valueCents: standardTotal.valueCents,
+    subtotalsByMonth,
+    roundingCents: standardTotal.valueCents - sumBy(valuedDays, (day) => day.valueCents),
+    actualCostDistanceTenths: distanceTenths - standardTotal.distanceTenths,
+    unratedDistanceTenths: standardTotal.unratedDistanceTenths,
+    unratedYear: unratedYears.length > 0 ? Math.min(...unratedYears) : null,
+  };
+}
