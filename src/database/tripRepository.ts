@@ -23,8 +23,9 @@ function selectSavedTripsInRange(database: Database, businessIds: string[], rang
   return selectTrips(database, businessIds, 'saved').where((eb) => eb.between('date', range.startDate, range.endDate));
 }
 
+// This is the order of `trip_by_business` reversed, so a limited query stops early within each business.
 async function listNewestFirst(query: TripQuery): Promise<Trip[]> {
-  const rows = await query.selectAll().orderBy('date', 'desc').orderBy('createdAt', 'desc').orderBy('id').execute();
+  const rows = await query.selectAll().orderBy('date', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc').execute();
   return rows.map((row) => decodeRow('trip', row));
 }
 

@@ -41,7 +41,7 @@ CREATE TABLE trip (${RECORD_COLUMNS},
   endLatitude REAL,
   endLongitude REAL
 ) STRICT;
-CREATE INDEX trip_by_business ON trip (businessId, date) WHERE deletedAt IS NULL;
+CREATE INDEX trip_by_business ON trip (businessId, date, createdAt, id) WHERE deletedAt IS NULL;
 CREATE INDEX trip_in_review ON trip (businessId, status) WHERE deletedAt IS NULL AND status = 'review';
 
 CREATE TABLE running_trip (
