@@ -1,5 +1,6 @@
 import { writeTemporaryFile } from '../dev/fakes/host';
 import { drawReceiptImage } from '../dev/fakes/receiptImage';
+import { listCaptureAttachments } from '../src/database/attachmentRepository';
 import { writeRecord } from '../src/database/recordStore';
 import { runWriteTransaction } from '../src/database/writeTransaction';
 import { getBusinessFormValues } from '../src/domain/businesses/businessForm';
@@ -7,7 +8,7 @@ import { ITEM_DEFAULTS } from '../src/domain/items/item';
 import { apportionRefund } from '../src/domain/items/refunds';
 import { sumBy } from '../src/domain/money/arithmetic';
 import { TRIP_DEFAULTS } from '../src/domain/trips/trip';
-import { storeImage } from '../src/workflows/capture/storeImage';
+import { storeCapture } from '../src/workflows/capture/storeCapture';
 import { writeItem } from '../src/workflows/items/writeItem';
 import { createTestServices } from './createTestServices';
 
@@ -101,7 +102,7 @@ export async function insertReceipt(
   { item = null, rows = [services.idGenerator.generateId().slice(0, 8)], ...fields } = {},
 ) {
   const uri = await writeTemporaryFile(services, { name: 'receipt.jpg', bytes: drawReceiptImage(rows) });
-  const captureId = services.idGenerator.generateId();
-  const attachment = await storeImage(services, { uri, isScannerPage: true, captureId, pageIndex: 0 });
+  const captureId = await storeCapture(services, [{ origin: 'scanner', uri }]);
+  const [attachment] = await listCaptureAttachments(services.database, captureId);
   return insertRecord(services, 'attachment', { ...attachment, itemId: item?.id ?? null, ...fields });
 }

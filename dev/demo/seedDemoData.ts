@@ -7,7 +7,7 @@ import { TRIP_DEFAULTS } from '../../src/domain/trips/trip';
 import type { Services } from '../../src/services/services';
 import { selectBusiness } from '../../src/workflows/businesses/businessScope';
 import { readCapture } from '../../src/workflows/capture/readCapture';
-import { storeImage } from '../../src/workflows/capture/storeImage';
+import { storeCapture } from '../../src/workflows/capture/storeCapture';
 import { saveItem } from '../../src/workflows/items/saveItem';
 import { writeTemporaryFile } from '../fakes/host';
 import { drawSampleReceipt } from '../fakes/sampleReceipts';
@@ -36,9 +36,8 @@ function backdateServices(services: DemoServices, date: CalendarDate): DemoServi
 }
 
 async function storeReceipt(services: DemoServices, bytes: Uint8Array): Promise<string> {
-  const captureId = services.idGenerator.generateId();
   const uri = await writeTemporaryFile(services, { name: 'receipt.jpg', bytes });
-  await storeImage(services, { uri, isScannerPage: true, captureId, pageIndex: 0 });
+  const captureId = await storeCapture(services, [{ origin: 'scanner', uri }]);
   await readCapture(services, captureId);
   return captureId;
 }

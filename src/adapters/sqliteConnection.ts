@@ -3,8 +3,7 @@ import { createStatementCache } from '../domain/sqlite/statementCache';
 import type { SqliteConnection, SqliteValue } from '../services/sqliteConnection';
 
 export async function openSqliteConnection(): Promise<SqliteConnection> {
-  // By default, closing also finalizes the statements that FTS5 owns, which FTS5 then finalizes a second time.
-  const database = await openDatabaseAsync('records.sqlite', { finalizeUnusedStatementsBeforeClosing: false });
+  const database = await openDatabaseAsync('records.sqlite');
   const { executeQuery, finalizeAll } = createStatementCache(async (sql) => {
     const statement = await database.prepareAsync(sql);
     return {

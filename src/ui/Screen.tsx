@@ -1,8 +1,9 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { router, Stack, useIsFocused, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
 import { ToastOutlet } from './Toast';
 import { SPACING } from './theme';
 import { useColors } from './uiContext';
@@ -19,6 +20,16 @@ type ScreenProps = {
   children: ReactNode;
 };
 
+/** The route group whose screens open as sheets. */
+export const SHEET_GROUP = '(sheets)';
+
+/** A screen that opens above a sheet is a sheet too, and iOS gives it no back button. */
+function useDefaultHeaderLeft(): ReactNode {
+  const navigation = useNavigation();
+  const [isAboveSheet] = useState(() => navigation.getState()?.routes.some(({ name }) => name.startsWith(SHEET_GROUP)));
+  return isAboveSheet && <Button variant="plain" label="Close" onPress={router.back} />;
+}
+
 export function Screen({
   title,
   headerLeft,
@@ -30,6 +41,8 @@ export function Screen({
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const defaultHeaderLeft = useDefaultHeaderLeft();
+  const leftButton = headerLeft ?? defaultHeaderLeft;
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -44,7 +57,7 @@ export function Screen({
         <Stack.Screen
           options={{
             title,
-            headerLeft: headerLeft ? () => headerLeft : undefined,
+            headerLeft: leftButton ? () => leftButton : undefined,
             headerRight: headerRight ? () => headerRight : undefined,
           }}
         />

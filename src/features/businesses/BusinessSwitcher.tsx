@@ -77,6 +77,6 @@ export function BusinessChip({ scope }: { scope: BusinessScope }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  title: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: SPACING.sm },
   name: { flexShrink: 1 },
 });

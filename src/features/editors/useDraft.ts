@@ -36,6 +36,7 @@ export function useDraft<Values extends FieldValues>(
     return () => {
       clearTimeout(timeout);
       unsubscribe();
+      if (timeout !== undefined) storeDraft();
     };
   }, [subscribe]);
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatFiscalYear, formatQuarter } from '../../domain/dates/periods';
 import { getEntryKey } from '../../domain/items/ledger';
 import { EmptyState } from '../../ui/EmptyState';
@@ -9,6 +10,7 @@ import { Screen } from '../../ui/Screen';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import { BusinessTitle } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
+import { InboxButton } from '../inbox/InboxButton';
 import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { LedgerRow } from '../records/LedgerRow';
 import { ProfitCard } from '../reports/ProfitCard';
@@ -26,7 +28,10 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
   const { fiscalStartMonth } = scope;
   return (
     <Screen footer={<HomeActions />}>
-      <BusinessTitle scope={scope} />
+      <View style={styles.titleRow}>
+        <BusinessTitle scope={scope} />
+        <InboxButton />
+      </View>
       <OmittedBusinessesBanner scope={scope} />
       <QueryView query={useHomeSummaryQuery()}>
         {({ fiscalQuarter, report, recentEntries, yearToFile }) => (
@@ -62,3 +67,7 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -7,6 +7,7 @@ import { AttachmentChips } from '../attachments/AttachmentChips';
 import { ReceiptPreview } from '../attachments/ReceiptPreview';
 import { EditorScreen } from '../editors/EditorScreen';
 import { useEditor } from '../editors/useEditor';
+import { VoiceMemoSection } from '../voiceMemos/VoiceMemoSection';
 import { ItemExtraFields } from './ItemExtraFields';
 import { ItemMainFields } from './ItemMainFields';
 import { LinkedPurchaseField } from './LinkedPurchaseField';
@@ -93,6 +94,7 @@ export function ItemEditor({
           >
             <LinkedPurchaseField refundId={recordId} />
           </ItemMainFields>
+          <VoiceMemoSection itemId={recordId} captureIds={captureIds} />
           <ItemExtraFields>
             <AttachmentChips onCapture={addCapture} />
           </ItemExtraFields>

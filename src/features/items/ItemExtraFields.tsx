@@ -1,10 +1,11 @@
 import { type ReactNode, use, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { ListSection } from '../../ui/ListSection';
 import { TextField } from '../../ui/fields/TextField';
 import { useBusinessScopeQuery } from '../businesses/queries';
+import { ContactChip, LinkedContactsSection } from '../contacts/ContactsField';
 import { useServices } from '../shell/servicesContext';
 import { SplitSection } from './SplitSection';
 import { ProposalContext, useItemForm } from './proposedFields';
@@ -38,9 +39,12 @@ function SplitChip(): ReactNode {
   return <Chip label="Split" symbol="arrow.triangle.branch" onPress={startSplit} />;
 }
 
-/** The split and the note, each one tap away. `children` are further chips. It needs a `FormProvider`. */
+/** The split, the note and the contacts, each one tap away. `children` are further chips. It needs a `FormProvider`. */
 export function ItemExtraFields({ children }: { children?: ReactNode }): ReactNode {
   const { control } = useItemForm();
+  const {
+    field: { value: contactIds, onChange: setContactIds },
+  } = useController({ control, name: 'contactIds' });
   const [isSplit, linkedPurchaseId] = useWatch({ control, name: ['isSplit', 'linkedPurchaseId'] });
   const hasNoteText = useWatch({ control, name: 'note', compute: (note) => note !== '' });
   const [isNoteOpen, setIsNoteOpen] = useState(false);
@@ -60,12 +64,14 @@ export function ItemExtraFields({ children }: { children?: ReactNode }): ReactNo
           />
         </ListSection>
       )}
+      <LinkedContactsSection contactIds={contactIds} onChange={setContactIds} />
       <ChipGroup>
         {!isNoteShown && (
           <Chip label="Note" accessibilityLabel="Add note" symbol="note.text" onPress={() => setIsNoteOpen(true)} />
         )}
         {!isSplit && linkedPurchaseId === null && <SplitChip />}
         {children}
+        <ContactChip contactIds={contactIds} onChange={setContactIds} />
       </ChipGroup>
     </>
   );

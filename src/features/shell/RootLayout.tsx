@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SHEET_GROUP } from '../../ui/Screen';
 import { ToastProvider } from '../../ui/Toast';
 import { PrivacyCover } from '../lock/PrivacyCover';
 import { AppEffects } from './AppEffects';
@@ -29,7 +30,8 @@ export function RootLayout(): ReactNode {
                     headerTitleAlign: 'center',
                     // From iOS 26 the default bar is transparent, and would cover the top of each screen.
                     headerTransparent: false,
-                    presentation: route.name.startsWith('(sheets)') ? 'modal' : 'card',
+                    // Without a presentation, a screen is pushed, unless it opens above a sheet. A 'card' would be hidden behind it.
+                    presentation: route.name.startsWith(SHEET_GROUP) ? 'modal' : undefined,
                   })}
                 />
                 <PrivacyCover />

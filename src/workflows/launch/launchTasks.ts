@@ -1,12 +1,11 @@
 import type { Services } from '../../services/services';
 import { loadBusinessScope } from '../businesses/businessScope';
-import { recoverScannedPages } from '../capture/captureReceipt';
 import { purgeExpiredRecords } from '../recentlyDeleted/purgeDeletedRecords';
 
 type TaskServices = Omit<Services, 'controls'>;
 type Task = (services: TaskServices) => Promise<unknown>;
 
-const LAUNCH_TASKS: Task[] = [recoverScannedPages, purgeExpiredRecords];
+const LAUNCH_TASKS: Task[] = [purgeExpiredRecords];
 
 /** The work that must finish before the first screen. The first query opens and migrates the database. */
 export async function initializeApp(
