@@ -19,7 +19,7 @@ function NoteCard({ note: { title, text, source, taxYear } }: { note: ReferenceN
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      <Text variant="secondary" selectable>
+      <Text variant="secondary" selectable style={styles.noteText}>
         {text}
       </Text>
       <Touchable role="link" onPress={() => void systemLinks.openUrl(source.url)} style={styles.source}>
@@ -58,7 +58,9 @@ export function ExchangeView({ exchange, isAnswering }: { exchange: Exchange; is
       {answer === '' ? (
         <Text color="textSecondary">{isAnswering ? 'Thinking…' : 'Stopped.'}</Text>
       ) : (
-        <Text selectable>{answer}</Text>
+        <Text selectable style={styles.answer}>
+          {answer}
+        </Text>
       )}
       {!isAnswering && answer !== '' && <NoteList notes={notes} />}
     </>
@@ -73,7 +75,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
+  answer: { lineHeight: 24 },
   notes: { gap: SPACING.sm },
+  noteText: { lineHeight: 21 },
   note: { paddingBottom: SPACING.xs },
   source: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
   sourceName: { flexShrink: 1 },

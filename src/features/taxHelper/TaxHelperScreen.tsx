@@ -15,6 +15,9 @@ import { type Conversation, useConversation } from './useConversation';
 
 const TITLE = 'Tax helper';
 
+// The disclaimer does not scroll, so at the largest Dynamic Type sizes it would fill the screen.
+const DISCLAIMER_MAX_FONT_SCALE = 1.5;
+
 const REQUIREMENTS = {
   unsupportedOs: 'It needs iOS 26 or later, on an iPhone that supports Apple Intelligence.',
   unavailable:
@@ -23,7 +26,7 @@ const REQUIREMENTS = {
 
 const SUGGESTED_QUESTIONS = [
   'Can I write off lunch with a client?',
-  'Can I deduct gas as well as mileage?',
+  'Can I deduct gas and mileage?',
   'When are quarterly taxes due?',
   'How long do I keep receipts?',
 ];
@@ -61,8 +64,8 @@ function Chat({ conversation }: { conversation: Conversation }): ReactNode {
       }
       footer={<QuestionComposer conversation={conversation} />}
     >
-      <Text variant="caption" isCentered style={styles.disclaimer}>
-        Answers are general information and can be wrong. {NOT_ADVICE_NOTICE}
+      <Text variant="caption" isCentered maxFontSizeMultiplier={DISCLAIMER_MAX_FONT_SCALE} style={styles.disclaimer}>
+        {NOT_ADVICE_NOTICE} Answers are general information and can be wrong.
       </Text>
       {hasExchanges ? (
         <ExchangeList exchanges={exchanges} isAnswering={isAnswering} />
@@ -91,6 +94,6 @@ export function TaxHelperScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  disclaimer: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  disclaimer: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
   suggestions: { flexGrow: 1, padding: SPACING.md },
 });
