@@ -25,7 +25,12 @@ function selectSavedTripsInRange(database: Database, businessIds: string[], rang
 
 // This is the order of `trip_by_business` reversed, so a limited query stops early within each business.
 async function listNewestFirst(query: TripQuery): Promise<Trip[]> {
-  const rows = await query.selectAll().orderBy('date', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc').execute();
+  const rows = await query
+    .selectAll()
+    .orderBy('date', 'desc')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
   return rows.map((row) => decodeRow('trip', row));
 }
 
@@ -75,7 +80,7 @@ export function listTripsInBox(
   );
 }
 
-/** Lists the distances of the business trips in `range`, in one row per date and vehicle. */
+/** Lists the distances of the business trips in `range`, in one row per business, date and vehicle. */
 export async function listDailyDistances(
   database: Database,
   visibleBusinessIds: string[],
@@ -83,8 +88,8 @@ export async function listDailyDistances(
 ): Promise<DailyDistances[]> {
   const rows = await selectSavedTripsInRange(database, visibleBusinessIds, range)
     .where('tripType', '=', 'business')
-    .select(['date', 'vehicleId', sql<string>`json_group_array(distanceTenths)`.as('distancesTenths')])
-    .groupBy(['date', 'vehicleId'])
+    .select(['businessId', 'date', 'vehicleId', sql<string>`json_group_array(distanceTenths)`.as('distancesTenths')])
+    .groupBy(['businessId', 'date', 'vehicleId'])
     .execute();
   return rows.map((row) => ({ ...row, distancesTenths: JSON.parse(row.distancesTenths) }));
 }

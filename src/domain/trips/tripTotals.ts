@@ -1,4 +1,4 @@
-import { type CalendarDate, getMonth, getYear } from '../dates/calendarDate';
+import { getMonth, getYear } from '../dates/calendarDate';
 import { findRate, formatRate, type MileageRate } from '../mileage/rates';
 import { computeMileageTotal, computeTripValueCents, formatTripValue } from '../mileage/valuation';
 import { sumBy } from '../money/arithmetic';
@@ -12,14 +12,14 @@ export type ValuationRules = {
   actualCostVehicleYearIds: string[];
 };
 
-export type DailyDistances = { date: CalendarDate; vehicleId: string; distancesTenths: number[] };
+export type DailyDistances = Pick<Trip, 'businessId' | 'date' | 'vehicleId'> & { distancesTenths: number[] };
 
 export type Subtotal = { distanceTenths: number; valueCents: number };
 
 export type TripTotals = Subtotal & {
   /** Keyed by month, 1 to 12. Each value is the sum of the values of that month's rows. */
   subtotalsByMonth: Record<number, Subtotal>;
-  /** `valueCents`, which is rounded once per rate period, minus the sum of the rows. */
+  /** `valueCents`, which is rounded once per business and rate period as in reports, minus the sum of the rows. */
   roundingCents: number;
   actualCostDistanceTenths: number;
   unratedDistanceTenths: number;
@@ -58,6 +58,7 @@ export function computeTripTotals(rules: ValuationRules, days: DailyDistances[])
       computeTripValueCents(rules.rateTable, { date: day.date, distanceTenths }),
     );
     return {
+      businessId: day.businessId,
       date: day.date,
       isStandardMethod,
       isUnrated: rowValuesCents.includes(null),
@@ -73,19 +74,22 @@ export function computeTripTotals(rules: ValuationRules, days: DailyDistances[])
     subtotal.valueCents += day.valueCents;
   }
 
-  const standardTotal = computeMileageTotal(
-    rules.rateTable,
-    valuedDays.filter((day) => day.isStandardMethod),
+  const businessTotals = [...new Set(days.map((day) => day.businessId))].map((businessId) =>
+    computeMileageTotal(
+      rules.rateTable,
+      valuedDays.filter((day) => day.isStandardMethod && day.businessId === businessId),
+    ),
   );
+  const valueCents = sumBy(businessTotals, (total) => total.valueCents);
   const distanceTenths = sumBy(valuedDays, (day) => day.distanceTenths);
   const unratedYears = valuedDays.filter((day) => day.isUnrated).map((day) => getYear(day.date));
   return {
     distanceTenths,
-    valueCents: standardTotal.valueCents,
+    valueCents,
     subtotalsByMonth,
-    roundingCents: standardTotal.valueCents - sumBy(valuedDays, (day) => day.valueCents),
-    actualCostDistanceTenths: distanceTenths - standardTotal.distanceTenths,
-    unratedDistanceTenths: standardTotal.unratedDistanceTenths,
+    roundingCents: valueCents - sumBy(valuedDays, (day) => day.valueCents),
+    actualCostDistanceTenths: distanceTenths - sumBy(businessTotals, (total) => total.distanceTenths),
+    unratedDistanceTenths: sumBy(businessTotals, (total) => total.unratedDistanceTenths),
     unratedYear: unratedYears.length > 0 ? Math.min(...unratedYears) : null,
   };
 }

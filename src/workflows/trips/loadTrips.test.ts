@@ -1,5 +1,6 @@
 import { createTestContext, insertBusiness, insertRecord, insertTrip } from '../../../test/records';
 import { createVehicleYear } from '../../domain/vehicles/vehicleYear';
+import { buildReport } from '../reports/buildReport';
 import { loadTripPage, loadTripTotals } from './loadTrips';
 
 let services, business;
@@ -37,6 +38,17 @@ describe('loadTripTotals', () => {
       expect(await loadTripTotals(services, 2026)).toMatchObject({ distanceTenths: 0, valueCents: 0 });
     },
   );
+
+  test('rounds each business by itself, as the report does', async () => {
+    const studio = await insertBusiness(services, { name: 'Studio' });
+    await insertTrip(services, { business, distanceTenths: 10 });
+    await insertTrip(services, { business: studio, distanceTenths: 10 });
+
+    const totals = await loadTripTotals(services, 2026);
+    const report = await buildReport(services, { businessIds: [business.id, studio.id], year: 2026, quarter: null });
+
+    expect([totals.valueCents, report.mileage.valueCents]).toEqual([146, 146]);
+  });
 
   test('leaves out a locked business', async () => {
     await insertTrip(services, { business: await insertBusiness(services, { isLocked: true }) });
