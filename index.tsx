@@ -33,6 +33,7 @@ import { zipArchiver } from './src/adapters/zipArchiver';
 import { createDatabase } from './src/database/createDatabase';
 import { createClock } from './src/domain/dates/clock';
 import type { Services } from './src/services/services';
+import { defineLocationTask } from './src/workflows/trips/locationTask';
 
 const services: Services = {
   ...createDatabase(openSqliteConnection),
@@ -68,5 +69,8 @@ const services: Services = {
   unlockedBusinessIds: new Set(),
   zipArchiver,
 };
+
+// iOS can launch the app for location updates alone, and unregisters a task that is not defined at module scope.
+defineLocationTask(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/AppRoot';
 import { createClock } from '../src/domain/dates/clock';
 import type { Services } from '../src/services/services';
+import { defineLocationTask } from '../src/workflows/trips/locationTask';
 import { createBrowserFileStorage, startFileWorker } from './browser/fileStorage';
 import { chooseFiles, downloadFile } from './browser/fileTransfer';
 import { shareDroppedFiles } from './browser/shareDroppedFiles';
@@ -12,6 +13,7 @@ import { seedDemoData } from './demo/seedDemoData';
 import { DialogHost } from './fakes/DialogHost';
 import { fakeControls } from './fakes/controls';
 import { createFakeServices } from './fakes/createFakeServices';
+import { replayDrive } from './fakes/replayDrive';
 
 // jpeg-js returns a Buffer.
 globalThis.Buffer = Buffer;
@@ -31,6 +33,8 @@ async function startPreview(): Promise<void> {
     deliverFile: downloadFile,
   });
   const services: Services = { ...fakes, controls: fakeControls };
+  defineLocationTask(services);
+  replayDrive(fakes);
   shareDroppedFiles(fakes);
   if (isDemo) await seedDemoData(services);
 

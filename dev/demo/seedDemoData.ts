@@ -12,7 +12,9 @@ import { saveItem } from '../../src/workflows/items/saveItem';
 import { writeTemporaryFile } from '../fakes/host';
 import { drawSampleReceipt } from '../fakes/sampleReceipts';
 import { DEMO_BUSINESSES, type DemoBusiness } from './demoBusinesses';
+import { seedCapture } from './seedCapture';
 import { seedRecurring } from './seedRecurring';
+import { seedTripDetails } from './seedTripDetails';
 
 type DemoServices = Omit<Services, 'controls'>;
 
@@ -87,6 +89,8 @@ export async function seedDemoData(services: DemoServices): Promise<void> {
     await seedItems(services, business);
     await seedTrips(services, business);
   }
+  await seedCapture(services);
+  await seedTripDetails(services);
   await seedRecurring(services);
   await selectBusiness(services, 'demo-bakery');
 }

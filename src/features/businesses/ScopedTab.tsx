@@ -6,6 +6,7 @@ import { Screen } from '../../ui/Screen';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import { LockGate } from '../lock/LockGate';
 import { QueryView } from '../shell/QueryView';
+import { RunningTripBanner } from '../trips/RunningTripBanner';
 import { useBusinessScopeQuery } from './queries';
 
 type ScopedTabProps = {
@@ -26,6 +27,7 @@ export function ScopedTab({ welcomeScreen, children }: ScopedTabProps): ReactNod
   if (query.data?.lockedBusinesses.length) {
     return (
       <Screen>
+        <RunningTripBanner />
         <LockGate businesses={query.data.lockedBusinesses} />
       </Screen>
     );

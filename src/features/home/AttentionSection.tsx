@@ -5,6 +5,7 @@ import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { useDraftsQuery } from '../editors/queries';
 import { useRecurringAttentionRows } from '../recurring/useRecurringAttentionRows';
+import { useTripAttentionRows } from '../trips/useTripAttentionRows';
 import type { AttentionRow } from './attentionRow';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -21,7 +22,7 @@ function useDraftAttentionRows(): AttentionRow[] {
 /** What waits for the owner, most urgent first. */
 export function AttentionSection(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = [...useDraftAttentionRows(), ...useRecurringAttentionRows()];
+  const rows = [...useDraftAttentionRows(), ...useTripAttentionRows(), ...useRecurringAttentionRows()];
   if (rows.length === 0) return null;
 
   return (

@@ -9,6 +9,7 @@ import { Touchable } from '../../ui/Touchable';
 import { CARD_CORNERS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/uiContext';
 import { useCaptureMutation } from '../capture/useCaptureMutation';
+import { useStartTrip } from '../trips/useStartTrip';
 
 type ActionTileProps = { label: string; accessibilityLabel: string; symbol: SymbolName; onPress(): void };
 
@@ -28,6 +29,7 @@ function ActionTile({ label, accessibilityLabel, symbol, onPress }: ActionTilePr
 }
 
 export function HomeActions(): ReactNode {
+  const { startOrOpenTrip } = useStartTrip();
   const captureMutation = useCaptureMutation((captureId) => router.push({ pathname: '/item', params: { captureId } }));
   return (
     <View style={styles.row}>
@@ -43,7 +45,7 @@ export function HomeActions(): ReactNode {
         symbol="plus.circle"
         onPress={() => router.push('/item?kind=income')}
       />
-      <ActionTile label="Trip" accessibilityLabel="Add trip" symbol="car" onPress={() => router.push('/trip')} />
+      <ActionTile label="Trip" accessibilityLabel="Start trip" symbol="car" onPress={startOrOpenTrip} />
       <Button
         variant="filled"
         label="Scan"

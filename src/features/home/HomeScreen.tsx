@@ -15,6 +15,7 @@ import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { LedgerRow } from '../records/LedgerRow';
 import { ProfitCard } from '../reports/ProfitCard';
 import { QueryView } from '../shell/QueryView';
+import { RunningTripBanner } from '../trips/RunningTripBanner';
 import { AttentionSection } from './AttentionSection';
 import { HomeActions } from './HomeActions';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -32,6 +33,7 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
         <BusinessTitle scope={scope} />
         <InboxButton />
       </View>
+      <RunningTripBanner />
       <OmittedBusinessesBanner scope={scope} />
       <QueryView query={useHomeSummaryQuery()}>
         {({ fiscalQuarter, report, recentEntries, yearToFile }) => (
