@@ -1,21 +1,105 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
-import type { LedgerCursor, LedgerEntry, LedgerFilter, LedgerTotals } from '../domain/items/ledger';
-import type { Database, Schema } from './schema';
+import { type RawBuilder, sql } from 'kysely';
+import {
+  EMPTY_LEDGER_TOTALS,
+  type LedgerCursor,
+  type LedgerEntry,
+  type LedgerFilter,
+  type LedgerTotals,
+  selectBusinessIds,
+} from '../domain/items/ledger';
+import { splitSearchTerms } from '../domain/search/searchTerms';
+import { buildMatchQuery, type SearchMatch } from './matchQuery';
+import type { Database } from './schema';
 
-function selectAllocations(
-  database: Database,
-  visibleBusinessIds: string[],
-  { businessId, range, kind, searchText }: LedgerFilter,
-): SelectQueryBuilder<Schema, 'allocation', object> {
-  const businessIds = visibleBusinessIds.filter((id) => !businessId || id === businessId);
-  let query = database.selectFrom('allocation').where('allocation.businessId', 'in', businessIds);
-  if (range) query = query.where((eb) => eb.between('allocation.date', range.startDate, range.endDate));
-  if (kind) query = query.where('allocation.kind', '=', kind);
-  if (searchText)
-    query = query.where(
-      sql<boolean>`(SELECT instr(lower(merchant), lower(${searchText})) FROM item WHERE id = itemId)`,
-    );
-  return query;
+type Page = { cursor: LedgerCursor | null; size: number };
+
+const HAS_RECEIPT = sql`EXISTS (SELECT 1 FROM attachment
+  WHERE attachment.itemId = allocation.itemId AND attachment.deletedAt IS NULL AND attachment.type <> 'audio')`;
+
+const IS_RECONCILED = sql`EXISTS (SELECT 1 FROM statement_link
+  WHERE statement_link.itemId = allocation.itemId AND statement_link.deletedAt IS NULL)`;
+
+/** The fields of a `LedgerEntry` that `allocation` lacks. */
+const ITEM_COLUMNS = sql`item.merchant, json_array_length(item.allocations) AS allocationCount,
+  (SELECT thumbnailPath FROM attachment
+    WHERE attachment.itemId = item.id AND attachment.deletedAt IS NULL AND thumbnailPath IS NOT NULL
+    ORDER BY attachment.createdAt LIMIT 1) AS thumbnailPath`;
+
+const TOTAL_COLUMNS = sql`count(*) AS entryCount,
+  coalesce(sum(amountCents) FILTER (WHERE kind = 'income'), 0) AS receivedCents,
+  coalesce(sum(CASE kind WHEN 'expense' THEN amountCents WHEN 'refund' THEN -amountCents END), 0) AS spentCents`;
+
+/** Builds the condition on `allocation` for every field of `filter` except `searchText`. */
+function buildFilterCondition(visibleBusinessIds: string[], filter: LedgerFilter): RawBuilder<unknown> {
+  const { range, kind, categoryId, eventId, paymentLabelId, contactId, hasReceipt, isReconciled } = filter;
+  const businessIds = selectBusinessIds(visibleBusinessIds, filter);
+  const conditions = [sql`allocation.businessId IN (${sql.join(businessIds)})`];
+  if (range) conditions.push(sql`allocation.date BETWEEN ${range.startDate} AND ${range.endDate}`);
+  if (kind) conditions.push(sql`allocation.kind = ${kind}`);
+  if (categoryId) conditions.push(sql`allocation.categoryId = ${categoryId}`);
+  if (eventId) conditions.push(sql`allocation.eventId = ${eventId}`);
+  if (filter.minAmountCents) conditions.push(sql`allocation.amountCents >= ${filter.minAmountCents}`);
+  if (filter.maxAmountCents) conditions.push(sql`allocation.amountCents <= ${filter.maxAmountCents}`);
+  if (paymentLabelId) {
+    conditions.push(sql`(SELECT paymentLabelId FROM item WHERE item.id = allocation.itemId) = ${paymentLabelId}`);
+  }
+  if (contactId) {
+    conditions.push(sql`allocation.itemId IN (SELECT itemId FROM item_contact WHERE contactId = ${contactId})`);
+  }
+  if (typeof hasReceipt === 'boolean') conditions.push(hasReceipt ? HAS_RECEIPT : sql`NOT ${HAS_RECEIPT}`);
+  if (typeof isReconciled === 'boolean') conditions.push(isReconciled ? IS_RECONCILED : sql`NOT ${IS_RECONCILED}`);
+  return sql.join(conditions, sql` AND `);
+}
+
+/** Without statistics SQLite prefers the primary key, and would scan a whole business for one contact or event. */
+function getAllocationTable({ contactId, eventId }: LedgerFilter): RawBuilder<unknown> {
+  if (contactId) return sql`allocation INDEXED BY allocation_by_item`;
+  return eventId ? sql`allocation INDEXED BY allocation_by_event` : sql`allocation`;
+}
+
+/** Returns null when `filter` has no search terms. */
+function buildItemMatchQuery(visibleBusinessIds: string[], filter: LedgerFilter): RawBuilder<SearchMatch> | null {
+  const terms = splitSearchTerms(filter.searchText ?? '');
+  if (terms.length === 0) return null;
+  const businessIds = selectBusinessIds(visibleBusinessIds, filter);
+  return buildMatchQuery({ recordType: 'item', terms, businessIds, range: filter.range });
+}
+
+/** The page is cut before the join, so that only its own rows read `item` and `attachment`. */
+function buildPageQuery(filter: LedgerFilter, condition: RawBuilder<unknown>, page: Page): RawBuilder<LedgerEntry> {
+  const { cursor } = page;
+  const cursorCondition = cursor
+    ? sql`(date, createdAt, itemId, allocationIndex)
+        < (${cursor.date}, ${cursor.createdAt}, ${cursor.itemId}, ${cursor.allocationIndex})`
+    : sql`TRUE`;
+  return sql`SELECT entry.*, ${ITEM_COLUMNS}
+    FROM (
+      SELECT * FROM ${getAllocationTable(filter)} WHERE ${cursorCondition} AND ${condition}
+      ORDER BY date DESC, createdAt DESC, itemId DESC, allocationIndex DESC LIMIT ${sql.lit(page.size)}
+    ) AS entry
+    CROSS JOIN item ON item.id = entry.itemId
+    ORDER BY entry.date DESC, entry.createdAt DESC, entry.itemId DESC, entry.allocationIndex DESC`;
+}
+
+/** A page holds `page.size` items with all their matching entries, so that the cursor is one document id. */
+function buildSearchPageQuery(
+  matchQuery: RawBuilder<SearchMatch>,
+  condition: RawBuilder<unknown>,
+  page: Page,
+): RawBuilder<LedgerEntry> {
+  const cursorCondition = page.cursor
+    ? sql`documentId < (SELECT id FROM item_document WHERE recordId = ${page.cursor.itemId})`
+    : sql`TRUE`;
+  return sql`SELECT allocation.*, ${ITEM_COLUMNS}
+    FROM (
+      SELECT * FROM ${matchQuery}
+      WHERE ${cursorCondition}
+        AND (SELECT 1 FROM allocation INDEXED BY allocation_by_item WHERE allocation.itemId = recordId AND ${condition})
+      ORDER BY documentId DESC LIMIT ${sql.lit(page.size)}
+    )
+    CROSS JOIN allocation INDEXED BY allocation_by_item ON allocation.itemId = recordId AND ${condition}
+    CROSS JOIN item ON item.id = recordId
+    ORDER BY documentId DESC, allocation.allocationIndex DESC`;
 }
 
 /** Lists the entries that match `filter`, newest first, starting after `page.cursor`. */
@@ -23,53 +107,36 @@ export async function listLedgerEntries(
   database: Database,
   visibleBusinessIds: string[],
   filter: LedgerFilter,
-  page: { cursor: LedgerCursor | null; size: number },
+  page: Page,
 ): Promise<LedgerEntry[]> {
-  const { cursor } = page;
-  let pageQuery = selectAllocations(database, visibleBusinessIds, filter).selectAll('allocation');
-  if (cursor) {
-    pageQuery = pageQuery.where(
-      sql<boolean>`(date, createdAt, itemId, allocationIndex)
-        < (${cursor.date}, ${cursor.createdAt}, ${cursor.itemId}, ${cursor.allocationIndex})`,
-    );
-  }
-  // The page is cut before the join, so that only its own rows read `item` and `attachment`.
-  pageQuery = pageQuery.orderBy(sql`date DESC, createdAt DESC, itemId DESC, allocationIndex DESC`).limit(page.size);
-
-  const rows = await database
-    .selectFrom(pageQuery.as('entry'))
-    .innerJoin('item', 'item.id', 'entry.itemId')
-    .selectAll('entry')
-    .select((eb) => [
-      'item.merchant',
-      sql<number>`json_array_length(item.allocations)`.as('allocationCount'),
-      eb
-        .selectFrom('attachment')
-        .select('attachment.thumbnailPath')
-        .whereRef('attachment.itemId', '=', 'entry.itemId')
-        .where('attachment.deletedAt', 'is', null)
-        .where('attachment.thumbnailPath', 'is not', null)
-        .orderBy('attachment.createdAt')
-        .limit(1)
-        .as('thumbnailPath'),
-    ])
-    .orderBy(sql`entry.date DESC, entry.createdAt DESC, entry.itemId DESC, entry.allocationIndex DESC`)
-    .execute();
-  return rows;
+  const condition = buildFilterCondition(visibleBusinessIds, filter);
+  const matchQuery = buildItemMatchQuery(visibleBusinessIds, filter);
+  const query = matchQuery
+    ? buildSearchPageQuery(matchQuery, condition, page)
+    : buildPageQuery(filter, condition, page);
+  return (await query.execute(database)).rows;
 }
 
-export function sumLedgerEntries(
+export async function sumLedgerEntries(
   database: Database,
   visibleBusinessIds: string[],
   filter: LedgerFilter,
 ): Promise<LedgerTotals> {
-  return selectAllocations(database, visibleBusinessIds, filter)
-    .select([
-      sql<number>`count(*)`.as('entryCount'),
-      sql<number>`coalesce(sum(amountCents) FILTER (WHERE kind = 'income'), 0)`.as('receivedCents'),
-      sql<number>`coalesce(sum(CASE kind WHEN 'expense' THEN amountCents WHEN 'refund' THEN -amountCents END), 0)`.as(
-        'spentCents',
-      ),
-    ])
-    .executeTakeFirstOrThrow();
+  const matchQuery = buildItemMatchQuery(visibleBusinessIds, filter);
+  const source = matchQuery
+    ? sql`${matchQuery} CROSS JOIN allocation INDEXED BY allocation_by_item ON allocation.itemId = recordId`
+    : getAllocationTable(filter);
+  const { rows } = await sql<LedgerTotals>`SELECT ${TOTAL_COLUMNS}
+    FROM ${source} WHERE ${buildFilterCondition(visibleBusinessIds, filter)}`.execute(database);
+  return rows[0] ?? EMPTY_LEDGER_TOTALS;
+}
+
+/** Sums the entries of each event that has any. */
+export async function sumLedgerEntriesByEvent(
+  database: Database,
+): Promise<(LedgerTotals & { eventId: string; businessId: string })[]> {
+  const { rows } = await sql<LedgerTotals & { eventId: string; businessId: string }>`
+    SELECT eventId, businessId, ${TOTAL_COLUMNS} FROM allocation INDEXED BY allocation_by_event
+    WHERE eventId IS NOT NULL GROUP BY eventId, businessId`.execute(database);
+  return rows;
 }

@@ -98,3 +98,24 @@ export function listPurgedFiles(
 export async function dequeuePurgedFiles(database: Database, paths: string[]): Promise<void> {
   await addPurgeTables(database).deleteFrom('purged_file').where('path', 'in', paths).execute();
 }
+
+/** Lists the categories of the items and the vehicles of the trips of every business except `businessId`. */
+export async function listOtherBusinessesUsage(
+  database: Database,
+  businessId: string,
+): Promise<{ categoryIds: string[]; vehicleIds: string[] }> {
+  const otherIds = database.selectFrom('business').select('id').where('id', '<>', businessId);
+  const parts = await database
+    .selectFrom('allocation')
+    .select('categoryId')
+    .distinct()
+    .where('businessId', 'in', otherIds)
+    .execute();
+  const trips = await database
+    .selectFrom('trip')
+    .select('vehicleId')
+    .distinct()
+    .where('businessId', 'in', otherIds)
+    .execute();
+  return { categoryIds: parts.map((part) => part.categoryId), vehicleIds: trips.map((trip) => trip.vehicleId) };
+}

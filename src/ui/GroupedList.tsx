@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupedCell } from './ListSection';
 import { SPACING } from './theme';
@@ -16,6 +16,8 @@ type GroupedListProps<Row> = {
   header?: ReactElement;
   emptyState?: ReactElement;
   onEndReached?(): void;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 };
 
 type Cell<Row> = { type: 'header'; row: Row } | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean };
@@ -31,9 +33,13 @@ function buildCells<Row>(rows: readonly Row[], getSectionKey?: (row: Row) => str
 
 /** A virtualized grouped inset list, for any list that grows with the owner's records. */
 export function GroupedList<Row>(props: GroupedListProps<Row>): ReactNode {
-  const { rows, getRowKey, getSectionKey, renderSectionHeader, renderRow } = props;
+  const { rows, getRowKey, getSectionKey, renderSectionHeader, renderRow, scrollResetKey } = props;
   const backgroundColor = useColors().background;
   const cells = useMemo(() => buildCells(rows, getSectionKey), [rows, getSectionKey]);
+  const listRef = useRef<FlashListRef<Cell<Row>>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function renderCell({ item: cell }: { item: Cell<Row> }): ReactElement {
     if (cell.type === 'header') {
@@ -50,6 +56,7 @@ export function GroupedList<Row>(props: GroupedListProps<Row>): ReactNode {
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       renderItem={renderCell}
       keyExtractor={(cell) => `${cell.type}/${getRowKey(cell.row)}`}

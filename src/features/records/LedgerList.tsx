@@ -1,8 +1,12 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { formatQuarter, getFiscalQuarter, getQuarterRange } from '../../domain/dates/periods';
-import { getEntryKey, type LedgerEntry, type LedgerFilter } from '../../domain/items/ledger';
-import { formatCents } from '../../domain/money/amounts';
-import { joinCaption } from '../../domain/text/formatting';
+import {
+  formatLedgerTotals,
+  getEntryKey,
+  type LedgerEntry,
+  type LedgerFilter,
+  narrowFilterRange,
+} from '../../domain/items/ledger';
 import { GroupedList } from '../../ui/GroupedList';
 import { SectionHeader } from '../../ui/ListSection';
 import { Text } from '../../ui/Text';
@@ -10,25 +14,26 @@ import { QueryView } from '../shell/QueryView';
 import { LedgerRow } from './LedgerRow';
 import { useLedgerEntriesQuery, useLedgerTotalsQuery } from './queries';
 
-type LedgerListProps = { filter: LedgerFilter; fiscalStartMonth: number; emptyState: ReactElement };
+type LedgerListProps = {
+  filter: LedgerFilter;
+  fiscalStartMonth: number;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  /** A plain `LedgerRow` by default. */
+  renderEntry?(entry: LedgerEntry): ReactNode;
+};
 
-function QuarterHeader({
-  date,
-  filter,
-  fiscalStartMonth,
-}: Omit<LedgerListProps, 'emptyState'> & { date: string }): ReactNode {
+type QuarterHeaderProps = Pick<LedgerListProps, 'filter' | 'fiscalStartMonth'> & { date: string };
+
+function QuarterHeader({ date, filter, fiscalStartMonth }: QuarterHeaderProps): ReactNode {
   const fiscalQuarter = getFiscalQuarter(date, fiscalStartMonth);
-  const totals = useLedgerTotalsQuery({ ...filter, range: getQuarterRange(fiscalQuarter, fiscalStartMonth) }).data;
-  const { receivedCents = 0, spentCents = 0 } = totals ?? {};
+  const totals = useLedgerTotalsQuery(narrowFilterRange(filter, getQuarterRange(fiscalQuarter, fiscalStartMonth))).data;
   return (
     <SectionHeader
       title={formatQuarter(fiscalQuarter, fiscalStartMonth)}
       detail={
         <Text variant="caption" isNumeric>
-          {joinCaption(
-            receivedCents !== 0 && `${formatCents(receivedCents)} in`,
-            spentCents !== 0 && `${formatCents(spentCents)} out`,
-          )}
+          {totals && formatLedgerTotals(totals)}
         </Text>
       }
     />
@@ -36,7 +41,7 @@ function QuarterHeader({
 }
 
 /** The entries that match `filter`, paged, under sticky quarter headers with totals. */
-export function LedgerList({ filter, fiscalStartMonth, emptyState }: LedgerListProps): ReactNode {
+export function LedgerList({ filter, fiscalStartMonth, emptyState, header, renderEntry }: LedgerListProps): ReactNode {
   const query = useLedgerEntriesQuery(filter);
   const getQuarterKey = useCallback(
     (entry: LedgerEntry) => formatQuarter(getFiscalQuarter(entry.date, fiscalStartMonth), fiscalStartMonth),
@@ -52,7 +57,8 @@ export function LedgerList({ filter, fiscalStartMonth, emptyState }: LedgerListP
           renderSectionHeader={({ date }) => (
             <QuarterHeader date={date} filter={filter} fiscalStartMonth={fiscalStartMonth} />
           )}
-          renderRow={(entry) => <LedgerRow entry={entry} />}
+          renderRow={renderEntry ?? ((entry) => <LedgerRow entry={entry} />)}
+          header={header}
           emptyState={emptyState}
           onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
         />

@@ -1,4 +1,11 @@
-import { createTestContext, insertBusiness, insertExpense, insertIncome } from '../../../test/records';
+import {
+  createTestContext,
+  insertBusiness,
+  insertExpense,
+  insertIncome,
+  insertReceipt,
+  insertRecord,
+} from '../../../test/records';
 import { listItems, sumItems } from './listItems';
 
 test('pages through items that share one date and creation time without a gap or a repeat', async () => {
@@ -28,4 +35,45 @@ test('lists nothing of a locked business, even when the filter names it', async 
   await insertExpense(services, { business });
 
   expect((await listItems(services, { businessId: business.id })).entries).toEqual([]);
+});
+
+describe.each([
+  ['without search text', null],
+  ['with search text', 'harbor'],
+])('a filter %s', (_description, searchText) => {
+  test.each([
+    [{ kind: 'refund' }, 'target'],
+    [{ categoryId: 'meals' }, 'target'],
+    [{ eventId: 'fair' }, 'target'],
+    [{ paymentLabelId: 'visa' }, 'target'],
+    [{ contactId: 'ann' }, 'target'],
+    [{ minAmountCents: 9_000 }, 'target'],
+    [{ maxAmountCents: 4_200 }, 'plain'],
+    [{ hasReceipt: true }, 'target'],
+    [{ hasReceipt: false }, 'plain'],
+    [{ isReconciled: true }, 'target'],
+    [{ isReconciled: false }, 'plain'],
+  ])('%j selects the %s item', async (filter, expectedId) => {
+    const { services, business } = await createTestContext();
+    const target = await insertExpense(services, {
+      business,
+      id: 'target',
+      kind: 'refund',
+      categoryId: 'meals',
+      eventId: 'fair',
+      paymentLabelId: 'visa',
+      contactIds: ['ann'],
+      amountCents: 9_000,
+    });
+    const plain = await insertExpense(services, { business, id: 'plain', amountCents: 4_200 });
+    await insertReceipt(services, { item: target });
+    await insertReceipt(services, { item: plain, type: 'audio' });
+    const link = { paymentLabelId: 'visa', formatId: 'csv' };
+    await insertRecord(services, 'statement_link', { ...link, itemId: 'target' });
+    await insertRecord(services, 'statement_link', { ...link, itemId: 'plain', deletedAt: 1 });
+
+    const { entries } = await listItems(services, { ...filter, searchText });
+
+    expect(entries.map((entry) => entry.itemId)).toEqual([expectedId]);
+  });
 });

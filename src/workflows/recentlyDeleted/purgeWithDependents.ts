@@ -3,18 +3,26 @@ import {
   enqueuePurgedFiles,
   listBusinessItemIds,
   listBusinessTemplateIds,
-  listPurgedBusinessIds,
   listRecordsByColumn,
 } from '../../database/purgeRepository';
 import { purgeRecord, writeRecord } from '../../database/recordStore';
+import { suspendSecureDelete } from '../../database/searchRepository';
 import type { WriteTransaction } from '../../database/writeTransaction';
-import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
-import { getItemBusinessIds } from '../../domain/items/item';
-import { mapAllocations } from '../../domain/items/mapAllocations';
+import type { Business } from '../../domain/businesses/business';
+import {
+  anonymizePooledCost,
+  type BusinessPurge,
+  clearPurgedPart,
+  getOwnership,
+} from '../../domain/recentlyDeleted/businessPurge';
 import type { RecordOf, RecordType } from '../../domain/records/recordTypes';
+import { planBusinessPurge } from './planBusinessPurge';
 
 /** Bounds the records in memory and the parameters of a statement. */
 export const PURGE_BATCH_SIZE = 200;
+
+/** Above this count, rewriting the search index once is faster than removing each record from it securely. */
+const MAX_SECURE_DELETE_COUNT = 40;
 
 type Reference = { [Type in RecordType]: [recordType: Type, column: keyof RecordOf<Type> & string] }[RecordType];
 
@@ -51,42 +59,49 @@ function splitIntoBatches<Value>(values: Value[]): Value[][] {
   );
 }
 
-/**
- * Purges those of `ids` that no other business shares. A split with another business survives, and its part in
- * `businessId` keeps only the amount and the business id.
- */
 async function purgeBusinessParts(
   transaction: WriteTransaction,
-  businessId: string,
+  purge: BusinessPurge,
   recordType: 'item' | 'recurring_template',
   ids: string[],
 ): Promise<void> {
-  const purgedBusinessIds = [businessId, ...(await listPurgedBusinessIds(transaction.database))];
   for (const batchIds of splitIntoBatches(ids)) {
     const records = await listRecordsByColumn(transaction.database, recordType, 'id', batchIds);
-    const sharedRecords = records.filter((record) =>
-      getItemBusinessIds(record).some((id) => !purgedBusinessIds.includes(id)),
+    const {
+      split = [],
+      pooled = [],
+      exclusive = [],
+    } = Object.groupBy(records, (record) => getOwnership(purge, record));
+    await purgeWithDependents(transaction, recordType, exclusive);
+    await purgeDependents(
+      transaction,
+      recordType,
+      pooled.map((record) => record.id),
     );
-    for (const record of sharedRecords) {
-      const allocations = mapAllocations(record.allocations, (part) =>
-        part.businessId === businessId
-          ? { ...part, categoryId: getDefaultCategoryId(record.kind), eventId: null }
-          : part,
-      );
-      // `writeItem` would restore a deleted item. No amount changes, so the refund rules still hold.
-      await writeRecord(transaction, recordType, { ...record, allocations });
-    }
-    const unsharedRecords = records.filter((record) => !sharedRecords.includes(record));
-    await purgeWithDependents(transaction, recordType, unsharedRecords);
+    // `writeItem` would restore a deleted item. No amount changes here, so the refund rules still hold.
+    for (const record of split) await writeRecord(transaction, recordType, clearPurgedPart(purge, record));
+    for (const record of pooled) await writeRecord(transaction, recordType, anonymizePooledCost(record));
   }
 }
 
-async function purgeBusinessContent(transaction: WriteTransaction, businessId: string): Promise<void> {
+async function purgeBusinessContent(transaction: WriteTransaction, business: Business): Promise<void> {
   const { database } = transaction;
-  const templateIds = await listBusinessTemplateIds(database, businessId);
-  await purgeBusinessParts(transaction, businessId, 'recurring_template', templateIds);
-  await purgeBusinessParts(transaction, businessId, 'item', await listBusinessItemIds(database, businessId));
-  await deleteBusinessDraftsAndHistory(database, businessId);
+  const purge = await planBusinessPurge(database, business);
+  await purgeBusinessParts(
+    transaction,
+    purge,
+    'recurring_template',
+    await listBusinessTemplateIds(database, business.id),
+  );
+  await purgeBusinessParts(transaction, purge, 'item', await listBusinessItemIds(database, business.id));
+  await deleteBusinessDraftsAndHistory(database, business.id);
+}
+
+async function purgeDependents(transaction: WriteTransaction, recordType: RecordType, ids: string[]): Promise<void> {
+  for (const [dependentType, column] of DEPENDENT_REFERENCES[recordType] ?? []) {
+    const dependents = await listRecordsByColumn(transaction.database, dependentType, column, ids);
+    await purgeWithDependents(transaction, dependentType, dependents);
+  }
 }
 
 /** A live refund of a deleted purchase, which only sync can produce, still counts in a total and is kept. */
@@ -96,24 +111,24 @@ async function purgeDeletedRefunds(transaction: WriteTransaction, purchaseIds: s
   await purgeWithDependents(transaction, 'item', deletedRefunds);
 }
 
-/** Purges `records` and all that depends on them, and queues their files. It does not check the business lock. */
+/** Purges `records` and their dependents, whatever the business lock. Call `finishPurge` after the commit. */
 export async function purgeWithDependents(
   transaction: WriteTransaction,
   recordType: RecordType,
   records: RecordOf<RecordType>[],
 ): Promise<void> {
   const { database } = transaction;
+  if ((recordType === 'item' || recordType === 'trip') && records.length > MAX_SECURE_DELETE_COUNT) {
+    await suspendSecureDelete(database, recordType);
+  }
   for (const batch of splitIntoBatches(records)) {
     const ids = batch.map((record) => record.id);
     for (const record of batch) await purgeRecord(transaction, recordType, record);
     const attachments = batch.filter((record) => 'filePath' in record);
     await enqueuePurgedFiles(database, attachments);
 
-    for (const [dependentType, column] of DEPENDENT_REFERENCES[recordType] ?? []) {
-      const dependents = await listRecordsByColumn(database, dependentType, column, ids);
-      await purgeWithDependents(transaction, dependentType, dependents);
-    }
+    await purgeDependents(transaction, recordType, ids);
     if (recordType === 'item') await purgeDeletedRefunds(transaction, ids);
-    if (recordType === 'business') for (const id of ids) await purgeBusinessContent(transaction, id);
+    for (const record of batch) if ('isLocked' in record) await purgeBusinessContent(transaction, record);
   }
 }

@@ -1,0 +1,1 @@
+export { UnassignedScreen as default } from '../features/records/UnassignedScreen';

@@ -1,0 +1,71 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { DateRange } from '../domain/dates/calendarDate';
+import { foldCharacter, listCharacterVariants } from '../domain/search/searchTerms';
+import { IDS_PER_SORT_KEY, NON_ASCII_TAG } from './migrations/version1/searchTables';
+
+export type SearchableType = 'item' | 'trip' | 'event' | 'contact';
+
+export type SearchMatch = { documentId: number; recordId: string };
+
+type MatchRequest = { recordType: SearchableType; terms: string[]; businessIds: string[]; range?: DateRange | null };
+
+const TRIGRAM_LENGTH = 3;
+
+/** After folding, a document without `NON_ASCII_TAG` holds only these characters. */
+const ASCII_ALPHABET = [...'abcdefghijklmnopqrstuvwxyz0123456789 \n!"#$%&\'()*+,-./:;<=>?@[\\]^_`{|}~'];
+
+/** Builds an FTS5 query for any of `phrases`. With none, it is the empty phrase, which matches no document. */
+function buildColumnQuery(column: 'text' | 'tags', phrases: string[]): string {
+  return `${column} : ("${phrases.map((phrase) => phrase.replaceAll('"', '""')).join('" OR "')}")`;
+}
+
+/** Builds an FTS5 query that includes every document with the short `term`, or returns null when all are candidates. */
+function buildCandidateQuery(term: string): string | null {
+  const characters = [...term].map(foldCharacter);
+  const nonAsciiQuery = buildColumnQuery('tags', [NON_ASCII_TAG]);
+  if (characters.some((character) => !ASCII_ALPHABET.includes(character))) return nonAsciiQuery;
+  if (characters.length === 1) return null;
+  const trigrams = ASCII_ALPHABET.map((nextCharacter) => term + nextCharacter);
+  return `(${buildColumnQuery('text', trigrams)} OR ${nonAsciiQuery})`;
+}
+
+/** LIKE folds ASCII only, so a document with other characters is also tested with a GLOB of each letter's variants. */
+function buildShortTermCondition(term: string): RawBuilder<unknown> {
+  const characters = [...term].map(foldCharacter);
+  const likePattern = characters.join('').replace(/[\\%_]/g, '\\$&');
+  const globPattern = characters
+    .map((character) => (character === '^' ? character : `[${listCharacterVariants(character).join('')}]`))
+    .join('');
+  return sql`(document.text LIKE ${`%${likePattern}%`} ESCAPE '\\'
+    OR (length(document.text) < octet_length(document.text) AND document.text GLOB ${`*${globPattern}*`}))`;
+}
+
+/** The bounds are computed in SQL because expo-sqlite binds a number as a double, which FTS5 does not seek to. */
+function buildDateCondition({ startDate, endDate }: DateRange): RawBuilder<unknown> {
+  return sql`search.rowid BETWEEN replace(${startDate}, '-', '') * ${sql.lit(IDS_PER_SORT_KEY)}
+    AND (replace(${endDate}, '-', '') + 1) * ${sql.lit(IDS_PER_SORT_KEY)} - 1`;
+}
+
+/**
+ * Builds a subquery of the records, deleted ones included, that contain all of `terms`. Ordered by `documentId`, it
+ * streams in date order. `businessIds` only narrows the candidates, so the caller must check the business itself.
+ */
+export function buildMatchQuery({ recordType, terms, businessIds, range }: MatchRequest): RawBuilder<SearchMatch> {
+  // A trigram index matches no term under three characters.
+  const shortTerms = terms.filter((term) => [...term].length < TRIGRAM_LENGTH);
+  const businessTags = businessIds.map((businessId) => `__${businessId}`.slice(-TRIGRAM_LENGTH));
+  const indexQueries = [
+    ...terms.map((term) => (shortTerms.includes(term) ? buildCandidateQuery(term) : buildColumnQuery('text', [term]))),
+    buildColumnQuery('tags', businessTags),
+  ].filter((query) => query !== null);
+
+  const index = sql.table(`${recordType}_search`);
+  const conditions = [
+    sql`${index} MATCH ${indexQueries.join(' AND ')}`,
+    ...(range ? [buildDateCondition(range)] : []),
+    ...shortTerms.map(buildShortTermCondition),
+  ];
+  return sql`(SELECT search.rowid AS documentId, document.recordId
+    FROM ${index} AS search CROSS JOIN ${sql.table(`${recordType}_document`)} AS document ON document.id = search.rowid
+    WHERE ${sql.join(conditions, sql` AND `)})`;
+}

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { formatDecimalCents } from '../../domain/money/amounts';
+import { type AmountRange, amountRangeFormSchema, formatAmountRange } from '../../domain/search/amountRangeForm';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { ListSection } from '../../ui/ListSection';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/fields/TextField';
+
+type AmountChipProps = { range: AmountRange; onChange(range: AmountRange): void };
+
+function formatBound(cents: number | null): string {
+  return cents === null ? '' : formatDecimalCents(cents);
+}
+
+function AmountSheet({ range, onChange, onClose }: AmountChipProps & { onClose(): void }): ReactNode {
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      minAmountCents: formatBound(range.minAmountCents),
+      maxAmountCents: formatBound(range.maxAmountCents),
+    },
+    resolver: zodResolver(amountRangeFormSchema),
+  });
+  function applyRange(newRange: AmountRange): void {
+    onClose();
+    onChange(newRange);
+  }
+  return (
+    <Sheet title="Amount" onClose={onClose}>
+      <ListSection>
+        <TextField
+          control={control}
+          name="minAmountCents"
+          label="At least"
+          placeholder="$0.00"
+          inputMode="decimal"
+          autoFocus
+        />
+        <TextField control={control} name="maxAmountCents" label="At most" placeholder="No limit" inputMode="decimal" />
+      </ListSection>
+      <Button variant="filled" label="Apply" onPress={handleSubmit(applyRange)} />
+      <Button
+        variant="plain"
+        label="Any amount"
+        onPress={() => applyRange({ minAmountCents: null, maxAmountCents: null })}
+      />
+    </Sheet>
+  );
+}
+
+export function AmountChip(props: AmountChipProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const rangeLabel = formatAmountRange(props.range);
+  return (
+    <>
+      <Chip
+        label={rangeLabel ?? 'Amount'}
+        accessibilityLabel={`Amount, ${rangeLabel ?? 'Any amount'}`}
+        isSelected={rangeLabel !== null}
+        hasMenu
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <AmountSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

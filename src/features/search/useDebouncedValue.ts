@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** Returns `value` once it has been unchanged for `delayMs`, and the previous result until then. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number, initialValue: Value = value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(initialValue);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeout);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
