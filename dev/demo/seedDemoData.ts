@@ -13,6 +13,7 @@ import { writeTemporaryFile } from '../fakes/host';
 import { drawSampleReceipt } from '../fakes/sampleReceipts';
 import { DEMO_BUSINESSES, type DemoBusiness } from './demoBusinesses';
 import { seedCapture } from './seedCapture';
+import { seedRecords } from './seedRecords';
 import { seedRecurring } from './seedRecurring';
 import { seedTripDetails } from './seedTripDetails';
 
@@ -91,6 +92,7 @@ export async function seedDemoData(services: DemoServices): Promise<void> {
   }
   await seedCapture(services);
   await seedTripDetails(services);
+  await seedRecords(services);
   await seedRecurring(services);
   await selectBusiness(services, 'demo-bakery');
 }

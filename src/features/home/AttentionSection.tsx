@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { useDraftsQuery } from '../editors/queries';
+import { useUnassignedAttentionRows } from '../records/useUnassignedAttentionRows';
 import { useRecurringAttentionRows } from '../recurring/useRecurringAttentionRows';
 import { useTripAttentionRows } from '../trips/useTripAttentionRows';
 import type { AttentionRow } from './attentionRow';
@@ -22,7 +23,12 @@ function useDraftAttentionRows(): AttentionRow[] {
 /** What waits for the owner, most urgent first. */
 export function AttentionSection(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = [...useDraftAttentionRows(), ...useTripAttentionRows(), ...useRecurringAttentionRows()];
+  const rows = [
+    ...useDraftAttentionRows(),
+    ...useTripAttentionRows(),
+    ...useUnassignedAttentionRows(),
+    ...useRecurringAttentionRows(),
+  ];
   if (rows.length === 0) return null;
 
   return (
