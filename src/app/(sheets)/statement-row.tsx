@@ -1,0 +1,1 @@
+export { StatementRowScreen as default } from '../../features/imports/StatementRowScreen';

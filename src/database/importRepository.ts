@@ -1,0 +1,125 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { DateRange } from '../domain/dates/calendarDate';
+import type { LinkedItem } from '../domain/imports/statements/reconciliation';
+import type { Item } from '../domain/items/item';
+import type { RecordOf } from '../domain/records/recordTypes';
+import { asGenericTables } from './recordStore';
+import { decodeRow } from './rowCodec';
+import type { Database, RowOf } from './schema';
+
+type ImportedRecordType = 'item' | 'trip' | 'vehicle';
+
+/** Binds any number of values as one parameter. SQLite allows 32,766 parameters, and a file has up to 50,000 rows. */
+function selectValues(values: string[]): RawBuilder<string> {
+  return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Lists those of `ids` that exist, whether live or deleted. */
+export async function listRecordsById<Type extends ImportedRecordType>(
+  database: Database,
+  recordType: Type,
+  ids: string[],
+): Promise<RecordOf<Type>[]> {
+  const rows: unknown[] = await asGenericTables(database)
+    .selectFrom<string>(recordType)
+    .selectAll()
+    .where('id', 'in', selectValues(ids))
+    .execute();
+  return rows.map((row) => decodeRow(recordType, row as RowOf<Type>));
+}
+
+export async function listPurgedIds(
+  database: Database,
+  recordType: ImportedRecordType,
+  ids: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('tombstone')
+    .select('recordId')
+    .where('recordType', '=', recordType)
+    .where('recordId', 'in', selectValues(ids))
+    .execute();
+  return rows.map(({ recordId }) => recordId);
+}
+
+/** Returns those of `records` that are not live yet, so that an import never overwrites the owner's edits. */
+export async function omitLiveRecords<Fields extends { id: string }>(
+  database: Database,
+  recordType: ImportedRecordType,
+  records: Fields[],
+): Promise<Fields[]> {
+  const ids = records.map(({ id }) => id);
+  const storedRecords = await listRecordsById(database, recordType, ids);
+  const liveIds = new Set(storedRecords.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id));
+  return records.filter(({ id }) => !liveIds.has(id));
+}
+
+/** Lists the live items that have a part in one of `businessIds`, newest first. */
+export async function listItemsInRange(database: Database, businessIds: string[], range: DateRange): Promise<Item[]> {
+  const itemIds = database
+    .selectFrom('allocation')
+    .select('itemId')
+    .where('businessId', 'in', businessIds)
+    .where((eb) => eb.between('date', range.startDate, range.endDate));
+  const rows = await database
+    .selectFrom('item')
+    .selectAll()
+    .where('id', 'in', itemIds)
+    .orderBy('date', 'desc')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => decodeRow('item', row));
+}
+
+/** Lists the live links that have one of `linkIds` or `itemIds`, and whose item is live. */
+export async function listLinkedItems(
+  database: Database,
+  { linkIds, itemIds }: { linkIds: string[]; itemIds: string[] },
+): Promise<LinkedItem[]> {
+  const rows = await database
+    .selectFrom('statement_link as link')
+    .innerJoin('item', 'item.id', 'link.itemId')
+    .selectAll('item')
+    .select(['link.id as linkId', 'link.paymentLabelId as linkPaymentLabelId', 'link.formatId'])
+    .where((eb) => eb('link.id', 'in', selectValues(linkIds)).or('link.itemId', 'in', selectValues(itemIds)))
+    .where('link.deletedAt', 'is', null)
+    .where('item.deletedAt', 'is', null)
+    .execute();
+  return rows.map(({ linkId, linkPaymentLabelId, formatId, ...itemRow }) => ({
+    linkId,
+    paymentLabelId: linkPaymentLabelId,
+    formatId,
+    item: decodeRow('item', itemRow),
+  }));
+}
+
+/** True when a live item of the business has the payment label, or was reconciled against its statement. */
+export async function isPaymentLabelUsedByBusiness(
+  database: Database,
+  paymentLabelId: string,
+  businessId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('allocation')
+    .innerJoin('item', 'item.id', 'allocation.itemId')
+    .leftJoin('statement_link as link', (join) =>
+      join.onRef('link.itemId', '=', 'item.id').on('link.deletedAt', 'is', null),
+    )
+    .select('item.id')
+    .where('allocation.businessId', '=', businessId)
+    .where((eb) => eb('item.paymentLabelId', '=', paymentLabelId).or('link.paymentLabelId', '=', paymentLabelId))
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Lists the distinct merchants of live items, in every business. The caller must not display them unfiltered. */
+export async function listAllMerchants(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('item')
+    .select(sql<string>`merchant COLLATE NOCASE`.as('merchant'))
+    .distinct()
+    .where('deletedAt', 'is', null)
+    .execute();
+  return rows.map(({ merchant }) => merchant);
+}

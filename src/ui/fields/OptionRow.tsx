@@ -1,0 +1,27 @@
+import { type ReactNode, useState } from 'react';
+import { type Option, OptionSheet } from '../OptionSheet';
+import type { FieldProps } from './FieldRow';
+import { PickerRow } from './PickerRow';
+
+type OptionRowProps<Value> = FieldProps & {
+  options: readonly Option<Value>[];
+  /** A value that no option has shows `placeholder`. */
+  value: Value | undefined;
+  placeholder?: string;
+  caption?: string;
+  onChange(value: Value): void;
+};
+
+/** A row that opens its options in a sheet, for a value that no form holds. */
+export function OptionRow<Value>({ options, value, onChange, ...rowProps }: OptionRowProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const valueLabel = options.find((option) => option.value === value)?.label ?? null;
+  return (
+    <>
+      <PickerRow {...rowProps} valueLabel={valueLabel} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <OptionSheet title={rowProps.label} {...{ options, value, onChange }} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { loadCategoryCatalog } from '../../database/categoryRepository';
+import { listAllMerchants } from '../../database/importRepository';
+import { type CategoryCatalog, getCategoryKind, getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
+import { UserFacingError } from '../../domain/errors/userFacingError';
+import { getRowItemKind, type RowFiling } from '../../domain/imports/statements/rowItems';
+import type { StatementRow } from '../../domain/imports/statements/statement';
+import { findKnownMerchant } from '../../domain/merchants/knownMerchants';
+import { createNameKey } from '../../domain/merchants/merchantIndex';
+import { type AccessServices, BusinessLockedError } from '../businesses/businessAccess';
+import { loadBusinessScope } from '../businesses/businessScope';
+import { suggestFiling } from '../items/suggestions';
+
+type FiledRow = Pick<StatementRow, 'kind' | 'merchant' | 'amountCents'>;
+
+/** What a bank itself charges or pays. */
+const BANK_ENTRY_PATTERNS: [categoryId: string, pattern: RegExp][] = [
+  ['otherIncome', /^(interest|dividend)\b/i],
+  ['otherInterest', /\binterest charge/i],
+  ['bankFees', /\b(annual|late|service|maintenance|overdraft|wire|transaction|check|atm) (fee|charge)\b/i],
+];
+
+/** Returns the business that an import starts with. Throws when there is none, or when all are locked. */
+export async function getDefaultBusinessId(services: AccessServices): Promise<string> {
+  const { defaultBusinessId, lockedBusinesses } = await loadBusinessScope(services);
+  if (defaultBusinessId !== null) return defaultBusinessId;
+  if (lockedBusinesses.length > 0) throw new BusinessLockedError(lockedBusinesses);
+  throw new UserFacingError('Add your business on the Home tab first.');
+}
+
+function suggestCategoryByName(row: FiledRow, catalog: CategoryCatalog): string {
+  const itemKind = getRowItemKind(row);
+  const categoryIds = [
+    findKnownMerchant(row.merchant)?.categoryId,
+    ...BANK_ENTRY_PATTERNS.filter(([, pattern]) => pattern.test(row.merchant)).map(([categoryId]) => categoryId),
+  ];
+  const category = categoryIds
+    .map((categoryId) => catalog.get(categoryId ?? ''))
+    .find((candidate) => candidate?.kind === getCategoryKind(itemKind) && !candidate.isArchived);
+  return category?.id ?? getDefaultCategoryId(itemKind);
+}
+
+/** Suggests how to file each of `rows`: as the owner last filed and spelled that merchant, or else by its name. */
+export async function suggestRowFilings<Row extends FiledRow>(
+  services: AccessServices,
+  rows: Row[],
+): Promise<(RowFiling & { row: Row })[]> {
+  const defaultBusinessId = await getDefaultBusinessId(services);
+  const catalog = await loadCategoryCatalog(services.database);
+  const recordedMerchants = await listAllMerchants(services.database);
+  const spellingsByNameKey = new Map(recordedMerchants.map((name) => [createNameKey(name) || name, name]));
+
+  async function suggestRowFiling(row: Row): Promise<RowFiling> {
+    const spelling = spellingsByNameKey.get(createNameKey(row.merchant) || row.merchant);
+    const request = { kind: getRowItemKind(row), cardLastFour: null, businessId: null };
+    const history = spelling ? await suggestFiling(services, { ...request, merchant: spelling }) : {};
+    return {
+      // Without a visible history, the spelling may be a locked business's.
+      merchant: spelling && history.businessId ? spelling : row.merchant,
+      businessId: history.businessId ?? defaultBusinessId,
+      categoryId: history.categoryId ?? suggestCategoryByName(row, catalog),
+      vehicleId: history.vehicleId ?? null,
+    };
+  }
+
+  const filingsByKey = new Map<string, RowFiling>();
+  const suggestions = [];
+  for (const row of rows) {
+    const key = `${getRowItemKind(row)} ${row.merchant}`;
+    const filing = filingsByKey.get(key) ?? (await suggestRowFiling(row));
+    filingsByKey.set(key, filing);
+    suggestions.push({ ...filing, row });
+  }
+  return suggestions;
+}
