@@ -5,7 +5,7 @@ import { AMBIGUOUS_NAMES, MERCHANT_ALIASES } from './nameExceptions';
 
 describe('findKnownMerchant', () => {
   test.each([
-    ['COSTCO WHSE', 'Costco', null],
+    ['COSTCO WHSE', 'Costco Wholesale', null],
     ['mcdonalds', "McDonald's", 'meals'],
     ['Lowe’s', "Lowe's", 'supplies'],
     ['WAL-MART #1234', 'Walmart', null],

@@ -8,7 +8,7 @@ import { TRAVEL_VENDORS } from './travelVendors';
 export type KnownMerchant = { name: string; categoryId: string | null };
 
 /** One trade name or alias of a known merchant. */
-export type MerchantSpelling = { displayName: string; isAlias: boolean; isAmbiguous: boolean; merchant: KnownMerchant };
+export type MerchantSpelling = { text: string; isAlias: boolean; isAmbiguous: boolean; merchant: KnownMerchant };
 
 export const MERCHANT_GROUPS = [...RESTAURANTS, ...RETAILERS, ...TRAVEL_VENDORS, ...SERVICE_VENDORS];
 
@@ -27,33 +27,19 @@ export function createNameKey(name: string): string {
   return splitNameWords(name).join('');
 }
 
-/** A trade name that adds little to the usual name, such as "Starbucks Coffee", is displayed as the usual name. */
-function selectDisplayName(usualName: string, tradeName: string): string {
-  const addsLittle =
-    tradeName.startsWith(usualName) && createNameKey(tradeName).length <= 2 * createNameKey(usualName).length;
-  return addsLittle ? usualName : tradeName;
-}
-
 function buildMerchantIndex(): Map<string, MerchantSpelling> {
   const ambiguousNames = new Set(AMBIGUOUS_NAMES);
   const index = new Map<string, MerchantSpelling>();
-  function addSpelling(text: string, displayName: string, merchant: KnownMerchant, isAlias: boolean): void {
-    index.set(createNameKey(text), {
-      displayName,
-      isAlias,
-      isAmbiguous: ambiguousNames.has(text),
-      merchant,
-    });
+  function addSpelling(text: string, merchant: KnownMerchant, isAlias: boolean): void {
+    index.set(createNameKey(text), { text, isAlias, isAmbiguous: ambiguousNames.has(text), merchant });
   }
 
   for (const { categoryId, entries } of MERCHANT_GROUPS) {
     for (const entry of entries) {
       const [name = entry, ...otherNames] = entry.split('|');
       const merchant = { name, categoryId };
-      for (const tradeName of [name, ...otherNames]) {
-        addSpelling(tradeName, selectDisplayName(name, tradeName), merchant, false);
-      }
-      for (const alias of MERCHANT_ALIASES[name] ?? []) addSpelling(alias, name, merchant, true);
+      for (const tradeName of [name, ...otherNames]) addSpelling(tradeName, merchant, false);
+      for (const alias of MERCHANT_ALIASES[name] ?? []) addSpelling(alias, merchant, true);
     }
   }
   return index;

@@ -5,7 +5,7 @@ export const RETAILERS: MerchantGroup[] = [
   // General merchandise and pharmacies
   { categoryId: null, entries: [
     '99 Cents Only Stores', 'Alibaba', 'AliExpress', 'Amazon|Amazon.com', 'Bartell Drugs', 'Big Lots', 'Bi-Mart',
-    "BJ's Wholesale Club|BJ's Wholesale", 'Costco|Costco Wholesale', 'CVS|CVS Pharmacy', 'Daiso', 'Discount Drug Mart',
+    "BJ's Wholesale|BJ's Wholesale Club", 'Costco Wholesale|Costco', 'CVS Pharmacy|CVS', 'Daiso', 'Discount Drug Mart',
     'Dollar General', 'Dollar Tree|Dollar Tree Stores', 'Duane Reade', 'eBay', 'Etsy', 'Family Dollar', 'Five Below',
     'Fred Meyer', 'Instacart', 'Kinney Drugs', 'Kmart', 'Longs Drugs', 'Meijer', 'Miniso', 'Navy Exchange',
     'Ocean State Job Lot', "Ollie's Bargain Outlet", 'Rite Aid', "Sam's Club", 'Shopko', 'Target', 'Temu',
@@ -25,15 +25,15 @@ export const RETAILERS: MerchantGroup[] = [
     'Nugget Markets', 'Patel Brothers', 'Pathmark', 'Pavilions', "Pick 'n Save", 'Piggly Wiggly', 'Price Chopper',
     'Price Rite', 'Publix', 'QFC', "Raley's", 'Ralphs', 'Randalls', "Redner's", 'Roche Bros.', 'Rouses', 'Safeway',
     'Save A Lot', 'Save Mart', 'Schnucks', 'Seafood City', "Sedano's", "Shaw's", 'Shoppers Food', 'ShopRite',
-    'Smart & Final', "Smith's|Smith's Food & Drug", 'Sprouts|Sprouts Farmers Market',
+    'Smart & Final', "Smith's|Smith's Food & Drug", 'Sprouts Farmers Market|Sprouts',
     'Stater Bros.|Stater Bros. Markets', "Stew Leonard's", 'Stop & Shop', 'Super 1 Foods', 'Superior Grocers',
-    'Tom Thumb', 'Tops Markets', 'Total Wine & More|Total Wine', "Trader Joe's", 'United Supermarkets', 'Uwajimaya',
-    'Vallarta Supermarkets', 'Vons', 'Wegmans', 'Weis Markets', 'Whole Foods Market|Whole Foods', 'WinCo Foods|WinCo',
+    'Tom Thumb', 'Tops Markets', 'Total Wine|Total Wine & More', "Trader Joe's", 'United Supermarkets', 'Uwajimaya',
+    'Vallarta Supermarkets', 'Vons', 'Wegmans', 'Weis Markets', 'Whole Foods|Whole Foods Market', 'WinCo|WinCo Foods',
     'Winn-Dixie', "Woodman's Markets",
   ] },
   // Department and specialty stores
   { categoryId: null, entries: [
-    'Abercrombie & Fitch', 'Academy Sports + Outdoors|Academy Sports', 'Aeropostale', 'American Eagle', 'Ann Taylor',
+    'Abercrombie & Fitch', 'Academy Sports|Academy Sports + Outdoors', 'Aeropostale', 'American Eagle', 'Ann Taylor',
     'Anthropologie', 'Apple|Apple Store', 'Ashley HomeStore', 'Banana Republic', 'Barnes & Noble', 'Bass Pro Shops',
     'Bath & Body Works', 'Bealls', 'Bed Bath & Beyond', 'Belk', 'Best Buy', 'Big 5 Sporting Goods', "Bloomingdale's",
     'Books-A-Million', 'Boot Barn', "Boscov's", 'Brooks Brothers', 'Build-A-Bear Workshop',
@@ -44,7 +44,7 @@ export const RETAILERS: MerchantGroup[] = [
     "Kirkland's", "Kohl's", 'Lane Bryant', 'LensCrafters', 'L.L.Bean', 'Lululemon', "Macy's", 'Marshalls',
     'Mattress Firm', "Men's Wearhouse", 'Neiman Marcus', 'Nike', 'Nordstrom', 'Nordstrom Rack', 'Old Navy',
     'Paper Source', 'Party City', 'Payless ShoeSource', 'Pet Supplies Plus', 'Petco', 'PetSmart', 'Pier 1 Imports',
-    'Pottery Barn', 'RadioShack', 'Red Wing Shoes', 'REI', 'Ross|Ross Dress for Less', 'Saks Fifth Avenue',
+    'Pottery Barn', 'RadioShack', 'Red Wing Shoes', 'REI', 'Ross Dress for Less|Ross', 'Saks Fifth Avenue',
     'Sally Beauty', 'Savers', 'Scheels', 'Sears', 'Sephora', 'Shoe Carnival', 'Skechers', 'Sports Authority',
     "Sportsman's Warehouse", 'Stein Mart', 'Sur La Table', 'Talbots', 'T.J. Maxx', 'Toys R Us', 'Ulta Beauty|Ulta',
     'Uniqlo', 'Urban Outfitters', 'Value Village', "Victoria's Secret", 'The Vitamin Shoppe', 'Wayfair', 'West Elm',

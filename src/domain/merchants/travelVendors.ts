@@ -12,7 +12,7 @@ export const TRAVEL_VENDORS: MerchantGroup[] = [
   ] },
   // Convenience stores sell both fuel and food.
   { categoryId: null, entries: [
-    '7-Eleven', "Allsup's", 'ampm', "Buc-ee's", "Casey's|Casey's General Store", 'Circle K', 'Cumberland Farms',
+    '7-Eleven', "Allsup's", 'ampm', "Buc-ee's", "Casey's General Store|Casey's", 'Circle K', 'Cumberland Farms',
     'ExtraMile', 'Holiday Stationstores', 'Jacksons Food Stores', 'Kangaroo Express', 'Kum & Go', 'Kwik Shop',
     'Kwik Star', 'Kwik Trip', "Loaf 'N Jug", 'Mapco', 'OnCue', 'Plaid Pantry', 'QuickChek', 'QuikTrip', 'Royal Farms',
     "Rutter's", 'Sheetz', 'Spinx', "Stewart's Shops", 'Stripes', 'Terrible Herbst', 'Thorntons', 'Turkey Hill',

@@ -10,25 +10,34 @@ const STREET_TYPE = [
 ].join('|');
 
 const ADDRESS_PATTERNS = [
-  // 214 Alder St, with and without spaces
-  new RegExp(String.raw`^\W?\d.*\b(${STREET_TYPE})\b`, 'i'),
-  /^\d+.*(street|ave|avenue|blvd|road|rd|drive|way|hwy|pkwy|st|dr)\.?$/i,
-  // Suite 4, P.O. Box, Alder Blvd
-  /\b(suite|ste)\b\W*\w|\bp\.? ?o\.? box\b|\b(blvd|pkwy|hwy|rd)\.?$/i,
+  // 214 Alder St, with and without spaces, but not "21st Street Optical"
+  new RegExp(String.raw`^(?!\d+(st|nd|rd|th) \w+ [a-z]{3})\W?\d.*\b(${STREET_TYPE})\b`, 'i'),
+  /^\d+.*(street|ave|avenue|blvd|road|rd|drive|lane|way|hwy|pkwy|st|dr)\.?$/i,
+  // Suite 4, P.O. Box
+  /\b(suite|ste)\b\W*(\w*\d|[a-z]\b)|\bp\.? ?o\.? box\b/i,
+  // Next to the library
+  /^\W*(next to|across from|corner of|located|inside the) /i,
   // WA 98501
   new RegExp(String.raw`(${STATE})[ .,]{0,3}\d{5}(-\d{4})?$|\b(${STATE})[ .,]{1,3}\d{5}`, 'i'),
   // Olympia, WA
-  new RegExp(String.raw`[a-z]{3} ?, ?(${STATE})\.?$`, 'i'),
+  new RegExp(String.raw`[a-z]{3} ?(,|\.(?! ?co)) ?(${STATE})\.?$`, 'i'),
   // Olympia, Washington 98501
   /[a-z], ?[a-z ]{2,14}[ ,.]{0,2}\d{5}\b/i,
 ];
-const NUMBERED_PLACE_PATTERN = /^\d{3,5} ?[a-z]+\.? [a-z\d]/i;
+/** These also match names, so they count only without a business type. */
+const AMBIGUOUS_ADDRESS_PATTERNS = [
+  // 214 North Alder
+  /^\d{3,5} ?[a-z]+\.? [a-z\d]/i,
+  // Alder Blvd, but not "Fernwood - Alder Blvd"
+  /^[^-]*\b(ave|blvd|pkwy|hwy|rd|shopping (center|ctr|plaza)|(international|int'?l) airport)\.?$/i,
+];
 
+export const STREET_SUFFIX_PATTERN = new RegExp(String.raw`(?<=[a-z]),? \d{2,5} (\S+ ){1,3}(${STREET_TYPE})\.?$`, 'i');
 export const PHONE_PATTERN = /(?<!\d)\(? ?\d{3} ?[)/.-]{0,2} ?\d{3} ?[.-]? ?\d{4}(?!\d)/;
 
 /** True for a street or a city line, but not for a name such as "5th Street Grill". */
 export function isAddress(text: string): boolean {
-  if (NUMBERED_PLACE_PATTERN.test(text) && !hasBusinessType(text)) return true;
+  if (AMBIGUOUS_ADDRESS_PATTERNS.some((pattern) => pattern.test(text)) && !hasBusinessType(text)) return true;
   return ADDRESS_PATTERNS.some((pattern) => pattern.test(text)) && !endsWithBusinessType(text);
 }
 

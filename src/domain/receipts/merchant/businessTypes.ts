@@ -9,11 +9,18 @@ const TYPE_STEMS = [
 ].join('|');
 const TYPE_WORDS = [
   'bar|pub|deli|diner|bbq|tacos?|inn|mart|shop|shoppe|salon|spa|gas|auto|tires?|house|club|taxi',
+  'mkt|books|antiques|thrift|wholesale|barbers?|nails|wok|brewpub|gastropub|(smoke|chop|road|ale|brew|tap)house',
   'inc|llc|llp|ltd|corp|co|group',
 ].join('|');
 const QUALIFIERS = [
   'italian|mexican|chinese|japanese|thai|indian|korean|vietnamese|asian|greek|mediterranean|american',
-  'and|the|authentic|family|fine|steak|food',
+  'irish|french|spanish|german|cuban|brazilian|peruvian|hawaiian|caribbean|cajun|creole|southern|latin|tex.?mex',
+  'lebanese|turkish|persian|ethiopian|filipino|szechuan|cantonese|italian[ao]|mexican[ao]|fusion|vegan|vegetarian',
+  'steaks?|food|oysters?|crab|fish|chicken|wings|ribs|chop|pasta|subs|sandwich(es)?|salads?|tapas|ramen|hibachi|dim sum',
+  'ice cream|frozen|yogurt|desserts?|pastry|pancakes?|produce|meats?|breakfast|brunch|lunch|dinner|dining|drinks?',
+  'wines?|beer|ale|brews|spirits|cocktails?|tequila|juice|tea|tap|room|sports|raw',
+  'and|the|authentic|family|fine|gourmet|fresh|natural|organic|craft|classic|modern|casual|neighborhood|style',
+  '(wood|coal).?fired|brick oven',
 ].join('|');
 
 const TYPE_PATTERN = new RegExp(String.raw`${TYPE_STEMS}|\b(${TYPE_WORDS})\b`, 'i');
@@ -24,7 +31,7 @@ export function hasBusinessType(text: string): boolean {
 }
 
 export function endsWithBusinessType(text: string): boolean {
-  return hasBusinessType(/ ([a-z]{3,})$/i.exec(text)?.[1] ?? '');
+  return hasBusinessType(/ ([a-zé]{3,})$/i.exec(text)?.[1] ?? '');
 }
 
 /** True for "Mexican Restaurant" or "Bar & Grill", which describe a business without naming it. */

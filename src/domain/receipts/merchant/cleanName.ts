@@ -1,9 +1,15 @@
-import { PHONE_PATTERN } from './addresses';
+import { PHONE_PATTERN, STREET_SUFFIX_PATTERN } from './addresses';
+import { correctTypeWords } from './correctTypeWords';
 
-const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying';
+const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying|supporting';
 const WELCOME = '[wuvh]e[l1i] ?c[o0][mnh]e ?t[o0]';
-const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})( ?(at|with|to|by)\b)?`;
-const GREETING_PATTERN = new RegExp(`^.{0,12}?(${WELCOME}|${THANKS})|^(for )?(shopping at|dining at|choosing) `, 'i');
+const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})(?![.!])( ?(at|with|to|by)\b)?`;
+const DOING_BUSINESS_AS = String.raw`\bd[/.]?b[/.]?a\b`;
+/** The phrases that introduce a trade name. */
+const GREETING_PATTERN = new RegExp(
+  `^.{0,12}?(${WELCOME}|${THANKS})|^(for )?((${VISIT_VERB}) at|choosing) |^.*(${DOING_BUSINESS_AS}|all of us at )`,
+  'i',
+);
 const MIN_NAME_LENGTH = 4;
 
 const PREFIX_PATTERNS = [
@@ -14,6 +20,8 @@ const PREFIX_PATTERNS = [
 ];
 const SUFFIX_PATTERNS = [
   new RegExp(String.raw`(\b(tel|ph|phone)\W*)?${PHONE_PATTERN.source}.*$`, 'i'),
+  STREET_SUFFIX_PATTERN,
+  / sales (receipt|invoice)$/i,
   /(?<=.{4}) restaurant ?# ?\d{3}.*$/i,
   /(\b(store|unit|no\.?|location) ?)?#.*$| (store|unit|no\.) ?\d+.*$/i,
   /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i,
@@ -43,10 +51,11 @@ function removeBranchSuffix(name: string, pattern: RegExp): string {
 /** Removes the greeting, store number, phone number, branch, legal form and decoration from a printed name. */
 export function cleanName(text: string): string {
   const name = [...PREFIX_PATTERNS, ...SUFFIX_PATTERNS].reduce((result, pattern) => result.replace(pattern, ''), text);
-  return BRANCH_SUFFIX_PATTERNS.reduce(removeBranchSuffix, name)
+  const restoredName = BRANCH_SUFFIX_PATTERNS.reduce(removeBranchSuffix, name)
     .replace(/[^\p{L}\d]+$/u, '')
     .replace(/^(?:[A-Z] ){3,}[A-Z]$/, (spacedLetters) => spacedLetters.replaceAll(' ', ''))
     .replace(/ ?(['’]) ?(s)\b/gi, '$1$2')
     .replace(/ & ?|& /g, ' & ')
     .replace(/[a-z\d]+/gi, restoreWord);
+  return correctTypeWords(restoredName);
 }

@@ -4,6 +4,7 @@ const SOCIAL_HANDLE_PATTERN = /(?:(?:facebook|instagram|twitter)\.com\/|(?<!\S)@
 const THIRD_PARTIES = [
   'facebook|instagram|twitter|linkedin|yelp|google|apple$|gmail|yahoo|hotmail|outlook|aol|icloud',
   'doordash|grubhub|postmates|uber|instacart|toasttab|clover|squareup|stripe|paypal|shopify|quickbooks|intuit',
+  'opentable|resy$|tripadvisor|seamless|chownow|touchbistro|shopkeep|lightspeed|surveymonkey|spotify|youtube|tiktok',
 ].join('|');
 const THIRD_PARTY_PATTERN = new RegExp(`^(${THIRD_PARTIES})`, 'i');
 const PROVIDER_MAILBOX_PATTERN = /@(comcast|att|verizon|sbcglobal|bellsouth|cox|centurylink)\.net/gi;

@@ -27,13 +27,24 @@ test.each([
   ['#123 Juniper Cafe', 'Juniper Cafe'],
   ['Juniper Cafe Tel: 360-555-0100', 'Juniper Cafe'],
   ['Juniper Cafe-Eastside', 'Juniper Cafe'],
-  ['Eastside Chevron', 'Chevron'],
+  ['Casa Chipotle', 'Casa Chipotle'],
+  ['Cafe Rico', 'Cafe Rico'],
+  ["Mario's Pizza", "Mario's Pizza"],
+  ['Tanager Optical', 'Tanager Optical'],
+  ['Station 16 Grill', 'Station 16 Grill'],
+  ['After Hours Lounge', 'After Hours Lounge'],
+  ['21st Street Optical', '21st Street Optical'],
+  ['KJM Inc. DBA Fernwood', 'Fernwood'],
+  ['Fernwood 900 Pine Road', 'Fernwood'],
+  ['FERNWOOD RESTAURAHT', 'Fernwood Restaurant'],
+  ['Fernwood Kitchens', 'Fernwood Kitchens'],
   ['O TARGET', 'Target'],
   ['SAFEWAV', 'Safeway'],
   ['Walgrcens Pharmacy', 'Walgreens'],
   ["Danny's", "Danny's"],
   ['Fernwood Restaurant #1234', 'Fernwood'],
   ['STARBUCKS COFFEE', 'Starbucks'],
+  ['COSTCO E WHOLESALE', 'Costco Wholesale'],
   ['Studio 54', 'Studio 54'],
   ['Back Porch', 'Back Porch'],
   ['Phone Repair Pros', 'Phone Repair Pros'],
@@ -55,6 +66,13 @@ test.each([
   ['a garbled logo', [{ text: 'Jvnlpr', scale: 3 }, 'Juniper Cafe']],
   ['a name on two rows', ['JUNIPER', 'CAFE']],
   ['a slogan', ['Juniper Cafe', 'Good food is good for the soul']],
+  ['a slogan above it', ['Family Owned and Operated', 'Juniper Cafe', 'Eastside']],
+  ['a fragment above it', ['Aewl', 'Juniper Cafe', 'Eastside']],
+  ['a misread copy above it', ['Junlpor Cafe', 'Juniper Cafe']],
+  ['a logo with one legible word', [{ text: 'Wxmbo CAFE', scale: 2 }, 'Juniper Cafe']],
+  ['a landmark', ['Juniper Cafe', 'Next to Walmart']],
+  ['the hotel that it is in', ['Juniper Cafe', 'Hyatt Regency Olympia']],
+  ['a legal name', ['KJM Holdings LLC', 'dba Juniper Cafe']],
   ['a written date', ['Paid on March 4, 2026', 'Juniper Cafe']],
   ['a town that shares a name with a chain', ['Juniper Cafe', 'Burlington']],
   ['a delivery service', ['Juniper Cafe', 'DoorDash']],
@@ -76,10 +94,54 @@ test.each([
   [['www.lowes.com/survey'], "Lowe's"],
   [['Thank you for shopping at Fernwood!'], 'Fernwood'],
   [['Juniper Cafe'], 'Juniper Cafe'],
+  [['Fernwood #12', '214 Alder Street'], 'Fernwood'],
   [['Expect More. Pay Less.'], 'Target'],
   [['Join the Blue Door club', 'www.bluedoor.com'], 'Blue Door'],
 ])('finds the name in the footer %j', (footer, expected) => {
   expect(readMerchant([...BODY, ...footer]).proposed).toBe(expected);
+});
+
+test.each([
+  ['its short name', ['ROSS', ...BODY]],
+  ['its full name', ['ROSS', 'DRESS FOR LESS', ...BODY]],
+  ['its survey site', [...BODY, 'www.rosslistens.com']],
+])('proposes the listed name of a chain that prints %s', (_, rows) => {
+  expect(readMerchant(rows).proposed).toBe('Ross Dress for Less');
+});
+
+test.each([
+  ['Wakgreeus', 'Walgreens'],
+  ['TARGEI', 'Target'],
+  ['Red Rooster', 'Red Rooster'],
+  ["Mitchell's", "Mitchell's"],
+])('proposes the logo "%s" as "%s"', (text, expected) => {
+  expect(readMerchant([{ text, scale: 2 }, ...BODY]).proposed).toBe(expected);
+});
+
+test.each([
+  [['FERNWOOD', 'Irish Pub'], 'Fernwood Irish Pub'],
+  [["Oma's", 'Country Kitchen'], "Oma's Country Kitchen"],
+])('joins the rows %j', (header, expected) => {
+  expect(readMerchant([...header, ...BODY]).proposed).toBe(expected);
+});
+
+test.each(['We proudly serve Starbucks coffee', 'Thanks for visiting! Drive Safely'])(
+  'prefers a plain header name to the footer "%s"',
+  (footer) => {
+    expect(readMerchant(['Cedar Sage', ...BODY, footer]).proposed).toBe('Cedar Sage');
+  },
+);
+
+test('prefers the chain of the slogan to the chain that a truncated logo resembles', () => {
+  expect(readMerchant([{ text: 'lmart', scale: 2 }, 'Save money. Live better.', ...BODY]).proposed).toBe('Walmart');
+});
+
+test('proposes the chain in a franchise name when its domain confirms it', () => {
+  expect(readMerchant(['Eastside Chevron', ...BODY, 'www.chevron.com']).proposed).toBe('Chevron');
+});
+
+test('keeps a repeated name that contains an ambiguous chain name', () => {
+  expect(readMerchant(['Shell Beach Cafe', ...BODY, 'Shell Beach Cafe']).proposed).toBe('Shell Beach Cafe');
 });
 
 test('ignores advertised sites', () => {

@@ -4,7 +4,7 @@ import { MAX_MERCHANT_LENGTH } from '../receiptProposal';
 import { listDomains } from './domains';
 import { formatName } from './formatName';
 import { listHeaderNames, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
-import { listMentions } from './listMentions';
+import { isConfirmedChain, listMentions } from './listMentions';
 import { createFoldedKey } from './matchKnownMerchant';
 import { resolveName } from './resolveName';
 import { scoreHeaderNames } from './scoreHeaderNames';
@@ -26,12 +26,14 @@ export function findMerchant(rows: Row[]): Selection<string> {
   const rowTexts = rows.map((row) => row.text);
   const domains = listDomains(rowTexts);
   const mentions = listMentions(rowTexts, domains);
+  const headerNames = listHeaderNames(rows);
   const context = {
+    headerNames,
     headerRows: rowTexts.slice(0, MAX_HEADER_ROW_COUNT),
     domains,
     mentions,
   };
-  const headerCandidates = scoreHeaderNames(listHeaderNames(rows), rowTexts, domains)
+  const headerCandidates = scoreHeaderNames(headerNames, rows, domains)
     .filter(({ score }) => score > 0)
     .map(({ value, score }) => ({ value: resolveName(value, context), score }));
 
@@ -40,7 +42,7 @@ export function findMerchant(rows: Row[]): Selection<string> {
     .filter(({ score }) => score >= MIN_SCORE)
     .map(({ value }) => createFoldedKey(value));
   const newMentions = mentions.filter(
-    ({ value, isChain }) => isChain || !headerKeys.some((key) => key.includes(createFoldedKey(value))),
+    (mention) => isConfirmedChain(mention) || !headerKeys.some((key) => key.includes(createFoldedKey(mention.value))),
   );
   const candidates = [...headerCandidates, ...newMentions]
     .map(({ value, score }) => ({ value: formatName(value), score }))

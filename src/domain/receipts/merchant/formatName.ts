@@ -9,6 +9,11 @@ function formatWord(word: string, offset: number): string {
   return lowerCaseWord.replace(/^.|(?<=^mc|^[od]['’])./g, (letter) => letter.toUpperCase());
 }
 
+/** True for the letter case of a misread logo, such as "fernWood" or "JUNiper". */
+export function hasIrregularCase(name: string): boolean {
+  return /^[a-z]{2}.*[A-Z]|[A-Z]{2}[a-z]{2}|[a-z]{2}[A-Z][a-z]?\b/.test(name);
+}
+
 /** Converts a name in capitals to title case. A name in mixed case is returned unchanged. */
 export function formatName(name: string): string {
   if (name !== name.toUpperCase()) return name;

@@ -1,15 +1,17 @@
 import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { computeMedian } from '../layout/geometry';
 import type { Row } from '../layout/groupRows';
+import type { TextLine } from '../textLine';
 import { isAddress, isAddressOrPhone } from './addresses';
-import { hasBusinessType, isOnlyBusinessType } from './businessTypes';
+import { endsWithBusinessType, hasBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName } from './cleanName';
 import { hasWebAddress } from './domains';
-import { matchKnownName } from './matchKnownMerchant';
+import { formatName } from './formatName';
+import { matchKnownLogo, matchKnownName } from './matchKnownMerchant';
 import { isSentence, isTransactionText } from './textPatterns';
 
 export const MAX_HEADER_ROW_COUNT = 20;
-export const LOGO_HEIGHT_RATIO = 1.8;
+export const LOGO_HEIGHT_RATIO = 1.5;
 const MAX_TAGLINE_HEIGHT_RATIO = 0.75;
 const MAX_NAME_LENGTH = 70;
 const MAX_COLUMN_COUNT = 4;
@@ -27,20 +29,22 @@ export type HeaderName = {
   lastRowIndex: number;
   /** The text height divided by that of the body text. */
   heightRatio: number;
+  firstLine: TextLine;
   knownSpelling: MerchantSpelling | null;
 };
 
-type Column = { text: string; height: number };
+type Column = { text: string; firstLine: TextLine };
 
 /** Splits a row at its wide gaps, because an invoice prints the name and a title side by side. */
 function splitColumns({ lines }: Row): Column[] {
   const columns: Column[] = [];
-  lines.forEach(({ text, x, height }, index) => {
+  lines.forEach((line, index) => {
+    const { text, x } = line;
     const previous = lines[index - 1];
     const column = columns.at(-1);
     const gapInCharacters = previous ? ((x - previous.x - previous.width) * previous.text.length) / previous.width : 0;
     if (column && gapInCharacters < COLUMN_GAP_IN_CHARACTERS) column.text += ` ${text.trim()}`;
-    else columns.push({ text: text.trim(), height });
+    else columns.push({ text: text.trim(), firstLine: line });
   });
   return columns.slice(0, MAX_COLUMN_COUNT);
 }
@@ -54,27 +58,34 @@ function canBeName({ name, printedText, knownSpelling }: HeaderName): boolean {
   return isMostlyLetters && !isAddress(printedText) && !isAddressOrPhone(name) && !isTransactionText(name);
 }
 
+function matchSpelling(name: string, heightRatio: number): MerchantSpelling | null {
+  return heightRatio >= LOGO_HEIGHT_RATIO ? matchKnownLogo(name) : matchKnownName(name);
+}
+
 /** True when `lower` is the second line of a name that `upper` begins. */
 function continuesName(upper: HeaderName, lower: HeaderName): boolean {
   if (lower.firstRowIndex !== upper.lastRowIndex + 1) return false;
-  const joinedSpelling = matchKnownName(`${upper.name} ${lower.name}`);
+  const joinedSpelling = matchSpelling(`${upper.name} ${lower.name}`, upper.heightRatio);
   if (joinedSpelling) return joinedSpelling !== upper.knownSpelling && joinedSpelling !== lower.knownSpelling;
   if (isSentence(lower.name) || lower.name.toLowerCase().includes(upper.name.toLowerCase())) return false;
-  if (/(&|\b(and|of|the))$/i.test(upper.printedText) || /^(&|and\b)/i.test(lower.printedText)) return true;
-  if (hasBusinessType(upper.name) || /\d/.test(lower.printedText)) return false;
+  if (/(&|\b(and|of|the)|^(el|la|le|los|las))$/i.test(upper.printedText) || /^(&|and\b)/i.test(lower.printedText))
+    return true;
+  const isOneWord = !upper.name.includes(' ');
+  if ((hasBusinessType(upper.name) && !isOneWord) || /[\d,]/.test(lower.printedText)) return false;
   const isTagline = lower.heightRatio < upper.heightRatio * MAX_TAGLINE_HEIGHT_RATIO;
   if (isTagline && upper.name.length >= lower.name.length) return false;
+  if (/['’]s$/i.test(upper.name) && !/['’]s\b/i.test(lower.name) && endsWithBusinessType(lower.name)) return true;
   const isOneTitle =
     /^[A-Z]/.test(lower.name) &&
     Math.min(upper.heightRatio, lower.heightRatio) >= MIN_TITLE_HEIGHT_RATIO &&
     Math.abs(1 - upper.heightRatio / lower.heightRatio) <= MAX_TITLE_HEIGHT_DIFFERENCE;
-  return isOnlyBusinessType(lower.name) || (isOneTitle && !upper.name.includes(' '));
+  return isOnlyBusinessType(lower.name) || (isOneTitle && (isOneWord || endsWithBusinessType(lower.name)));
 }
 
-function createHeaderName(printedText: string, rowIndex: number, heightRatio: number): HeaderName {
+function createHeaderName({ text: printedText, firstLine }: Column, rowIndex: number, heightRatio: number): HeaderName {
   const name = cleanName(printedText);
-  const knownSpelling = matchKnownName(name);
-  return { name, printedText, firstRowIndex: rowIndex, lastRowIndex: rowIndex, heightRatio, knownSpelling };
+  const knownSpelling = matchSpelling(name, heightRatio);
+  return { name, printedText, firstRowIndex: rowIndex, lastRowIndex: rowIndex, heightRatio, firstLine, knownSpelling };
 }
 
 /** Lists the possible names above the first price and the customer's address. A name on two rows is joined. */
@@ -88,16 +99,19 @@ export function listHeaderNames(rows: Row[]): HeaderName[] {
   const names = (endIndex < 0 ? topRows : topRows.slice(0, endIndex)).flatMap((row, rowIndex) =>
     splitColumns(row)
       .filter(({ text }) => text.length <= MAX_NAME_LENGTH)
-      .map(({ text, height }) => createHeaderName(text, rowIndex, height / bodyHeight))
+      .map((column) => createHeaderName(column, rowIndex, column.firstLine.height / bodyHeight))
       .filter(canBeName),
   );
 
   return names.map((upper, index) => {
     const lower = names[index + 1];
     if (!lower || !continuesName(upper, lower)) return upper;
-    const printedText = `${upper.printedText} ${lower.printedText}`;
+    const column = {
+      text: `${formatName(upper.printedText)} ${formatName(lower.printedText)}`,
+      firstLine: upper.firstLine,
+    };
     return {
-      ...createHeaderName(printedText, upper.firstRowIndex, upper.heightRatio),
+      ...createHeaderName(column, upper.firstRowIndex, upper.heightRatio),
       lastRowIndex: lower.lastRowIndex,
     };
   });

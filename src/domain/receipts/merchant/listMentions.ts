@@ -1,6 +1,6 @@
 import { getMerchantIndex, type MerchantSpelling, splitNameWords } from '../../merchants/merchantIndex';
 import type { Candidate } from '../candidates';
-import { isAddress } from './addresses';
+import { isAddress, isStreetAddress } from './addresses';
 import { endsWithBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName, hasGreeting } from './cleanName';
 import { hasWebAddress, isThirdParty, removeProviderDomains } from './domains';
@@ -13,26 +13,36 @@ const SCORES = {
   chainDomain: 9,
   chainAlias: 9,
   repeatedChain: 9,
+  cardSlipChain: 9,
   chain: 6.75,
   spelledDomain: 6,
+  greetedName: 6,
   repeatedAmbiguousChain: 5,
-  greetedName: 5,
+
+  cardSlipName: 5,
   footerName: 3,
   otherDomain: 2,
 };
 const MIN_WORD_LENGTH = 3;
 const PRICE_PATTERN = /\d[.,]\d\d(?!\d)/;
+const EMPLOYEE_PATTERN = /\b(server|cashier)\b/i;
+const UNNAMED_GREETING_PATTERN = /^(our|in|local|small|here|today)\b|^(with|\w+ )?us\b/i;
 const SURVEY_AFFIX_PATTERN = /^(tell|talkto|my)|(listens|feedback|survey|cares|experience)$/g;
 const CAPITALIZED_WORDS_PATTERN = /^([A-Z&][A-Za-z'’.]* ){1,4}[A-Z][A-Za-z]+$/;
 
 export type Mention = Candidate<string> & { kind: keyof typeof SCORES; isChain: boolean };
 
-function createChainMention({ displayName }: MerchantSpelling, kind: Mention['kind']): Mention {
-  return { value: displayName, score: SCORES[kind], kind, isChain: true };
+function createChainMention({ merchant }: MerchantSpelling, kind: Mention['kind']): Mention {
+  return { value: merchant.name, score: SCORES[kind], kind, isChain: true };
 }
 
 function createNameMention(name: string, kind: Mention['kind']): Mention {
   return { value: name, score: SCORES[kind], kind, isChain: false };
+}
+
+/** False for a single or ambiguous mention, which can be part of another name: "Casa Chipotle", "Shell Beach Cafe". */
+export function isConfirmedChain({ isChain, kind }: Mention): boolean {
+  return isChain && kind !== 'chain' && kind !== 'repeatedAmbiguousChain';
 }
 
 function isPlausibleName(text: string): boolean {
@@ -47,7 +57,7 @@ function listGreetingMentions(rows: string[]): Mention[] {
     const spelling = matchKnownName(name);
     if (spelling) return [createChainMention(spelling, 'greetedChain')];
     const isGreeted = sameRowName !== '' || /(to|at|choosing)$/i.test(text);
-    return isGreeted && isPlausibleName(name) && !/^(us|our|in)\b/i.test(name)
+    return isGreeted && isPlausibleName(name) && !UNNAMED_GREETING_PATTERN.test(name)
       ? [createNameMention(name, 'greetedName')]
       : [];
   });
@@ -77,7 +87,7 @@ function listWordsAndPairs(text: string): string[] {
 }
 
 function listChainMentions(rows: string[]): Mention[] {
-  const textRows = rows.filter((text) => !isAddress(text)).map(removeProviderDomains);
+  const textRows = rows.filter((text) => !isAddress(text) && !EMPLOYEE_PATTERN.test(text)).map(removeProviderDomains);
   const embeddedSpellings = listEmbeddedSpellings(textRows.map(createFoldedKey).join('\n'));
   const wordSpellings = textRows
     .flatMap(listWordsAndPairs)
@@ -87,11 +97,23 @@ function listChainMentions(rows: string[]): Mention[] {
 
   return [...new Set(occurrences)].flatMap((spelling) => {
     const isRepeated = occurrences.indexOf(spelling) !== occurrences.lastIndexOf(spelling);
-    if (isThirdParty(spelling.displayName)) return [];
+    if (isThirdParty(spelling.merchant.name)) return [];
     if (spelling.isAlias) return [createChainMention(spelling, 'chainAlias')];
     if (spelling.isAmbiguous) return isRepeated ? [createChainMention(spelling, 'repeatedAmbiguousChain')] : [];
     return [createChainMention(spelling, isRepeated ? 'repeatedChain' : 'chain')];
   });
+}
+
+/** A card slip below the total repeats the name above the street address. */
+function listCardSlipMentions(footerRows: string[]): Mention[] {
+  return footerRows
+    .filter((_, index) => isStreetAddress(footerRows[index + 1] ?? ''))
+    .map(cleanName)
+    .flatMap((name) => {
+      const spelling = matchKnownName(name);
+      if (spelling) return [createChainMention(spelling, 'cardSlipChain')];
+      return isPlausibleName(name) ? [createNameMention(name, 'cardSlipName')] : [];
+    });
 }
 
 function listFooterNames(footerRows: string[]): Mention[] {
@@ -112,6 +134,6 @@ export function listMentions(rows: string[], domains: string[]): Mention[] {
     ...listGreetingMentions(rows),
     ...domains.map((domain) => createDomainMention(domain, rows)),
     ...listChainMentions(firstPriceIndex < 0 ? rows : [...headerRows, ...footerRows]),
-    ...listFooterNames(firstPriceIndex < 0 ? [] : footerRows),
+    ...(firstPriceIndex < 0 ? [] : [...listCardSlipMentions(footerRows), ...listFooterNames(footerRows)]),
   ];
 }

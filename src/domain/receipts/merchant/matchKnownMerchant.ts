@@ -1,36 +1,33 @@
 import { distance } from 'fastest-levenshtein';
 import { findLeadingSpelling } from '../../merchants/knownMerchants';
-import { createNameKey, getMerchantIndex, type MerchantSpelling } from '../../merchants/merchantIndex';
+import { createNameKey, getMerchantIndex, type MerchantSpelling, splitNameWords } from '../../merchants/merchantIndex';
 import { foldSimilarGlyphs } from '../ocrConfusions';
+import { hasBusinessType } from './businessTypes';
 
-const MIN_KEY_LENGTHS = { oneEdit: 6, oneEditEndingInS: 8, twoEdits: 12 };
+const CHARACTERS_PER_EDIT = { plainText: 6, logo: 4 };
+const MIN_UNIQUE_KEY_LENGTH = 8;
 const MIN_PREFIX_KEY_LENGTH = 7;
 const MIN_EMBEDDED_KEY_LENGTH = 9;
 const MAX_EDIT_RATIO = 0.4;
+const POSSESSIVE_PATTERN = /['’]s\b/i;
 
-type FoldedSpelling = { key: string; maxEditCount: number; spelling: MerchantSpelling };
+type FoldedSpelling = { key: string; spelling: MerchantSpelling };
 
 type FoldedIndex = {
   spellingsByKey: Map<string, MerchantSpelling>;
-  /** The unambiguous spellings that are long enough to be matched approximately. */
+  /** The spellings that are long enough to be matched approximately. */
   longSpellings: FoldedSpelling[];
 };
 
-/** A short possessive or plural that is one edit from a chain is usually another name: Danny's, Shooters. */
-function getMaxEditCount(key: string): number {
-  if (key.length >= MIN_KEY_LENGTHS.twoEdits) return 2;
-  return key.length >= (key.endsWith('s') ? MIN_KEY_LENGTHS.oneEditEndingInS : MIN_KEY_LENGTHS.oneEdit) ? 1 : 0;
+/** One edit to a short possessive, plural or phrase usually gives another name: Danny's, Shooters, Cafe Rico. */
+function isLongSpelling({ key, spelling }: FoldedSpelling): boolean {
+  const hasSimilarNames = key.endsWith('s') || spelling.text.includes(' ');
+  return key.length >= (hasSimilarNames ? MIN_UNIQUE_KEY_LENGTH : CHARACTERS_PER_EDIT.plainText);
 }
 
 function buildFoldedIndex(): FoldedIndex {
   const spellingsByKey = new Map([...getMerchantIndex()].map(([key, spelling]) => [foldSimilarGlyphs(key), spelling]));
-  const longSpellings = [...spellingsByKey]
-    .map(([key, spelling]) => ({
-      key,
-      spelling,
-      maxEditCount: getMaxEditCount(key),
-    }))
-    .filter(({ spelling, maxEditCount }) => maxEditCount > 0 && !spelling.isAmbiguous);
+  const longSpellings = [...spellingsByKey].map(([key, spelling]) => ({ key, spelling })).filter(isLongSpelling);
   return { spellingsByKey, longSpellings };
 }
 
@@ -51,6 +48,11 @@ export function areKeysSimilar(firstKey: string, secondKey: string): boolean {
   return distance(firstKey, secondKey) <= Math.max(firstKey.length, secondKey.length) * MAX_EDIT_RATIO;
 }
 
+export function listCommonWords(firstName: string, secondName: string): string[] {
+  const secondWords = splitNameWords(secondName);
+  return splitNameWords(firstName).filter((word) => secondWords.includes(word));
+}
+
 /** Finds the longest spelling that `nameKey` begins with, for a name whose spaces OCR dropped. */
 function findPrefixSpelling(nameKey: string): MerchantSpelling | undefined {
   for (let length = nameKey.length - 1; length >= MIN_PREFIX_KEY_LENGTH; length--) {
@@ -60,21 +62,32 @@ function findPrefixSpelling(nameKey: string): MerchantSpelling | undefined {
   return undefined;
 }
 
-function findSimilarSpelling(nameKey: string): MerchantSpelling | undefined {
-  if (nameKey.length < MIN_KEY_LENGTHS.oneEdit) return undefined;
-  return getFoldedIndex().longSpellings.find(
-    ({ key, maxEditCount }) =>
-      // The cheap comparisons spare most calls of `distance`.
-      (key[0] === nameKey[0] || key[key.length - 1] === nameKey[nameKey.length - 1]) &&
-      Math.abs(key.length - nameKey.length) <= maxEditCount &&
-      distance(key, nameKey) <= maxEditCount,
-  )?.spelling;
+/** Lists the spellings that differ from `nameKey` by at most one edit per `charactersPerEdit` characters. */
+function listSimilarSpellings(nameKey: string, charactersPerEdit: number): MerchantSpelling[] {
+  const firstCharacter = nameKey.at(0);
+  const lastCharacter = nameKey.at(-1);
+  return getFoldedIndex()
+    .longSpellings.filter(
+      ({ key }) =>
+        // The cheap comparisons spare most calls of `distance`.
+        (key[0] === firstCharacter || key[key.length - 1] === lastCharacter) &&
+        Math.abs(key.length - nameKey.length) * charactersPerEdit <= key.length &&
+        distance(key, nameKey) * charactersPerEdit <= key.length,
+    )
+    .map(({ spelling }) => spelling);
 }
 
 function findSpelling(name: string): MerchantSpelling | undefined {
   const nameKey = createFoldedKey(name);
   const exactSpelling = getFoldedIndex().spellingsByKey.get(nameKey) ?? findLeadingSpelling(name);
-  return exactSpelling ?? findPrefixSpelling(nameKey) ?? findSimilarSpelling(nameKey);
+  if (exactSpelling) return exactSpelling;
+  // "Mario's Pizza" is not a misreading of "Marco's Pizza".
+  if (POSSESSIVE_PATTERN.test(name) && hasBusinessType(name)) return undefined;
+  const prefixSpelling = name.includes(' ') ? undefined : findPrefixSpelling(nameKey);
+  return (
+    prefixSpelling ??
+    listSimilarSpellings(nameKey, CHARACTERS_PER_EDIT.plainText).find(({ isAmbiguous }) => !isAmbiguous)
+  );
 }
 
 /** Returns the known spelling that `name` begins with or is a misreading of, or null. */
@@ -84,9 +97,20 @@ export function matchKnownName(name: string): MerchantSpelling | null {
   return findSpelling(name) ?? (coreName === name ? undefined : findSpelling(coreName)) ?? null;
 }
 
+/** Like `matchKnownName`, with more edits allowed, because OCR misreads a logo more often than plain text. */
+export function matchKnownLogo(name: string): MerchantSpelling | null {
+  const spelling = matchKnownName(name);
+  if (spelling || POSSESSIVE_PATTERN.test(name)) return spelling;
+  // With a word in common, the edits replace the other word: "Red Rooster" is not "Red Lobster".
+  const similarSpellings = listSimilarSpellings(createFoldedKey(name), CHARACTERS_PER_EDIT.logo);
+  return similarSpellings.find(({ text }) => listCommonWords(name, text).length === 0) ?? null;
+}
+
 /** Lists each occurrence in `foldedText` of a known spelling that is too long to occur by chance. */
 export function listEmbeddedSpellings(foldedText: string): MerchantSpelling[] {
   return getFoldedIndex()
-    .longSpellings.filter(({ key }) => key.length >= MIN_EMBEDDED_KEY_LENGTH && foldedText.includes(key))
+    .longSpellings.filter(
+      ({ key, spelling }) => key.length >= MIN_EMBEDDED_KEY_LENGTH && !spelling.isAmbiguous && foldedText.includes(key),
+    )
     .flatMap(({ key, spelling }) => Array<MerchantSpelling>(foldedText.split(key).length - 1).fill(spelling));
 }

@@ -1,31 +1,36 @@
+import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { isAddress } from './addresses';
 import { endsWithBusinessType, hasBusinessType, isOnlyBusinessType } from './businessTypes';
+import { hasIrregularCase } from './formatName';
 import { type HeaderName, LOGO_HEIGHT_RATIO } from './listHeaderNames';
-import type { Mention } from './listMentions';
+import { isConfirmedChain, type Mention } from './listMentions';
 import { areKeysSimilar, createFoldedKey } from './matchKnownMerchant';
 
 const GENERIC_TYPE_PATTERN = /restaurants?|stores?|pharmacy|super ?markets?|\b(co|company)\b/gi;
 const MIN_PLACE_KEY_LENGTH = 4;
 
-export type NameContext = { headerRows: string[]; domains: string[]; mentions: Mention[] };
+export type NameContext = { headerNames: HeaderName[]; headerRows: string[]; domains: string[]; mentions: Mention[] };
 
 /** True for "Denny's Auto Repair", which begins with a chain's name but says more than that name does. */
-function extendsChainName(name: string, chainName: string): boolean {
-  if (!createFoldedKey(name).startsWith(createFoldedKey(chainName))) return false;
+function extendsChainName(name: string, { text: chainName, merchant }: MerchantSpelling): boolean {
+  if (areKeysSimilar(createFoldedKey(name), createFoldedKey(merchant.name))) return false;
   const remainder = name.slice(chainName.length).replace(GENERIC_TYPE_PATTERN, '').trim();
   return remainder.length > chainName.length && hasBusinessType(remainder);
 }
 
 /** True when `tail` names the branch of the business `head`, such as its city or its street. */
-function isBranchName(head: string, separator: string, tail: string, { headerRows, domains }: NameContext): boolean {
+function isBranchName(head: string, separator: string, tail: string, context: NameContext): boolean {
+  const { headerNames, headerRows, domains } = context;
   if (hasBusinessType(tail) || isOnlyBusinessType(head)) return false;
-  if (tail.length <= head.length && domains.map(createFoldedKey).includes(createFoldedKey(head))) return true;
+  const standaloneKeys = [...domains, ...headerNames.map(({ name }) => name)].map(createFoldedKey);
+  if (tail.length <= head.length && standaloneKeys.includes(createFoldedKey(head))) return true;
 
   const tailKey = createFoldedKey(tail);
   if (tailKey.length < MIN_PLACE_KEY_LENGTH) return false;
   const addressKeys = headerRows.filter(isAddress).map(createFoldedKey);
   if (endsWithBusinessType(head)) return separator !== ' ' || addressKeys.some((key) => key.includes(tailKey));
-  const isOnePhrase = /of|at/i.test(separator) && !head.includes(' '); // "Taste of Olympia"
+  // "Taste of Olympia", "Little Olympia"
+  const isOnePhrase = !head.includes(' ') && (/of|at/i.test(separator) || head.length < tail.length);
   return !isOnePhrase && addressKeys.some((key) => key.startsWith(tailKey));
 }
 
@@ -40,15 +45,23 @@ function removeBranchName(name: string, context: NameContext): string {
 function isBetterReading(mention: Mention, { name, heightRatio }: HeaderName): boolean {
   const key = createFoldedKey(name);
   const mentionKey = createFoldedKey(mention.value);
-  if (key.includes(mentionKey) || mentionKey.includes(key)) return mention.isChain;
+  if (key.includes(mentionKey)) return isConfirmedChain(mention);
+  if (mention.kind === 'otherDomain') return hasIrregularCase(name) && areKeysSimilar(key, mentionKey);
+  // A mention that ends with the name restores a start that OCR dropped.
+  if (mentionKey.includes(key)) return mention.isChain || mentionKey.endsWith(key);
   const canCorrect = mention.isChain || mention.kind === 'spelledDomain' || heightRatio >= LOGO_HEIGHT_RATIO;
-  return canCorrect && mention.kind !== 'otherDomain' && areKeysSimilar(key, mentionKey);
+  return canCorrect && areKeysSimilar(key, mentionKey);
 }
 
 /** Returns the name to propose for a header text: a chain by its listed name, any other without its branch. */
 export function resolveName(headerName: HeaderName, context: NameContext): string {
   const { name, knownSpelling } = headerName;
-  const betterName =
-    knownSpelling?.displayName ?? context.mentions.find((mention) => isBetterReading(mention, headerName))?.value;
-  return betterName && !extendsChainName(name, betterName) ? betterName : removeBranchName(name, context);
+  if (knownSpelling && createFoldedKey(name).startsWith(createFoldedKey(knownSpelling.text))) {
+    return extendsChainName(name, knownSpelling) ? name : knownSpelling.merchant.name;
+  }
+  // The rest of the receipt is better evidence than an approximate match in the chain list.
+  const betterReading = context.mentions.find(
+    (mention) => (mention.isChain || !knownSpelling) && isBetterReading(mention, headerName),
+  );
+  return betterReading?.value ?? knownSpelling?.merchant.name ?? removeBranchName(name, context);
 }

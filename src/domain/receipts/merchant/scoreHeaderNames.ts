@@ -1,17 +1,21 @@
-import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { type Candidate, sumWeights } from '../candidates';
+import { overlapsHorizontally } from '../layout/geometry';
+import type { Row } from '../layout/groupRows';
 import { isAddress, isAddressOrPhone, isStreetAddress } from './addresses';
-import { hasBusinessType, isOnlyBusinessType } from './businessTypes';
+import { endsWithBusinessType, hasBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName, hasGreeting } from './cleanName';
 import { isThirdParty } from './domains';
+import { hasIrregularCase } from './formatName';
 import { type HeaderName, LOGO_HEIGHT_RATIO, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
-import { areKeysSimilar, createFoldedKey } from './matchKnownMerchant';
+import { areKeysSimilar, createFoldedKey, listCommonWords } from './matchKnownMerchant';
 import { isSentence, isTransactionText } from './textPatterns';
 
 const BASE_SCORE = 2;
+const FINE_PRINT_HEIGHT_RATIO = 0.7;
 const LARGE_HEIGHT_RATIO = 1.3;
 const STYLIZED_LOGO_HEIGHT_RATIO = 2.5;
 const MAX_ROWS_ABOVE_ADDRESS = 5;
+const MAX_FRAGMENT_LENGTH = 4;
 const MIN_DISTINCTIVE_KEY_LENGTH = 4;
 const BRANCH_PATTERN = /\b(mall|plaza|center|centre|square|village|airport|downtown|terminal)$/i;
 
@@ -20,6 +24,8 @@ const WEIGHTS = {
   isGreeted: 4,
   matchesDomain: 3,
   isFirstName: 2,
+  restatesLogo: 2,
+  isPlainTopRow: 1.5,
   precedesAddress: 1.5,
   hasBusinessType: 1.5,
   isLarge: 1,
@@ -27,66 +33,102 @@ const WEIGHTS = {
   isBranch: -1,
   isUnconfirmedLogo: -1,
   followsTransactionText: -1.5,
+  isDescriptor: -1.5,
   isShort: -2,
   startsInLowerCase: -2.5,
   followsAddress: -2.5,
   isStreet: -2.5,
-  isOnlyBusinessType: -3,
   isSecondLine: -3,
   isRestatedBelow: -3.5,
   isCity: -4,
   isSentence: -4,
 };
 
-/** Below another name, "Ross" is more likely a server and "DoorDash" an order type. */
-function isDistinctive({ displayName, isAmbiguous }: MerchantSpelling): boolean {
-  return !isAmbiguous && !isThirdParty(displayName);
+/**
+ * True for a chain that counts even below another name. There, "Ross" and "Roger" (one edit from Kroger) are more likely
+ * servers, "DoorDash" an order type and "Marriott" a restaurant's location.
+ */
+function isDistinctiveChain({ name, heightRatio, knownSpelling }: HeaderName, firstName?: HeaderName): boolean {
+  if (!knownSpelling || isThirdParty(knownSpelling.merchant.name)) return false;
+  if (heightRatio >= LOGO_HEIGHT_RATIO) return true;
+  const isLocation = knownSpelling.merchant.categoryId === 'lodging' && hasBusinessType(firstName?.name ?? '');
+  const isTruncated = createFoldedKey(name).length < createFoldedKey(knownSpelling.text).length && !name.includes(' ');
+  return !knownSpelling.isAmbiguous && !isLocation && !isTruncated;
 }
 
 /** OCR garbles or splits a logo, so the plain text that repeats it is the better reading. */
 function restatesLogo(logo: HeaderName, other: HeaderName): boolean {
-  if (logo.heightRatio < LOGO_HEIGHT_RATIO || other.firstRowIndex <= logo.lastRowIndex) return false;
+  if (other.firstRowIndex <= logo.lastRowIndex) return false;
+  if (isSentence(other.name) || (hasBusinessType(logo.name) && !hasBusinessType(other.name))) return false;
   const logoKey = createFoldedKey(logo.name);
   const otherKey = createFoldedKey(other.name);
-  const isRepetition = otherKey.includes(logoKey) || areKeysSimilar(logoKey, otherKey.slice(0, logoKey.length));
-  return isRepetition && !isSentence(other.name);
+  if (otherKey.includes(logoKey) || areKeysSimilar(logoKey, otherKey.slice(0, logoKey.length))) return true;
+  const sharesWord = listCommonWords(logo.name, other.name).some((word) => word.length >= MIN_DISTINCTIVE_KEY_LENGTH);
+  return (
+    sharesWord &&
+    logo.heightRatio >= LOGO_HEIGHT_RATIO &&
+    endsWithBusinessType(other.name) &&
+    !isOnlyBusinessType(other.name)
+  );
 }
 
-/** Scores each of `names` by its position, its size and its agreement with the rest of the receipt. */
-export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: string[]): Candidate<HeaderName>[] {
-  const rowKeys = rows.map(createFoldedKey);
-  const domainKeys = domains.map(createFoldedKey).filter((key) => key.length >= MIN_DISTINCTIVE_KEY_LENGTH);
-  const headerRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  const addressIndex = headerRows.findIndex(isAddressOrPhone);
-  const streetIndex = headerRows.findIndex(isStreetAddress);
-  // Text far above the address belongs to a survey or an offer.
-  const firstName = names.find(
+/** True for text that is behind the receipt, shows through it, or is a misreading of a picture. */
+function isNoise({ name, heightRatio, firstLine }: HeaderName, addressRow: Row | undefined): boolean {
+  const isAligned = addressRow?.lines.some((line) => overlapsHorizontally(line, firstLine)) ?? true;
+  const isFragment = heightRatio < LOGO_HEIGHT_RATIO && (name.length <= MAX_FRAGMENT_LENGTH || hasIrregularCase(name));
+  return !isAligned || isFragment || heightRatio < FINE_PRINT_HEIGHT_RATIO;
+}
+
+/** True for several capitalized words in the body font, which are rarely a misreading. */
+function isPlainName({ name, heightRatio }: HeaderName): boolean {
+  return heightRatio < LOGO_HEIGHT_RATIO && /^[A-Z]\S+ .*[A-Z]\S+$/.test(name) && !isOnlyBusinessType(name);
+}
+
+/** Returns the name that begins the block above the address. Text farther up belongs to a survey or an offer. */
+function findFirstName(names: HeaderName[], rows: Row[], addressIndex: number): HeaderName | undefined {
+  const blockNames = names.filter(
     ({ name, lastRowIndex }) =>
       addressIndex - lastRowIndex <= MAX_ROWS_ABOVE_ADDRESS &&
       name.length >= MIN_DISTINCTIVE_KEY_LENGTH &&
       !isSentence(name),
   );
+  const legibleName = blockNames.find(
+    (name) => name.firstRowIndex <= addressIndex && !isNoise(name, rows[addressIndex]),
+  );
+  return legibleName && !isOnlyBusinessType(legibleName.name) ? legibleName : blockNames[0];
+}
+
+/** Scores each of `names` by its position, its size and its agreement with the rest of the receipt. */
+export function scoreHeaderNames(names: HeaderName[], rows: Row[], domains: string[]): Candidate<HeaderName>[] {
+  const rowTexts = rows.map((row) => row.text);
+  const rowKeys = rowTexts.map(createFoldedKey);
+  const domainKeys = domains.map(createFoldedKey).filter((key) => key.length >= MIN_DISTINCTIVE_KEY_LENGTH);
+  const headerRows = rowTexts.slice(0, MAX_HEADER_ROW_COUNT);
+  const addressIndex = headerRows.findIndex(isAddressOrPhone);
+  const streetIndex = headerRows.findIndex(isStreetAddress);
+  const firstName = findFirstName(names, rows, addressIndex);
   const transactionIndex = headerRows.findIndex(isTransactionText);
 
   return names.map((headerName, index) => {
     const { name, printedText, firstRowIndex, lastRowIndex, heightRatio, knownSpelling } = headerName;
     const key = createFoldedKey(name);
     const isShort = key.length < MIN_DISTINCTIVE_KEY_LENGTH;
-    const repetitions = rows.filter(
+    const repetitions = rowTexts.filter(
       (_, rowIndex) => !isShort && rowIndex !== firstRowIndex && rowKeys[rowIndex]?.includes(key),
     );
-    const previousRow = rows[firstRowIndex - 1] ?? '';
+    const previousRow = rowTexts[firstRowIndex - 1] ?? '';
     const precedesAddress = [addressIndex, streetIndex].includes(lastRowIndex + 1);
     const isAboveAddress = precedesAddress || firstRowIndex <= addressIndex;
     const leadsHeader = (index === 0 || headerName === firstName) && (isAboveAddress || addressIndex < 0);
     const score = sumWeights(WEIGHTS, {
-      isKnown: knownSpelling !== null && (leadsHeader || isDistinctive(knownSpelling)),
+      isKnown: leadsHeader ? knownSpelling !== null : isDistinctiveChain(headerName, firstName),
       isGreeted:
         hasGreeting(printedText) || (isAboveAddress && hasGreeting(previousRow) && cleanName(previousRow) === ''),
       matchesDomain: !isShort && domainKeys.some((domainKey) => domainKey.includes(key) || key.startsWith(domainKey)),
       isFirstName: headerName === firstName || (index === 0 && isShort && precedesAddress),
+      isPlainTopRow: headerName === firstName && firstRowIndex === 0 && isPlainName(headerName),
       precedesAddress,
-      hasBusinessType: hasBusinessType(`${name} ${printedText}`),
+      hasBusinessType: hasBusinessType(`${name} ${printedText}`) && !isOnlyBusinessType(name),
       isLarge: heightRatio >= LARGE_HEIGHT_RATIO,
       isRepeated: repetitions.some((text) => !isAddress(text)),
       isUnconfirmedLogo: heightRatio >= STYLIZED_LOGO_HEIGHT_RATIO && repetitions.length === 0,
@@ -97,9 +139,10 @@ export function scoreHeaderNames(names: HeaderName[], rows: string[], domains: s
       followsAddress: !isAboveAddress && addressIndex >= 0 && !hasGreeting(printedText),
       isStreet: repetitions.some(isStreetAddress),
       isCity: repetitions.some((text) => isAddress(text) && createFoldedKey(text).startsWith(key)),
-      isOnlyBusinessType: isOnlyBusinessType(name),
+      isDescriptor: headerName !== firstName && isOnlyBusinessType(name),
       isSecondLine:
         names[index - 1]?.firstRowIndex !== firstRowIndex && names[index - 1]?.lastRowIndex === firstRowIndex,
+      restatesLogo: isAboveAddress && names.some((logo) => restatesLogo(logo, headerName)),
       isRestatedBelow: names.some((other) => other.firstRowIndex <= addressIndex && restatesLogo(headerName, other)),
       isSentence: knownSpelling === null && isSentence(name),
     });

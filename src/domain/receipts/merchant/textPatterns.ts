@@ -8,34 +8,46 @@ const AMBIGUOUS_LABEL = [
   'bill|check|ticket|trans|time|phone|ph|account|member|customer|page|item|description|sale|purchase|return|refund',
   'paid|cash|visa|debit|credit|amount|(sub ?)?total|tax',
 ].join('|');
-const HEADING = 'dine.?in|take.?out|carry.?out|drive.?thru|to.?go|for here|eat.?in|pick.?up|delivery|(guest )?folio';
+const HEADING = [
+  'dine.?in|take.?out|carry.?out|drive.?thru|to.?go|(for )?here|eat.?in|walk.?in|pick.?up|delivery|self.?checkout',
+  '(online|phone|mobile) order|(guest )?(folio|check)|sales? (draft|slip)|(credit card )?voucher|(store )?copy',
+  'signature|approved|hello|bienvenidos( a)?',
+].join('|');
 const MONTH = MONTH_NAMES.map((name) => `${name.slice(0, 3)}(${name.slice(3)})?`).join('|');
 
-const LABEL_PATTERN = new RegExp(String.raw`^\W*(your )?(${LEADING_LABEL})(?![a-z])|a[nh]ager|cashier`, 'i');
-const TRANSACTION_PATTERNS = [
+const LABEL_PATTERNS = [
+  new RegExp(String.raw`^\W*(your )?(${LEADING_LABEL})(?![a-z])|(\b|[mhn])a[nh]ager(?!'s)|cashier|statement`, 'i'),
   new RegExp(String.raw`^\W*(${AMBIGUOUS_LABEL})( ?(no|id|number|name|count|type|date|card|sale))*[\W_]*(\d|$)`, 'i'),
+];
+const TRANSACTION_PATTERNS = [
   new RegExp(String.raw`^\W*(${HEADING}|welcome( ?to)?)[^a-z]*$`, 'i'),
-  /receipt|invoice|statement|duplicate|reprint|(customer|merchant|guest) ?copy|(bill(ed)?|ship|sold) ?to/i,
+  /receipt|invoice|duplicate|reprint|(customer|merchant|guest) ?copy|(bill(ed)?|ship|sold) ?to/i,
   new RegExp(String.raw`\b(${MONTH})\.? \d\d?\b(?! [a-z])`, 'i'),
   // A time, a date, an amount, or any "label: value"
   /\d:\d\d|\d\/\d\d?\/\d|\d[.,]\d\d\b|[a-z] ?: ?\w/i,
 ];
 
 const PROMOTIONAL_WORD_PATTERN =
-  /thank|survey|feedback|chance|sweepstake|coupon|please|purchase|shopping$| us$|prices|\b(you|your|we|visit|again|hours)\b/i;
+  /thank|survey|feedback|chance|sweepstake|coupon|please|purchase|shopping$| us$|prices|to win|details|\b(you|your|we|visit|again|hours)\b/i;
 const FUNCTION_WORD_PATTERN = /\b(our|us|win|free|save|get|will|with|for|or|is|are|to|this|open|back|see|have)\b/i;
+const TAGLINE_PATTERNS = [
+  /^(since|est(ablished)?)\b\W*(\d+)?$|^(home of|voted|serving|featuring|specializing|celebrating|our) /i,
+  /\b(owned|operated|managed by|division of)\b|\bbest\b.* in |^an? \w+ (company|tradition)$|\w \w+ daily$/i,
+];
 const MAX_SHORT_PHRASE_WORD_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 7;
 
 /** True for the field labels, values and document titles that are printed near the name. */
 export function isTransactionText(text: string): boolean {
-  if (LABEL_PATTERN.test(text) && !endsWithBusinessType(text)) return true;
+  if (LABEL_PATTERNS.some((pattern) => pattern.test(text)) && !endsWithBusinessType(text)) return true;
   return TRANSACTION_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 /** True for the text of a survey, an offer or a slogan. */
 export function isSentence(text: string): boolean {
   const wordCount = text.split(' ').length;
-  if (wordCount > MAX_NAME_WORD_COUNT || PROMOTIONAL_WORD_PATTERN.test(text)) return true;
-  return wordCount > MAX_SHORT_PHRASE_WORD_COUNT && FUNCTION_WORD_PATTERN.test(text) && !endsWithBusinessType(text);
+  if (wordCount > MAX_NAME_WORD_COUNT || TAGLINE_PATTERNS.some((pattern) => pattern.test(text))) return true;
+  const isPromotional = PROMOTIONAL_WORD_PATTERN.test(text);
+  if (wordCount <= MAX_SHORT_PHRASE_WORD_COUNT) return isPromotional && !endsWithBusinessType(text);
+  return isPromotional || (FUNCTION_WORD_PATTERN.test(text) && !endsWithBusinessType(text));
 }
