@@ -10,6 +10,7 @@ import type { Duplicate } from '../../workflows/items/findDuplicate';
 const TITLES: Record<Duplicate['reason'], string> = {
   sameDetails: 'Possible duplicate',
   sameFile: 'This receipt is already filed',
+  fromStatement: 'Already recorded from a statement',
 };
 
 type DuplicateWarningProps = {

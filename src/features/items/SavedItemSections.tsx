@@ -10,6 +10,7 @@ import { ListSection } from '../../ui/ListSection';
 import { useShowToast } from '../../ui/Toast';
 import { DeleteButton } from '../editors/DeleteButton';
 import { HistoryRow } from '../editors/HistoryRow';
+import { ReconciledRow } from '../imports/ReconciledRow';
 import { useItemForm } from './proposedFields';
 import { usePurchaseQuery } from './queries';
 
@@ -61,6 +62,7 @@ export function SavedItemSections({ item, onDeleted }: { item: Item; onDeleted()
   return (
     <>
       <ListSection>
+        <ReconciledRow itemId={item.id} />
         {item.kind === 'expense' && <RefundRows purchase={item} />}
         {item.kind !== 'refund' && (
           <ListRow

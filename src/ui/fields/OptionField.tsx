@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { type Option, OptionSheet } from '../OptionSheet';
+import type { Option } from '../OptionSheet';
 import type { FieldProps } from './FieldRow';
-import { PickerRow } from './PickerRow';
+import { OptionRow } from './OptionRow';
 import type { FormBinding } from './TextField';
 
 type OptionFieldProps<Values extends FieldValues, Value> = FormBinding<Values, unknown> &
@@ -16,38 +16,21 @@ type OptionFieldProps<Values extends FieldValues, Value> = FormBinding<Values, u
 export function OptionField<Values extends FieldValues, Value>({
   control,
   name,
-  label,
-  isProposed,
-  options,
-  placeholder,
   onChange,
+  ...rowProps
 }: OptionFieldProps<Values, Value>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(value: Value): void {
     field.onChange(value);
     onChange?.(value);
   }
   return (
-    <>
-      <PickerRow
-        label={label}
-        valueLabel={options.find((option) => option.value === field.value)?.label ?? null}
-        placeholder={placeholder}
-        errorMessage={fieldState.error?.message}
-        isProposed={isProposed}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet<Value>
-          title={label}
-          options={options}
-          value={field.value}
-          onChange={selectValue}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionRow<Value>
+      {...rowProps}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={selectValue}
+    />
   );
 }

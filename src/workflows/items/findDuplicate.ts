@@ -4,9 +4,10 @@ import { addToDate } from '../../domain/dates/calendarDate';
 import { arePossibleDuplicates, DUPLICATE_WINDOW_DAYS } from '../../domain/items/duplicates';
 import type { Item, ItemFields } from '../../domain/items/item';
 import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
+import { findStatementItemForReceipt } from '../imports/findStatementItemForReceipt';
 
 export type Duplicate = {
-  reason: 'sameFile' | 'sameDetails';
+  reason: 'sameFile' | 'sameDetails' | 'fromStatement';
   item: Pick<Item, 'id' | 'kind' | 'merchant' | 'date' | 'amountCents'>;
 };
 
@@ -34,5 +35,9 @@ export async function findDuplicate(
   // A match that the stored version already had was accepted by the owner then, and does not warn again.
   const previous = matches.length > 0 ? await findLiveRecord(database, 'item', fields.id) : null;
   const item = matches.find((match) => previous === null || !arePossibleDuplicates(match, previous));
-  return item ? { reason: 'sameDetails', item } : null;
+  if (item) return { reason: 'sameDetails', item };
+
+  const isNewReceipt = captureIds.length > 0 && (await findLiveRecord(database, 'item', fields.id)) === null;
+  const statementItem = isNewReceipt ? await findStatementItemForReceipt(services, fields) : null;
+  return statementItem && { reason: 'fromStatement', item: statementItem };
 }
