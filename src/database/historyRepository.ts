@@ -1,5 +1,6 @@
 import type { RecordOf, RecordType } from '../domain/records/recordTypes';
 import type { Database } from './schema';
+import type { WriteTransaction } from './writeTransaction';
 
 /** Lists the replaced versions of a record, newest first. */
 export async function listReplacedVersions<Type extends RecordType>(
@@ -15,4 +16,15 @@ export async function listReplacedVersions<Type extends RecordType>(
     .orderBy('rowid', 'desc')
     .execute();
   return rows.map((row) => JSON.parse(row.content) as RecordOf<Type>);
+}
+
+export async function insertHistory<Type extends RecordType>(
+  { database, nowMs }: WriteTransaction,
+  recordType: Type,
+  record: RecordOf<Type>,
+): Promise<void> {
+  await database
+    .insertInto('record_history')
+    .values({ recordType, recordId: record.id, replacedAt: nowMs, content: JSON.stringify(record) })
+    .execute();
 }

@@ -1,5 +1,5 @@
 import { createTestContext, insertExpense, insertRecord } from '../../test/records';
-import { findRecord, purgeRecord, writeRecord } from './recordStore';
+import { findRecord, purgeRecords, writeRecord } from './recordStore';
 import { runWriteTransaction } from './writeTransaction';
 
 test('reads back the record that was written', async () => {
@@ -45,7 +45,7 @@ test('rejects allocations that do not sum to the item', async () => {
 
 test('a record created again continues the version vector of its tombstone', async () => {
   const { services, business } = await createTestContext();
-  await runWriteTransaction(services, (transaction) => purgeRecord(transaction, 'business', business));
+  await runWriteTransaction(services, (transaction) => purgeRecords(transaction, 'business', [business]));
 
   const recreated = await insertRecord(services, 'business', business);
 

@@ -1,10 +1,13 @@
 import type { Kysely } from 'kysely';
-import { advanceVersionVector, type RecordFields, type VersionVector } from '../domain/records/recordMetadata';
+import { advanceVersionVector, type RecordFields } from '../domain/records/recordMetadata';
 import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '../domain/records/recordTypes';
+import { type AnyRecord, isAttachment, type Tombstone } from '../domain/sync/recordVersions';
 import { redactCardNumbersDeep } from '../domain/text/cardNumbers';
-import { deleteDraft } from './draftRepository';
+import { insertHistory } from './historyRepository';
+import { indexEntries } from './recordIndex';
 import { decodeRow, encodeRow } from './rowCodec';
 import type { Database, RowOf } from './schema';
+import { deleteTombstones, listTombstones, storeTombstones } from './tombstoneRepository';
 import type { WriteTransaction } from './writeTransaction';
 
 export type WritableFields<Type extends RecordType> = RecordFields<RecordOf<Type>> & {
@@ -57,33 +60,28 @@ export async function listLiveRecords<Type extends RecordType>(
   return rows.map((row) => decodeRow(recordType, row as RowOf<Type>));
 }
 
-/** Deletes the tombstone of `id` and returns its vector, so that a record created again supersedes its own purge. */
-async function removeTombstone(database: Database, recordType: RecordType, id: string): Promise<VersionVector> {
-  const tombstone = await database
-    .deleteFrom('tombstone')
-    .where('recordType', '=', recordType)
-    .where('recordId', '=', id)
-    .returning('versionVector')
-    .executeTakeFirst();
-  return tombstone ? (JSON.parse(tombstone.versionVector) as VersionVector) : {};
+function encodeGenericRow<Type extends RecordType>(recordType: Type, record: RecordOf<Type>): MetadataColumns {
+  return encodeRow(recordType, record) as unknown as MetadataColumns;
 }
 
-async function storeVersion<Type extends RecordType>(
-  { database, nowMs }: WriteTransaction,
+/** Stores `records` as they are. Only `writeRecord` and the merge may call it. */
+export async function insertRows<Type extends RecordType>(
+  database: Database,
   recordType: Type,
-  previous: RecordOf<Type> | null,
-  current: RecordOf<Type>,
+  records: RecordOf<Type>[],
 ): Promise<void> {
-  const row = encodeRow(recordType, current) as unknown as MetadataColumns;
-  if (previous === null) {
-    await asGenericTables(database).insertInto<string>(recordType).values(row).execute();
-    return;
-  }
-  await asGenericTables(database).updateTable<string>(recordType).set(row).where('id', '=', current.id).execute();
-  await database
-    .insertInto('record_history')
-    .values({ recordType, recordId: current.id, replacedAt: nowMs, content: JSON.stringify(previous) })
-    .execute();
+  const rows = records.map((record) => encodeGenericRow(recordType, record));
+  if (rows.length > 0) await asGenericTables(database).insertInto<string>(recordType).values(rows).execute();
+}
+
+/** Stores `record` as it is. Only `writeRecord` and the merge may call it. */
+export async function updateRow<Type extends RecordType>(
+  database: Database,
+  recordType: Type,
+  record: RecordOf<Type>,
+): Promise<void> {
+  const row = encodeGenericRow(recordType, record);
+  await asGenericTables(database).updateTable<string>(recordType).set(row).where('id', '=', record.id).execute();
 }
 
 /**
@@ -98,7 +96,9 @@ export async function writeRecord<Type extends RecordType>(
 ): Promise<RecordOf<Type>> {
   const { database, nowMs, installationId } = transaction;
   const previous = await findRecord(database, recordType, fields.id);
-  const previousVector = previous?.versionVector ?? (await removeTombstone(database, recordType, fields.id));
+  // A record that is created again continues the vector of its tombstone, and so supersedes its own purge.
+  const previousVector =
+    previous?.versionVector ?? (await deleteTombstones(database, recordType, [fields.id]))[0] ?? {};
   const current = RECORD_SCHEMAS[recordType].parse({
     ...redactCardNumbersDeep(fields),
     createdAt: previous?.createdAt ?? nowMs,
@@ -106,7 +106,13 @@ export async function writeRecord<Type extends RecordType>(
     deletedAt: fields.deletedAt ?? null,
     versionVector: advanceVersionVector(previousVector, installationId),
   }) as RecordOf<Type>;
-  await storeVersion(transaction, recordType, previous, current);
+  if (previous === null) {
+    await insertRows(database, recordType, [current]);
+  } else {
+    await updateRow(database, recordType, current);
+    await insertHistory(transaction, recordType, previous);
+  }
+  await indexEntries(transaction, [{ recordType, id: current.id, versions: [current] }]);
   transaction.changes.push({ recordType, previous, current });
   return current;
 }
@@ -120,22 +126,33 @@ export async function markRecordDeleted<Type extends RecordType>(
   await writeRecord(transaction, recordType, { ...record, deletedAt: transaction.nowMs });
 }
 
-/** Removes `record`, its draft and its history for good, and leaves a tombstone without content. */
-export async function purgeRecord(
-  { database, nowMs, installationId }: WriteTransaction,
+function getOwningItemId(record: AnyRecord): string | null {
+  return isAttachment(record) && record.deletedAt === null ? record.itemId : null;
+}
+
+/**
+ * Removes `records`, their drafts, history and concurrent versions for good, and leaves tombstones without content.
+ * Purge an item before its attachments, whose tombstones then refer to the item's.
+ */
+export async function purgeRecords(
+  transaction: WriteTransaction,
   recordType: RecordType,
-  record: Pick<RecordOf<RecordType>, 'id' | 'versionVector'>,
+  records: AnyRecord[],
 ): Promise<void> {
-  const versionVector = JSON.stringify(advanceVersionVector(record.versionVector, installationId));
-  await asGenericTables(database).deleteFrom<string>(recordType).where('id', '=', record.id).execute();
-  await deleteDraft(database, record.id);
-  await database
-    .deleteFrom('record_history')
-    .where('recordType', '=', recordType)
-    .where('recordId', '=', record.id)
-    .execute();
-  await database
-    .replaceInto('tombstone')
-    .values({ recordType, recordId: record.id, purgedAt: nowMs, versionVector })
-    .execute();
+  if (records.length === 0) return;
+  const { database, nowMs, installationId } = transaction;
+  const itemIds = records.flatMap((record) => getOwningItemId(record) ?? []);
+  const itemTombstones = await listTombstones(database, 'item', itemIds);
+  const tombstones = records.map((record): Tombstone => {
+    const item = itemTombstones.find(({ id }) => id === getOwningItemId(record));
+    return {
+      id: record.id,
+      purgedAt: nowMs,
+      versionVector: advanceVersionVector(record.versionVector, installationId),
+      itemTombstone: item ? { id: item.id, purgedAt: item.purgedAt, versionVector: item.versionVector } : null,
+    };
+  });
+  await storeTombstones(database, recordType, tombstones);
+  const entries = tombstones.map((tombstone) => ({ recordType, id: tombstone.id, versions: [tombstone] }));
+  await indexEntries(transaction, entries);
 }

@@ -9,7 +9,7 @@ export const instantSchema = z.int();
 export const yearSchema = z.int().min(0).max(9999);
 
 /** The number of edits that each installation has made to a record, keyed by `installationId`. */
-const versionVectorSchema = z.record(idSchema, z.int().positive());
+export const versionVectorSchema = z.record(idSchema, z.int().positive());
 export type VersionVector = z.infer<typeof versionVectorSchema>;
 
 export const recordMetadataSchema = z.object({
@@ -26,6 +26,20 @@ export type RecordFields<Stored extends RecordMetadata> = Omit<Stored, Exclude<k
 
 export function advanceVersionVector(vector: VersionVector, installationId: string): VersionVector {
   return { ...vector, [installationId]: (vector[installationId] ?? 0) + 1 };
+}
+
+/** Whether a version with `vector` was written with knowledge of every edit in `other`. */
+export function includesVersionVector(vector: VersionVector, other: VersionVector): boolean {
+  return Object.entries(other).every(([installationId, editCount]) => (vector[installationId] ?? 0) >= editCount);
+}
+
+/** Returns the smallest vector that includes all `vectors`. */
+export function joinVersionVectors(vectors: VersionVector[]): VersionVector {
+  const joined: VersionVector = {};
+  for (const [installationId, editCount] of vectors.flatMap((vector) => Object.entries(vector))) {
+    joined[installationId] = Math.max(joined[installationId] ?? 0, editCount);
+  }
+  return joined;
 }
 
 /** A form field of trimmed free text. */

@@ -1,4 +1,4 @@
-import { markRecordDeleted, purgeRecord, writeRecord } from '../../database/recordStore';
+import { markRecordDeleted, purgeRecords, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
@@ -47,7 +47,7 @@ export async function rotateAttachment(
       // Attachments are ordered by createdAt, so the replacement is created with that of the original.
       const backdatedTransaction = { ...transaction, nowMs: current.createdAt };
       await writeRecord(backdatedTransaction, 'attachment', { ...current, id, ...paths, ...measurements });
-      await purgeRecord(transaction, 'attachment', current);
+      await purgeRecords(transaction, 'attachment', [current]);
     });
   } catch (error) {
     await discardAttachmentFiles(fileStorage, paths);

@@ -5,7 +5,7 @@ import {
   listBusinessTemplateIds,
   listRecordsByColumn,
 } from '../../database/purgeRepository';
-import { purgeRecord, writeRecord } from '../../database/recordStore';
+import { purgeRecords, writeRecord } from '../../database/recordStore';
 import { suspendSecureDelete } from '../../database/searchRepository';
 import type { WriteTransaction } from '../../database/writeTransaction';
 import type { Business } from '../../domain/businesses/business';
@@ -123,7 +123,7 @@ export async function purgeWithDependents(
   }
   for (const batch of splitIntoBatches(records)) {
     const ids = batch.map((record) => record.id);
-    for (const record of batch) await purgeRecord(transaction, recordType, record);
+    await purgeRecords(transaction, recordType, batch);
     const attachments = batch.filter((record) => 'filePath' in record);
     await enqueuePurgedFiles(database, attachments);
 

@@ -1,0 +1,121 @@
+import { type EntryChange, loadVersionsById, storeEntries } from '../../database/entryRepository';
+import { findRecord, writeRecord } from '../../database/recordStore';
+import { deleteMergedFilesOfShards } from '../../database/shardRepository';
+import { listAttachmentIdsPurgedWithItems } from '../../database/tombstoneRepository';
+import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
+import { RECORD_TYPES, type RecordType } from '../../domain/records/recordTypes';
+import { mergeVersions } from '../../domain/sync/mergeVersions';
+import {
+  hasContent,
+  isAttachment,
+  isLive,
+  isTombstone,
+  listStoredPaths,
+  type RecordEntry,
+  type Version,
+} from '../../domain/sync/recordVersions';
+import { getShardIndex } from '../../domain/sync/shardFormat';
+
+/** Bounds the memory of a transaction, and the time for which a screen's query waits behind it. */
+export const MERGE_BATCH_SIZE = 400;
+
+export type MergeResult = {
+  /** The number of records that were added or changed. */
+  changedCount: number;
+  /** The stored files that no version references any more. The caller deletes them. */
+  releasedPaths: string[];
+  /** Whether the input held the content of a record that is purged. */
+  hasPurgedContent: boolean;
+};
+
+type Merge = EntryChange & { incomingVersions: Version[]; isChanged: boolean };
+
+async function mergeRecordType(
+  transaction: WriteTransaction,
+  recordType: RecordType,
+  versionsOfType: Version[],
+): Promise<Merge[]> {
+  const incomingById = new Map<string, Version[]>();
+  for (const version of versionsOfType)
+    incomingById.set(version.id, [...(incomingById.get(version.id) ?? []), version]);
+  if (incomingById.size === 0) return [];
+
+  const storedById = await loadVersionsById(transaction.database, recordType, [...incomingById.keys()]);
+  const merges = [...incomingById].map(([id, incomingVersions]): Merge => {
+    const storedVersions = storedById.get(id) ?? [];
+    const versions = mergeVersions([...incomingVersions, ...storedVersions]);
+    const isChanged = versions.some((version) => !storedVersions.includes(version));
+    return { recordType, id, versions, storedVersions, incomingVersions, isChanged };
+  });
+  const changes = merges.filter((merge) => merge.isChanged);
+  await storeEntries(transaction, recordType, changes);
+  return merges;
+}
+
+function listItemTombstones(versions: Version[]): Version[] {
+  return versions
+    .filter(isTombstone)
+    .flatMap(({ itemTombstone }) => (itemTombstone ? { ...itemTombstone, itemTombstone: null } : []));
+}
+
+/**
+ * An item that was edited on one phone outlasts its purge on another. Its receipt, which was purged only as a part of
+ * the item, is then written again from the version at hand.
+ */
+async function restoreReceiptOfSurvivingItem(transaction: WriteTransaction, merge: Merge): Promise<Merge> {
+  const itemIds = listItemTombstones(merge.versions).map(({ id }) => id);
+  const [itemId] = itemIds;
+  if (itemId === undefined || itemIds.length < merge.versions.length) return merge;
+
+  const attachment = [...merge.storedVersions, ...merge.incomingVersions].filter(isAttachment).find(isLive);
+  if (!attachment || (await findRecord(transaction.database, 'item', itemId)) === null) return merge;
+  const restored = await writeRecord(transaction, 'attachment', { ...attachment, itemId });
+  return { ...merge, versions: [restored], isChanged: true };
+}
+
+/** The shard files that were merged while an item was purged may hold the content of its receipts. */
+async function requestReceiptsOfReturnedItems({ database }: WriteTransaction, merges: Merge[]): Promise<void> {
+  const returnedItemIds = merges
+    .filter(({ recordType, storedVersions }) => recordType === 'item' && storedVersions.length > 0)
+    .filter(({ storedVersions, versions }) => storedVersions.every(isTombstone) && versions.some(hasContent))
+    .map(({ id }) => id);
+  const attachmentIds = await listAttachmentIdsPurgedWithItems(database, returnedItemIds);
+  await deleteMergedFilesOfShards(database, attachmentIds.map(getShardIndex));
+}
+
+async function mergeBatch(transaction: WriteTransaction, entries: RecordEntry[]): Promise<Merge[]> {
+  const merges: Merge[] = [];
+  for (const recordType of RECORD_TYPES) {
+    const versions = entries.filter((entry) => entry.recordType === recordType).flatMap((entry) => entry.versions);
+    if (recordType === 'item') versions.push(...listItemTombstones(entries.flatMap((entry) => entry.versions)));
+    merges.push(...(await mergeRecordType(transaction, recordType, versions)));
+  }
+  await requestReceiptsOfReturnedItems(transaction, merges);
+
+  const finalMerges: Merge[] = [];
+  for (const merge of merges) {
+    finalMerges.push(merge.versions.some(hasContent) ? merge : await restoreReceiptOfSurvivingItem(transaction, merge));
+  }
+  return finalMerges;
+}
+
+function listReleasedPaths({ versions, storedVersions, incomingVersions }: Merge): string[] {
+  const referencedPaths = listStoredPaths(versions);
+  return listStoredPaths([...storedVersions, ...incomingVersions]).filter((path) => !referencedPaths.includes(path));
+}
+
+/** Merges the entries of one shard, from the container or a backup. Merging the same entries again changes nothing. */
+export async function mergeEntries(services: WriteServices, entries: RecordEntry[]): Promise<MergeResult> {
+  const merges: Merge[] = [];
+  for (let startIndex = 0; startIndex < entries.length; startIndex += MERGE_BATCH_SIZE) {
+    const batch = entries.slice(startIndex, startIndex + MERGE_BATCH_SIZE);
+    merges.push(...(await runWriteTransaction(services, (transaction) => mergeBatch(transaction, batch))));
+  }
+  return {
+    changedCount: merges.filter((merge) => merge.isChanged).length,
+    releasedPaths: merges.filter((merge) => merge.recordType === 'attachment').flatMap(listReleasedPaths),
+    hasPurgedContent: merges.some(
+      (merge) => merge.versions.every(isTombstone) && merge.incomingVersions.some(hasContent),
+    ),
+  };
+}
