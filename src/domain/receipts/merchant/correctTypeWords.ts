@@ -1,4 +1,4 @@
-import { closest, distance } from 'fastest-levenshtein';
+import { distance } from 'fastest-levenshtein';
 
 /** Frequent words of names. Each is long enough that a similar word is a misreading of it. */
 // prettier-ignore
@@ -9,12 +9,16 @@ const TYPE_WORDS = [
 ];
 const CHARACTERS_PER_EDIT = 5;
 
+function isMisreading(word: string, typeWord: string): boolean {
+  const maxEditCount = typeWord.length / CHARACTERS_PER_EDIT;
+  return Math.abs(word.length - typeWord.length) <= maxEditCount && distance(word, typeWord) <= maxEditCount;
+}
+
 function correctWord(word: string): string {
   const lowerCaseWord = word.toLowerCase();
-  const typeWord = closest(lowerCaseWord, TYPE_WORDS);
-  const isSimilar = distance(lowerCaseWord, typeWord) * CHARACTERS_PER_EDIT <= typeWord.length;
+  const typeWord = TYPE_WORDS.find((candidate) => isMisreading(lowerCaseWord, candidate));
   // A word that contains `typeWord` is another form of it: "Kitchens", "Italiano".
-  if (!isSimilar || lowerCaseWord.includes(typeWord)) return word;
+  if (!typeWord || lowerCaseWord.includes(typeWord)) return word;
   return word === word.toUpperCase() ? typeWord.toUpperCase() : typeWord.charAt(0).toUpperCase() + typeWord.slice(1);
 }
 
