@@ -2,30 +2,15 @@ import { type RawBuilder, sql } from 'kysely';
 import type { DateRange } from '../domain/dates/calendarDate';
 import type { LinkedItem } from '../domain/imports/statements/reconciliation';
 import type { Item } from '../domain/items/item';
-import type { RecordOf } from '../domain/records/recordTypes';
-import { asGenericTables } from './recordStore';
+import { listRecordsByColumn } from './purgeRepository';
 import { decodeRow } from './rowCodec';
-import type { Database, RowOf } from './schema';
+import type { Database } from './schema';
 
 type ImportedRecordType = 'item' | 'trip' | 'vehicle';
 
 /** Binds any number of values as one parameter. SQLite allows 32,766 parameters, and a file has up to 50,000 rows. */
 function selectValues(values: string[]): RawBuilder<string> {
   return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
-}
-
-/** Lists those of `ids` that exist, whether live or deleted. */
-export async function listRecordsById<Type extends ImportedRecordType>(
-  database: Database,
-  recordType: Type,
-  ids: string[],
-): Promise<RecordOf<Type>[]> {
-  const rows: unknown[] = await asGenericTables(database)
-    .selectFrom<string>(recordType)
-    .selectAll()
-    .where('id', 'in', selectValues(ids))
-    .execute();
-  return rows.map((row) => decodeRow(recordType, row as RowOf<Type>));
 }
 
 export async function listPurgedIds(
@@ -49,7 +34,7 @@ export async function omitLiveRecords<Fields extends { id: string }>(
   records: Fields[],
 ): Promise<Fields[]> {
   const ids = records.map(({ id }) => id);
-  const storedRecords = await listRecordsById(database, recordType, ids);
+  const storedRecords = await listRecordsByColumn(database, recordType, 'id', ids);
   const liveIds = new Set(storedRecords.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id));
   return records.filter(({ id }) => !liveIds.has(id));
 }

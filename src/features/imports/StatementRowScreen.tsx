@@ -16,6 +16,7 @@ const rowParamsSchema = z.object({
   kind: z.enum(['expense', 'refund', 'income', 'transfer']),
   date: calendarDateSchema,
   merchant: z.string().default(''),
+  bankCategory: z.string().default(''),
   amountCents: z.coerce.number().int(),
   paymentLabelId: idSchema,
   formatId: idSchema,

@@ -1,4 +1,5 @@
-import { listItemsInRange, listPurgedIds, listRecordsById, omitLiveRecords } from '../../database/importRepository';
+import { listItemsInRange, listPurgedIds, omitLiveRecords } from '../../database/importRepository';
+import { listRecordsByColumn } from '../../database/purgeRepository';
 import { writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { describeImportPlan, type ImportPlan } from '../../domain/imports/appExports/importPlan';
@@ -33,7 +34,7 @@ export async function loadImportStatus(
 ): Promise<ImportStatus> {
   const { database, unlockedBusinessIds } = services;
   const ids = rows.map(({ id }) => id);
-  const records = await listRecordsById(database, recordType, ids);
+  const records = await listRecordsByColumn(database, recordType, 'id', ids);
   await assertBusinessesUnlocked(database, unlockedBusinessIds, records.flatMap(getRecordBusinessIds));
 
   const recordedIds = new Set<string>();

@@ -34,12 +34,11 @@ export async function loadReconciliation(
   await assertPaymentLabelUnlocked(services, statement.paymentLabelId);
 
   const hiddenBusinessIds = (await listHiddenBusinesses(database, unlockedBusinessIds)).map(({ id }) => id);
-  const isCandidate = (item: Item): boolean =>
-    (item.paymentLabelId === null || item.paymentLabelId === statement.paymentLabelId) &&
+  const hasNoLockedPart = (item: Item): boolean =>
     !getItemBusinessIds(item).some((id) => hiddenBusinessIds.includes(id));
   const range = widenDateRange(statement.range, MATCH_WINDOW_DAYS);
   const visibleBusinessIds = await listVisibleBusinessIds(services);
-  const nearbyItems = (await listItemsInRange(database, visibleBusinessIds, range)).filter(isCandidate);
+  const nearbyItems = (await listItemsInRange(database, visibleBusinessIds, range)).filter(hasNoLockedPart);
 
   return reconcileStatement(statement, {
     nearbyItems,

@@ -10,7 +10,7 @@ import { suggestRowFilings } from './suggestRowFilings';
 /** Fills the item editor from a statement row. If the row's item is live, it opens as it is, so no edit is lost. */
 export async function loadRowItemValues(
   services: AccessServices,
-  row: Pick<StatementRow, 'id' | 'kind' | 'date' | 'merchant' | 'amountCents'>,
+  row: Pick<StatementRow, 'id' | 'kind' | 'date' | 'merchant' | 'amountCents' | 'bankCategory'>,
   paymentLabelId: string,
 ): Promise<ItemFormValues> {
   await assertPaymentLabelUnlocked(services, paymentLabelId);

@@ -26,5 +26,5 @@ export async function prepareImport(
   if (mapping.contentType === 'items')
     return { items: await buildExportedItems(rows.moneyRows, file.layout, onProgress) };
   if (!paymentLabel) throw new UserFacingError('Choose the card or account that this statement is for.');
-  return { statement: await buildStatement(rows.moneyRows, { paymentLabel, formatId: file.formatId }, onProgress) };
+  return { statement: await buildStatement(rows.moneyRows, { paymentLabel, file }, onProgress) };
 }

@@ -1,4 +1,10 @@
-import { buildChaseCardLines, buildOfxLines, CHASE_CARD_HEADER, readLines } from '../../../test/importFixtures';
+import {
+  buildChaseCardLines,
+  buildOfxLines,
+  CHASE_CARD_HEADER,
+  readLines,
+  STATEMENT_FILES,
+} from '../../../test/importFixtures';
 import {
   buildExpense,
   buildSplit,
@@ -33,7 +39,7 @@ beforeEach(async () => {
 
 async function openStatement(lines, paymentLabel = card) {
   const { file, moneyRows } = await readLines(lines);
-  return buildStatement(moneyRows, { paymentLabel, formatId: file.formatId });
+  return buildStatement(moneyRows, { paymentLabel, file });
 }
 
 const openCharges = (...charges) => openStatement(buildChaseCardLines(charges));
@@ -77,10 +83,10 @@ describe('comparing', () => {
     expect((await loadReconciliation(services, await openCharges(HARDWARE_CHARGE))).proposedMatches).toHaveLength(1);
   });
 
-  test('does not match an item that was paid with another card', async () => {
-    await insertExpense(services, { business, paymentLabelId: 'other-card' });
+  test("matches an item that has the label of the account's debit card", async () => {
+    await insertExpense(services, { business, paymentLabelId: 'debit-card' });
 
-    expect((await loadReconciliation(services, await openCharges(HARDWARE_CHARGE))).missingRows).toHaveLength(1);
+    expect((await loadReconciliation(services, await openCharges(HARDWARE_CHARGE))).proposedMatches).toHaveLength(1);
   });
 
   test('neither offers a card payment nor matches it to income', async () => {
@@ -145,6 +151,23 @@ describe('recording', () => {
     await recordMissingRows(await openCharges(['03/04/2026', 'PAPER MILL', '20.00', 'Adjustment']));
 
     expect(await listItems()).toMatchObject([{ kind: 'refund', amountCents: 2_000 }]);
+  });
+
+  test.each([
+    ['its layout', STATEMENT_FILES['Chase checking']],
+    ['its rows', ['Date,Description,Debit,Credit', '2026-03-04,MOBILE DEPOSIT,,20.00']],
+  ])('takes a deposit under a card label as income when %s show a bank account', async (_, lines) => {
+    expect((await openStatement(lines)).rows[0]).toMatchObject({ amountCents: 2_000, kind: 'income' });
+  });
+
+  test.each([
+    ['Food & Drink', 'meals'],
+    ['Gas', 'fuel'],
+    ['Personal', 'uncategorized'],
+  ])('suggests for an unknown merchant that the bank calls %s the category %s', async (bankCategory, categoryId) => {
+    const { rows } = await openStatement([CHASE_CARD_HEADER, `03/04/2026,,FERNWORKS,${bankCategory},Sale,-6.00,`]);
+
+    expect(await suggestRowFilings(services, rows)).toMatchObject([{ categoryId }]);
   });
 
   test('records a payout as gross income and a fee', async () => {

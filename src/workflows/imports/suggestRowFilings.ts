@@ -4,13 +4,14 @@ import { type CategoryCatalog, getCategoryKind, getDefaultCategoryId } from '../
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { getRowItemKind, type RowFiling } from '../../domain/imports/statements/rowItems';
 import type { StatementRow } from '../../domain/imports/statements/statement';
+import { suggestCategory } from '../../domain/imports/suggestCategory';
 import { findKnownMerchant } from '../../domain/merchants/knownMerchants';
 import { createNameKey } from '../../domain/merchants/merchantIndex';
 import { type AccessServices, BusinessLockedError } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
 import { suggestFiling } from '../items/suggestions';
 
-type FiledRow = Pick<StatementRow, 'kind' | 'merchant' | 'amountCents'>;
+type FiledRow = Pick<StatementRow, 'kind' | 'merchant' | 'amountCents' | 'bankCategory'>;
 
 /** What a bank itself charges or pays. */
 const BANK_ENTRY_PATTERNS: [categoryId: string, pattern: RegExp][] = [
@@ -27,7 +28,7 @@ export async function getDefaultBusinessId(services: AccessServices): Promise<st
   throw new UserFacingError('Add your business on the Home tab first.');
 }
 
-function suggestCategoryByName(row: FiledRow, catalog: CategoryCatalog): string {
+function suggestCategoryWithoutHistory(row: FiledRow, catalog: CategoryCatalog): string {
   const itemKind = getRowItemKind(row);
   const categoryIds = [
     findKnownMerchant(row.merchant)?.categoryId,
@@ -36,10 +37,14 @@ function suggestCategoryByName(row: FiledRow, catalog: CategoryCatalog): string 
   const category = categoryIds
     .map((categoryId) => catalog.get(categoryId ?? ''))
     .find((candidate) => candidate?.kind === getCategoryKind(itemKind) && !candidate.isArchived);
-  return category?.id ?? getDefaultCategoryId(itemKind);
+  if (category) return category.id;
+
+  // A bank's "Personal" is a kind of shop, and says nothing of what the purchase was for.
+  const fallback = row.bankCategory ? suggestCategory(catalog, getCategoryKind(itemKind), row.bankCategory) : null;
+  return fallback && fallback.taxTreatment !== 'nonBusiness' ? fallback.id : getDefaultCategoryId(itemKind);
 }
 
-/** Suggests how to file each of `rows`: as the owner last filed and spelled that merchant, or else by its name. */
+/** Suggests how to file each of `rows`: as the owner last filed and spelled that merchant, or else by its name or the bank's category. */
 export async function suggestRowFilings<Row extends FiledRow>(
   services: AccessServices,
   rows: Row[],
@@ -57,7 +62,7 @@ export async function suggestRowFilings<Row extends FiledRow>(
       // Without a visible history, the spelling may be a locked business's.
       merchant: spelling && history.businessId ? spelling : row.merchant,
       businessId: history.businessId ?? defaultBusinessId,
-      categoryId: history.categoryId ?? suggestCategoryByName(row, catalog),
+      categoryId: history.categoryId ?? suggestCategoryWithoutHistory(row, catalog),
       vehicleId: history.vehicleId ?? null,
     };
   }

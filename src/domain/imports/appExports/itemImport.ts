@@ -8,7 +8,7 @@ import type { Layout } from '../reading/layouts';
 import { createRowIdGenerator, maskAccountNumbers, maskLongNumbers } from '../rowIds';
 import { isRefundRow } from '../statements/classifyRow';
 import { cleanMerchantName } from '../statements/cleanMerchantName';
-import { suggestCategory } from './suggestCategory';
+import { suggestCategory } from '../suggestCategory';
 
 /** The rows of a file that share a category name and a direction, and so map to one of our categories. */
 export type CategoryGroup = { key: string; name: string; proposedKind: ItemKind };

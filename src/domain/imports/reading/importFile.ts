@@ -1,4 +1,5 @@
 import { UserFacingError } from '../../errors/userFacingError';
+import type { PaymentLabel } from '../../paymentLabels/paymentLabel';
 import { deriveId } from '../../records/deriveId';
 import type { ProgressListener } from '../batches';
 import { isKnownHeaderName, matchColumns } from './columns';
@@ -26,6 +27,8 @@ export type ImportFile = {
   /** The same for all files with this header. */
   formatId: string;
   accountLastFour: string | null;
+  /** Null when the file does not say. */
+  accountType: PaymentLabel['accountType'] | null;
 };
 
 const CARD_NUMBER_HEADER_NAMES = ['card', 'card no', 'card number', 'account', 'account number'];
@@ -86,10 +89,12 @@ function openCsvFile(text: string): ImportFile {
   // The position of the date tells apart files without a header.
   const headerlessDateIndex = header.some(Boolean) ? -1 : firstCells.findIndex(isDateCell);
   const cardNumberIndex = headerNames.findIndex((name) => CARD_NUMBER_HEADER_NAMES.includes(name));
+  const layout = findLayout(headerNames);
   return {
     header,
     rows,
-    layout: findLayout(headerNames),
+    layout,
+    accountType: layout?.accountType ?? null,
     formatId: deriveId('import_mapping', header.join('\n').toLowerCase(), headerlessDateIndex),
     accountLastFour: getLastFour(firstCells[cardNumberIndex] ?? ''),
   };
@@ -103,5 +108,12 @@ export async function openImportFile(bytes: Uint8Array, onProgress?: ProgressLis
   if (!isOfxText(text)) return openCsvFile(text);
 
   const { rows, accountNumber } = await parseOfxTable(text, onProgress);
-  return { header: OFX_HEADER, rows, layout: OFX_LAYOUT, formatId: 'ofx', accountLastFour: getLastFour(accountNumber) };
+  return {
+    header: OFX_HEADER,
+    rows,
+    layout: OFX_LAYOUT,
+    formatId: 'ofx',
+    accountType: /<CCSTMTRS>|<ACCTTYPE>\s*CREDITLINE/i.test(text) ? 'card' : 'bank',
+    accountLastFour: getLastFour(accountNumber),
+  };
 }

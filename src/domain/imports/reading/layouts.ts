@@ -1,8 +1,11 @@
+import type { PaymentLabel } from '../../paymentLabels/paymentLabel';
 import type { ContentType, HeaderOverrides } from './columns';
 
 export type Layout = {
   name: string;
   contentType: ContentType;
+  /** Absent when the bank uses the layout for both. */
+  accountType?: PaymentLabel['accountType'];
   /** A header has this layout when it has all the names of one signature, in any order. */
   signatures: string[][];
   /** The sign of money out in a single amount column. */
@@ -31,18 +34,21 @@ const LAYOUTS: Layout[] = [
   {
     name: 'Chase card',
     contentType: 'statement',
+    accountType: 'card',
     signatures: [['transaction date', 'post date', 'category', 'type', 'amount']],
     outflowSign: 'negative',
   },
   {
     name: 'Chase checking',
     contentType: 'statement',
+    accountType: 'bank',
     signatures: [['details', 'posting date', 'amount', 'type', 'balance']],
     outflowSign: 'negative',
   },
   {
     name: 'American Express',
     contentType: 'statement',
+    accountType: 'card',
     signatures: [
       ['date', 'card member', 'account', 'amount'],
       ['date', 'amount', 'appears on your statement as'],
@@ -52,18 +58,21 @@ const LAYOUTS: Layout[] = [
   {
     name: 'Bank of America checking',
     contentType: 'statement',
+    accountType: 'bank',
     signatures: [['date', 'amount', 'running bal']],
     outflowSign: 'negative',
   },
   {
     name: 'Bank of America card',
     contentType: 'statement',
+    accountType: 'card',
     signatures: [['posted date', 'reference number', 'address', 'amount']],
     outflowSign: 'negative',
   },
   {
     name: 'Capital One card',
     contentType: 'statement',
+    accountType: 'card',
     signatures: [['transaction date', 'posted date', 'card no', 'debit', 'credit']],
     hasUnknownDateOrder: true,
   },
@@ -82,12 +91,14 @@ const LAYOUTS: Layout[] = [
   {
     name: 'Discover',
     contentType: 'statement',
+    accountType: 'card',
     signatures: [['trans date', 'post date', 'amount', 'category']],
     outflowSign: 'positive',
   },
   {
     name: 'Apple Card',
     contentType: 'statement',
+    accountType: 'card',
     signatures: [['transaction date', 'clearing date', 'merchant', 'type', 'amount']],
     outflowSign: 'positive',
     headerOverrides: { description: ['description', 'merchant'] },

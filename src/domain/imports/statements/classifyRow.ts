@@ -17,6 +17,13 @@ const THIRD_PARTY_PATTERN = /\b(zelle|wire|venmo|cash app|paypal)\b/i;
 const PROCESSOR_PATTERN = /^(orig co name: ?)?square\b|\b(square inc|squareup|stripe|paypal)\b/i;
 const REFUND_PATTERN = /\b(refund|return|reversal)\b/i;
 
+/** True for a row that a credit card's statement never has. */
+export function isBankAccountRow({ description }: MoneyRow): boolean {
+  return /^(check #? ?\d|e?deposit\b)|\b(zelle|(mobile|atm|direct) deposit|(stripe|paypal) (des:)?transfer|authorized on)\b/i.test(
+    description,
+  );
+}
+
 export function isRefundRow({ type, description }: Pick<MoneyRow, 'type' | 'description'>): boolean {
   return REFUND_PATTERN.test(`${type} ${description}`);
 }

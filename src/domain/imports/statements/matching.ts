@@ -64,6 +64,7 @@ type PairingRule = {
  * instead of comparing pairs, so the time stays linear when thousands of rows have one amount.
  */
 function takePairs(rows: Set<StatementRow>, items: Set<Item>, { listKeys, acceptsPair }: PairingRule): Match[] {
+  if (rows.size === 0 || items.size === 0) return [];
   const getDayNumber = ({ date }: Entry): number => Date.parse(date) / MS_PER_DAY;
 
   const itemsByKeyAndDay = new Map<string, Map<number, Item[]>>();
@@ -100,29 +101,38 @@ function takePairs(rows: Set<StatementRow>, items: Set<Item>, { listKeys, accept
   return matches;
 }
 
-/**
- * Matches rows to items one to one within `MATCH_WINDOW_DAYS`. Equal amounts pair first, by closer name and then by
- * closer date. A restaurant charge that is left then pairs with a smaller receipt of a similar name, as a tip.
- */
-export function matchRows(allRows: StatementRow[], allItems: Item[]): { matches: Match[]; tips: Match[] } {
-  const rows = new Set(allRows);
-  const items = new Set(allItems);
-  const keysByMerchant = new Map<string, NameKeys>();
+/** Each method takes its matches out of `rows` and `items`, and pairs only within `MATCH_WINDOW_DAYS`. */
+type Matcher = {
+  /** Pairs equal amounts, by closer name and then by closer date. */
+  takeEqualAmounts(rows: Set<StatementRow>, items: Set<Item>, options?: { requiresSimilarName: boolean }): Match[];
+  /** Pairs a restaurant charge with a smaller receipt of a similar name. */
+  takeTips(rows: Set<StatementRow>, items: Set<Item>): Match[];
+};
 
+/** The matcher caches the keys of each name across its calls. */
+export function createMatcher(): Matcher {
+  const keysByMerchant = new Map<string, NameKeys>();
   function getNameKeys(merchant: string): NameKeys {
     const keys = keysByMerchant.get(merchant) ?? buildNameKeys(merchant);
     keysByMerchant.set(merchant, keys);
     return keys;
   }
-  const applyRule = (rule: PairingRule): Match[] => (rows.size && items.size ? takePairs(rows, items, rule) : []);
 
-  const matches = (['wholeName', 'leadingWords', 'anyWord', 'anyName'] as const).flatMap((level) =>
-    applyRule({ listKeys: ({ merchant }, cents) => getNameKeys(merchant)[level].map((key) => `${cents} ${key}`) }),
-  );
-  const tips = applyRule({
-    listKeys: ({ merchant }, cents) => (cents < 0 ? getNameKeys(merchant).anyWord : []),
-    acceptsPair: (row, item) =>
-      isWithinTipRange(item.amountCents, -row.amountCents) && (row.isRestaurant || isMealExpense(item)),
-  });
-  return { matches, tips };
+  return {
+    takeEqualAmounts(rows, items, options) {
+      const levels: (keyof NameKeys)[] = ['wholeName', 'leadingWords', 'anyWord'];
+      if (!options?.requiresSimilarName) levels.push('anyName');
+      return levels.flatMap((level) =>
+        takePairs(rows, items, {
+          listKeys: ({ merchant }, cents) => getNameKeys(merchant)[level].map((key) => `${cents} ${key}`),
+        }),
+      );
+    },
+    takeTips: (rows, items) =>
+      takePairs(rows, items, {
+        listKeys: ({ merchant }, cents) => (cents < 0 ? getNameKeys(merchant).anyWord : []),
+        acceptsPair: (row, item) =>
+          isWithinTipRange(item.amountCents, -row.amountCents) && (row.isRestaurant || isMealExpense(item)),
+      }),
+  };
 }

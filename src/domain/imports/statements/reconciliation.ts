@@ -2,12 +2,12 @@ import type { DateRange } from '../../dates/calendarDate';
 import type { Item } from '../../items/item';
 import { sumBy } from '../../money/arithmetic';
 import { widenDateRange } from '../dateRanges';
-import { type Match, matchRows } from './matching';
+import { findMatches } from './findMatches';
+import type { Match } from './matching';
 import type { Statement, StatementRow } from './statement';
 
 /** How long a charge usually takes to post. A CSV file gives the purchase date, and an OFX file the posting date. */
 const POSTING_DELAY_DAYS = 3;
-const TRANSFER_CATEGORY_IDS = ['transferOut', 'transferIn', 'ownerDraw', 'ownerContribution'];
 
 /** A live link whose item is live. */
 export type LinkedItem = { linkId: string; paymentLabelId: string; formatId: string; item: Item };
@@ -29,7 +29,7 @@ export type Reconciliation = {
 };
 
 type RecordedState = {
-  /** The items near the statement's dates that have its payment label or none. */
+  /** The visible items near the statement's dates. */
   nearbyItems: Item[];
   /** The links of the statement's rows and of `nearbyItems`. */
   linkedItems: LinkedItem[];
@@ -65,22 +65,7 @@ export function reconcileStatement(statement: Statement, state: RecordedState): 
   const openRows = statement.rows.filter(({ id }) => !itemsByLinkId.has(id) && !declinedRowIds.has(id));
   const unlinkedItems = nearbyItems.filter(({ id }) => !linkedItemIds.has(id));
   const candidates = [...unlinkedItems, ...listItemsOfOtherFormats(statement, linkedItems, linkedMatches)];
-  const { matches, tips } = matchRows(
-    openRows.filter(({ kind }) => kind !== 'transfer'),
-    candidates,
-  );
-
-  // A card payment must not claim a sale of the same amount, so it pairs only with an item that is a transfer too.
-  const claimedItems = new Set(matches.map(({ item }) => item));
-  const transferMatches = matchRows(
-    openRows.filter(({ kind }) => kind === 'transfer'),
-    candidates.filter(
-      (item) => TRANSFER_CATEGORY_IDS.includes(item.allocations[0].categoryId) && !claimedItems.has(item),
-    ),
-  ).matches;
-
-  const newMatchesByRow = new Map([...matches, ...transferMatches].map((match) => [match.row, match]));
-  const newMatches = openRows.flatMap((row) => newMatchesByRow.get(row) ?? []);
+  const { matches: newMatches, tips } = findMatches(openRows, candidates, statement.paymentLabelId);
   const proposedTips = tips.filter(({ item }) => !linkedItemIds.has(item.id));
   const allMatches = [...linkedMatches, ...newMatches, ...proposedTips];
   const matchedRows = new Set(allMatches.map(({ row }) => row));

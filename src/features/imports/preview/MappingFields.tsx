@@ -18,7 +18,7 @@ import type { Option } from '../../../ui/OptionSheet';
 import { OptionRow } from '../../../ui/fields/OptionRow';
 
 const CONTENT_TYPE_OPTIONS: Option<ContentType>[] = [
-  { value: 'statement', label: 'A card or bank statement', subtitle: 'Compare it with what you recorded' },
+  { value: 'statement', label: 'A statement', subtitle: 'Compare it with what you recorded' },
   { value: 'items', label: 'Expenses and income', subtitle: 'Add them all to your records' },
   { value: 'trips', label: 'A mileage log', subtitle: 'Add its trips to yours' },
 ];

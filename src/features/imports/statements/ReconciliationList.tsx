@@ -94,7 +94,11 @@ function EntryRow({ entry, actions }: { entry: Entry; actions: StatementActions 
     );
   }
   const { row, item } = entry.match;
-  const recordedText = joinCaption(getItemTitle(item), formatMonthDay(item.date), formatCents(item.amountCents));
+  const recordedText = joinCaption(
+    getItemTitle(item),
+    formatMonthDay(item.date),
+    item.amountCents !== Math.abs(row.amountCents) && formatCents(item.amountCents),
+  );
   return (
     <AmountRow
       title={joinCaption(row.merchant, formatMonthDay(row.date))}

@@ -55,11 +55,11 @@ export function useStatementActions(
 
   function recordRow(row: StatementRow): void {
     if (row.kind === 'payout') return onReview([row]);
-    const { id, kind, date, merchant, amountCents } = row;
+    const { id, kind, date, merchant, bankCategory, amountCents } = row;
     const { paymentLabelId, formatId } = statement;
     router.push({
       pathname: '/statement-row',
-      params: { id, kind, date, merchant, amountCents, paymentLabelId, formatId },
+      params: { id, kind, date, merchant, bankCategory, amountCents, paymentLabelId, formatId },
     });
   }
 

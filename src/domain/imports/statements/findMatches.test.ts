@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { countDaysBetween, createDate } from '../../dates/calendarDate';
-import { matchRows } from './matching';
+import { findMatches } from './findMatches';
 
+const matchRows = (rows, items) => findMatches(rows, items, 'card');
 const buildRow = (fields = {}) => ({
   date: '2026-03-10',
   merchant: 'Luna Grill',
@@ -11,6 +12,7 @@ const buildRow = (fields = {}) => ({
 });
 const buildItem = ({ categoryId = 'meals', ...fields } = {}) => ({
   kind: 'expense',
+  paymentLabelId: null,
   date: '2026-03-10',
   merchant: 'Luna Grill',
   amountCents: 5_000,
@@ -41,6 +43,31 @@ test('gives an item to the closer of two rows', () => {
   expect(matchRows([buildRow({ date: '2026-03-13' }), closerRow], [buildItem()]).matches).toMatchObject([
     { row: closerRow },
   ]);
+});
+
+test.each([
+  ['Luna Grill', 1],
+  ['Paper Mill', 0],
+])('an item of %s on another card gives %i matches', (merchant, expectedCount) => {
+  expect(matchRows([buildRow()], [buildItem({ merchant, paymentLabelId: 'debit-card' })]).matches).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('prefers the item of this card to that of another', () => {
+  const items = [
+    buildItem({ paymentLabelId: 'debit-card' }),
+    buildItem({ paymentLabelId: 'card', date: '2026-03-08' }),
+  ];
+
+  expect(matchRows([buildRow()], items).matches[0].item).toBe(items[1]);
+});
+
+test('matches a payout to income that was recorded gross beside its fee', () => {
+  const income = buildItem({ kind: 'income', categoryId: 'sales', amountCents: 10_000 });
+  const fee = buildItem({ categoryId: 'fees', amountCents: 300 });
+
+  expect(matchRows([buildRow({ kind: 'payout', amountCents: 9_700 })], [income, fee]).matches[0].item).toBe(income);
 });
 
 test('does not match a charge to a refund of the same amount', () => {

@@ -1,8 +1,8 @@
-import type { Category } from '../../categories/category';
-import type { CategoryCatalog } from '../../categories/categoryCatalog';
-import { createNameKey } from '../../merchants/merchantIndex';
+import type { Category } from '../categories/category';
+import type { CategoryCatalog } from '../categories/categoryCatalog';
+import { createNameKey } from '../merchants/merchantIndex';
 
-/** Words of other apps' category names, by our category. The first pattern that matches wins. */
+/** Words of other apps' and banks' category names, by our category. The first pattern that matches wins. */
 const CATEGORY_PATTERNS: [categoryId: string, pattern: RegExp][] = [
   ['transferIn', /transfer|card payment/],
   ['loanReceived', /loan/],
@@ -53,7 +53,7 @@ const CATEGORY_PATTERNS: [categoryId: string, pattern: RegExp][] = [
   ['otherExpenses', /^other|^misc/],
 ];
 
-/** Returns our category of `kind` for another app's `categoryName`: one of the same name, or else by keyword. */
+/** Returns our category of `kind` for a file's `categoryName`: one of the same name, or else by keyword. */
 export function suggestCategory(
   catalog: CategoryCatalog,
   kind: Category['kind'],
