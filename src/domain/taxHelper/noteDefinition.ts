@@ -6,7 +6,7 @@ import type { TaxLimits } from '../tax/limits';
 import { getLineNumber, type LineId } from '../tax/scheduleC';
 
 /** The tables that a note takes its figures from. */
-export type NoteContext = {
+type NoteContext = {
   /** The year whose rules the note states. */
   taxYear: number;
   /** The year of the question, the year being filed and the current year, for mileage rates and due dates. */

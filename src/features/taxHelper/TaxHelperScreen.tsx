@@ -94,6 +94,6 @@ export function TaxHelperScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  disclaimer: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
+  disclaimer: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
   suggestions: { flexGrow: 1, padding: SPACING.md },
 });
