@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,28 +17,31 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }): ReactNode {
   const colors = useColors();
 
-  function renderDeleteButton({ close }: SwipeableMethods): ReactNode {
+  function renderDeleteButton(progress: SharedValue<number>, { close }: SwipeableMethods): ReactNode {
     return (
-      <Touchable
-        aria-hidden
-        onPress={() => {
-          close();
-          onDelete();
-        }}
-        style={[styles.button, { backgroundColor: colors.danger }]}
-      >
-        <Icon name="trash" size={20} color="onAccent" />
-        <Text variant="caption" color="onAccent">
-          Delete
-        </Text>
-      </Touchable>
+      // An opaque button behind a closed row would show as a fringe on its rounded corners.
+      <Animated.View style={{ opacity: progress }}>
+        <Touchable
+          aria-hidden
+          onPress={() => {
+            close();
+            onDelete();
+          }}
+          style={[styles.button, { backgroundColor: colors.danger }]}
+        >
+          <Icon name="trash" size={20} color="onAccent" />
+          <Text variant="caption" color="onAccent">
+            Delete
+          </Text>
+        </Touchable>
+      </Animated.View>
     );
   }
 
   return (
     <Swipeable
       overshootRight={false}
-      renderRightActions={(_progress, _translation, methods) => renderDeleteButton(methods)}
+      renderRightActions={(progress, _translation, methods) => renderDeleteButton(progress, methods)}
     >
       <View
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -51,5 +55,5 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', gap: 2, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  button: { alignItems: 'center', flexGrow: 1, gap: 2, justifyContent: 'center', paddingHorizontal: SPACING.lg },
 });

@@ -14,7 +14,7 @@ import { describeUndrawable } from './describeUndrawable';
 import { canDrawAttachment, type EditorAttachmentProps, useEditorAttachmentsQuery, usePageImageQuery } from './queries';
 
 const WINDOW_HEIGHT_FRACTION = 0.28;
-const HEIGHT_WITH_KEYBOARD = 88;
+const COMPACT_HEIGHT = 96;
 const MIN_TILE_WIDTH = 120;
 
 type TileProps = { attachment: EditorAttachment; label: string; onPress(): void };
@@ -52,12 +52,16 @@ function UndrawableTile({ attachment, label, onPress }: TileProps): ReactNode {
 
 /** The attachments at the top of the item editor. It shrinks while the keyboard is open, and a tap opens the viewer. */
 export function ReceiptPreview(props: EditorAttachmentProps): ReactNode {
-  const attachments = (useEditorAttachmentsQuery(props).data ?? []).filter(({ type }) => type !== 'audio');
+  const query = useEditorAttachmentsQuery(props);
+  const attachments = (query.data ?? []).filter(({ type }) => type !== 'audio');
   const backgroundColor = useColors().surface;
-  const fullHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  if (attachments.length === 0) return null;
+  // The frame of an expected capture is reserved, so that the fields beneath it do not move once it has loaded.
+  const isCaptureLoading = query.isPending && props.captureIds.length > 0;
+  if (attachments.length === 0 && !isCaptureLoading) return null;
+  const isFullHeight = !isKeyboardVisible && (isCaptureLoading || attachments.some(canDrawAttachment));
 
   function openViewer(index: number): void {
     Keyboard.dismiss();
@@ -65,7 +69,15 @@ export function ReceiptPreview(props: EditorAttachmentProps): ReactNode {
   }
 
   return (
-    <View style={[styles.frame, { backgroundColor, height: isKeyboardVisible ? HEIGHT_WITH_KEYBOARD : fullHeight }]}>
+    <View
+      style={[
+        styles.frame,
+        {
+          backgroundColor,
+          height: isFullHeight ? height * WINDOW_HEIGHT_FRACTION : COMPACT_HEIGHT * (isKeyboardVisible ? 1 : fontScale),
+        },
+      ]}
+    >
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
         {attachments.map((attachment, index) => {
           const Tile = canDrawAttachment(attachment) ? ImageTile : UndrawableTile;

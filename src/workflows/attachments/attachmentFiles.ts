@@ -6,7 +6,7 @@ import type { Services } from '../../services/services';
 import { getStoredFileUri } from '../files/storedFiles';
 import { getStoredFileStatus } from '../sync/getStoredFileStatus';
 
-export type AttachmentPaths = Pick<Attachment, 'filePath' | 'thumbnailPath'>;
+type AttachmentPaths = Pick<Attachment, 'filePath' | 'thumbnailPath'>;
 
 export function buildFilePath(attachmentId: string, extension: string): string {
   return `${ATTACHMENTS_DIRECTORY}/${attachmentId}.${extension}`;
@@ -14,6 +14,10 @@ export function buildFilePath(attachmentId: string, extension: string): string {
 
 export function buildThumbnailPath(attachmentId: string): string {
   return `${ATTACHMENTS_DIRECTORY}/${attachmentId}-thumbnail.jpg`;
+}
+
+export function listAttachmentPaths({ filePath, thumbnailPath }: AttachmentPaths): string[] {
+  return thumbnailPath === null ? [filePath] : [filePath, thumbnailPath];
 }
 
 export async function measureFile(
@@ -25,8 +29,8 @@ export async function measureFile(
 
 /** Deletes files that no record references. A failure is only logged, so that it cannot replace the caller's result. */
 export async function discardAttachmentFiles(fileStorage: FileStorage, paths: AttachmentPaths): Promise<void> {
-  for (const path of [paths.filePath, paths.thumbnailPath]) {
-    if (path !== null) await fileStorage.deletePath(getStoredFileUri(fileStorage, path)).catch(console.warn);
+  for (const path of listAttachmentPaths(paths)) {
+    await fileStorage.deletePath(getStoredFileUri(fileStorage, path)).catch(console.warn);
   }
 }
 

@@ -19,6 +19,16 @@ async function abandonScan(services, label) {
   return pageUris;
 }
 
+/** The first two moves into the documents directory are the first page and its thumbnail. */
+function failThirdDurableMove({ fileStorage }) {
+  const { moveFile, documentsDirectoryUri } = fileStorage;
+  let moveCount = 0;
+  fileStorage.moveFile = async (sourceUri, destinationUri) => {
+    if (destinationUri.startsWith(documentsDirectoryUri) && ++moveCount === 3) throw new Error('EIO');
+    await moveFile(sourceUri, destinationUri);
+  };
+}
+
 async function listInboxPageCounts(services) {
   return (await loadInbox(services)).captures.map((capture) => capture.pageCount);
 }
@@ -75,16 +85,18 @@ test('a full disk is named as the cause of a failed scan', async () => {
 
 test('no row is committed unless every page is in durable storage', async () => {
   const services = createTestServices();
+  failThirdDurableMove(services);
 
-  await scanSample(simulateFullDisk(services, 2), 'Stack of three').catch(() => {});
+  await expect(scanSample(services, 'Two-page invoice')).rejects.toThrow('EIO');
 
   expect(await listLiveRecords(services.database, 'attachment')).toEqual([]);
 });
 
 test('a failed scan leaves no unreferenced file in the attachments directory', async () => {
   const services = createTestServices();
+  failThirdDurableMove(services);
 
-  await scanSample(simulateFullDisk(services, 2), 'Stack of three').catch(() => {});
+  await expect(scanSample(services, 'Two-page invoice')).rejects.toThrow('EIO');
 
   expect(await listStoredPaths(services)).toEqual([]);
 });

@@ -2,74 +2,81 @@ import { type WritableFields, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { ATTACHMENTS_DIRECTORY } from '../../domain/attachments/attachment';
 import { getFileName } from '../../domain/files/uris';
-import { buildFilePath, buildThumbnailPath, discardAttachmentFiles, measureFile } from '../attachments/attachmentFiles';
+import {
+  buildFilePath,
+  buildThumbnailPath,
+  discardAttachmentFiles,
+  listAttachmentPaths,
+  measureFile,
+} from '../attachments/attachmentFiles';
 import { getStoredFileUri, runInTemporaryDirectory } from '../files/storedFiles';
-import { type ConversionServices, type ConvertedFile, convertFile, type SourceFile } from './convertFile';
+import { type ConversionServices, convertFile, type SourceFile } from './convertFile';
 
 export type CaptureServices = WriteServices & ConversionServices;
 
-type PageFields = Omit<WritableFields<'attachment'>, 'captureId' | 'pageIndex'>;
+type StagedPage = Omit<WritableFields<'attachment'>, 'captureId' | 'pageIndex'>;
 
-/** Puts the files of `converted` in durable storage, and leaves `source` where it is. */
-async function writePageFiles(
-  { fileStorage, idGenerator }: CaptureServices,
-  source: SourceFile,
-  converted: ConvertedFile,
-): Promise<PageFields> {
+/** Writes the files of one attachment at their stored paths beneath `stagingUri`, and leaves `source` where it is. */
+async function stagePage(services: CaptureServices, source: SourceFile, stagingUri: string): Promise<StagedPage> {
+  const { fileStorage, idGenerator } = services;
+  const { type, problem, fileUri, extension, thumbnailUri } = await convertFile(services, source, stagingUri);
   const id = idGenerator.generateId();
-  const page: PageFields = {
+  const filePath = buildFilePath(id, extension);
+  const thumbnailPath = buildThumbnailPath(id);
+  const stagedFileUri = `${stagingUri}/${filePath}`;
+
+  if (fileUri === source.uri) await fileStorage.copyFile(fileUri, stagedFileUri);
+  else await fileStorage.moveFile(fileUri, stagedFileUri);
+  if (thumbnailUri !== null) await fileStorage.moveFile(thumbnailUri, `${stagingUri}/${thumbnailPath}`);
+
+  return {
     id,
     itemId: null,
-    type: converted.type,
+    type,
     fileName: source.origin === 'file' ? getFileName(source.uri) : null,
-    problem: converted.problem,
+    problem,
     durationMs: source.origin === 'recorder' ? source.durationMs : null,
-    filePath: buildFilePath(id, converted.extension),
-    thumbnailPath: converted.thumbnailUri === null ? null : buildThumbnailPath(id),
-    ...(await measureFile(fileStorage, converted.fileUri)),
+    filePath,
+    thumbnailPath: thumbnailUri === null ? null : thumbnailPath,
+    ...(await measureFile(fileStorage, stagedFileUri)),
     sourceSha256: await fileStorage.computeSha256(source.uri),
     recognizedText: null,
     proposal: null,
   };
-
-  try {
-    await fileStorage.createDirectory(getStoredFileUri(fileStorage, ATTACHMENTS_DIRECTORY));
-    const fileUri = getStoredFileUri(fileStorage, page.filePath);
-    if (converted.fileUri === source.uri) await fileStorage.copyFile(source.uri, fileUri);
-    else await fileStorage.moveFile(converted.fileUri, fileUri);
-    if (converted.thumbnailUri !== null) {
-      await fileStorage.moveFile(converted.thumbnailUri, getStoredFileUri(fileStorage, buildThumbnailPath(id)));
-    }
-    return page;
-  } catch (error) {
-    await discardAttachmentFiles(fileStorage, page);
-    throw error;
-  }
 }
 
-/**
- * Stores `sources` in the Inbox as the pages of one capture, all or none, and returns its `captureId`. The files are
- * durable before the rows are committed, and `sources` are deleted last.
- */
-export async function storeCapture(services: CaptureServices, sources: SourceFile[]): Promise<string> {
+/** Moves the staged files to durable storage, then commits their rows. Returns the new `captureId`. */
+async function commitPages(services: CaptureServices, pages: StagedPage[], stagingUri: string): Promise<string> {
   const { fileStorage, idGenerator } = services;
   const captureId = idGenerator.generateId();
-  const pages: PageFields[] = [];
   try {
-    for (const source of sources) {
-      await runInTemporaryDirectory(services, async (directoryUri) => {
-        pages.push(await writePageFiles(services, source, await convertFile(services, source, directoryUri)));
-      });
+    await fileStorage.createDirectory(getStoredFileUri(fileStorage, ATTACHMENTS_DIRECTORY));
+    for (const path of pages.flatMap(listAttachmentPaths)) {
+      await fileStorage.moveFile(`${stagingUri}/${path}`, getStoredFileUri(fileStorage, path));
     }
     await runWriteTransaction(services, async (transaction) => {
       for (const [pageIndex, page] of pages.entries()) {
         await writeRecord(transaction, 'attachment', { ...page, captureId, pageIndex });
       }
     });
+    return captureId;
   } catch (error) {
     for (const page of pages) await discardAttachmentFiles(fileStorage, page);
     throw error;
   }
-  for (const { uri } of sources) await fileStorage.deletePath(uri).catch(console.warn);
-  return captureId;
+}
+
+/**
+ * Stores `sources` in the Inbox as the pages of one capture, all or none, and returns its `captureId`. They are
+ * converted in the temporary directory, which the launch after a crash empties, and are deleted after the commit.
+ */
+export function storeCapture(services: CaptureServices, sources: SourceFile[]): Promise<string> {
+  return runInTemporaryDirectory(services, async (stagingUri) => {
+    await services.fileStorage.createDirectory(`${stagingUri}/${ATTACHMENTS_DIRECTORY}`);
+    const pages: StagedPage[] = [];
+    for (const source of sources) pages.push(await stagePage(services, source, stagingUri));
+    const captureId = await commitPages(services, pages, stagingUri);
+    for (const { uri } of sources) await services.fileStorage.deletePath(uri).catch(console.warn);
+    return captureId;
+  });
 }
