@@ -6,6 +6,7 @@ import { useServices } from '../shell/servicesContext';
 import { useDraftsQuery } from './queries';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useDraft } from './useDraft';
+import { useFollowStoredValues } from './useFollowStoredValues';
 
 type EditorOptions<Values, Output> = {
   schema: z.ZodType<Output, Values>;
@@ -43,6 +44,7 @@ export function useEditor<Values extends FieldValues, Output>(
     mode: 'onTouched',
     resolver: zodResolver(options.schema),
   });
+  useFollowStoredValues(form, options.recordId === undefined ? null : options.defaultValues);
   const businessIds = useWatch({
     control: form.control,
     compute: (values: Values) => options.getBusinessIds?.(values).filter(Boolean) ?? [],

@@ -3,9 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
+import { useBackupAttentionRows } from '../backup/useBackupAttentionRows';
 import { useDraftsQuery } from '../editors/queries';
 import { useUnassignedAttentionRows } from '../records/useUnassignedAttentionRows';
 import { useRecurringAttentionRows } from '../recurring/useRecurringAttentionRows';
+import { useSyncAttentionRows } from '../sync/useSyncAttentionRows';
 import { useTripAttentionRows } from '../trips/useTripAttentionRows';
 import type { AttentionRow } from './attentionRow';
 
@@ -25,9 +27,11 @@ export function AttentionSection(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = [
     ...useDraftAttentionRows(),
+    ...useSyncAttentionRows(),
     ...useTripAttentionRows(),
     ...useUnassignedAttentionRows(),
     ...useRecurringAttentionRows(),
+    ...useBackupAttentionRows(),
   ];
   if (rows.length === 0) return null;
 

@@ -15,6 +15,7 @@ import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { LedgerRow } from '../records/LedgerRow';
 import { ProfitCard } from '../reports/ProfitCard';
 import { QueryView } from '../shell/QueryView';
+import { SyncPausedBanner } from '../sync/SyncPausedBanner';
 import { RunningTripBanner } from '../trips/RunningTripBanner';
 import { AttentionSection } from './AttentionSection';
 import { HomeActions } from './HomeActions';
@@ -34,6 +35,7 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
         <InboxButton />
       </View>
       <RunningTripBanner />
+      <SyncPausedBanner />
       <OmittedBusinessesBanner scope={scope} />
       <QueryView query={useHomeSummaryQuery()}>
         {({ fiscalQuarter, report, recentEntries, yearToFile }) => (

@@ -7,12 +7,20 @@ import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { ExistingRecordsButtons } from '../backup/ExistingRecordsButtons';
+import { SyncPausedBanner } from '../sync/SyncPausedBanner';
 
 export function WelcomeScreen(): ReactNode {
   return (
     <Screen
-      footer={<Button variant="filled" label="Create your first business" onPress={() => router.push('/business')} />}
+      footer={
+        <>
+          <Button variant="filled" label="Create your first business" onPress={() => router.push('/business')} />
+          <ExistingRecordsButtons />
+        </>
+      }
     >
+      <SyncPausedBanner />
       <View style={styles.content}>
         <Text role="heading" variant="title">
           Your receipts and miles, ready for tax time

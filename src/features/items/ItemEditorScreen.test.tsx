@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { createTestContext, insertExpense, insertReceipt, insertRecord, insertRefund } from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
@@ -271,4 +271,19 @@ test('a refund is linked through a searchable picker that shows what is still re
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Rainier Camera, Oct 15 · Refund · Equipment, −$10.00' })).toBeVisible();
+});
+
+test('saving keeps a change that arrived in another field while the editor was open', async () => {
+  const { services, business } = await createTestContext();
+  const { id } = await insertExpense(services, { business, amountCents: 4_200 });
+  await renderApp(services, `/item?id=${id}`);
+  await fillField('Merchant', 'Typed here');
+  await act(() => insertExpense(services, { id, business, amountCents: 9_900 }));
+  await waitUntilSettled();
+
+  await pressButton('Save');
+
+  expect(await listLiveRecords(services.database, 'item')).toMatchObject([
+    { merchant: 'Typed here', amountCents: 9_900 },
+  ]);
 });

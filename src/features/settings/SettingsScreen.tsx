@@ -6,6 +6,7 @@ import { ListSection, SectionHeader } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { THEME_SETTING } from '../../workflows/settings/themeSetting';
+import { BackupAndSyncSection } from '../backup/BackupAndSyncSection';
 import { useSetting } from '../shell/useSetting';
 
 const THEME_OPTIONS = [
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
         <SectionHeader title="Theme" />
         <SegmentedControl label="Theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
       </View>
+      <BackupAndSyncSection />
       <ListSection title="Bookkeeping">
         <ListRow symbol="tag" title="Categories" hasChevron onPress={() => router.push('/categories')} />
         <ListRow

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { SHEET_GROUP } from '../../ui/Screen';
 import { useShowToast } from '../../ui/Toast';
 import { watchReminders } from '../../workflows/recurring/reconcileReminders';
+import { startSyncScheduler } from '../../workflows/sync/startSyncScheduler';
 import { watchRunningTrip } from '../../workflows/trips/reconcileTracking';
 import { useIncomingCaptures } from '../capture/useIncomingCaptures';
 import { useServices } from './servicesContext';
@@ -13,6 +14,7 @@ export function AppEffects(): ReactNode {
   useEffect(() => services.notifications.addTapListener((href) => router.push(href)), [services]);
   useEffect(() => watchReminders(services), [services]);
   useEffect(() => watchRunningTrip(services), [services]);
+  useEffect(() => startSyncScheduler(services), [services]);
   useIncomingCaptures();
   // An Undo that followed the owner into the next editor would seem to belong to that editor.
   const showToast = useShowToast();

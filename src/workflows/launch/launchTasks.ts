@@ -1,6 +1,6 @@
 import type { Services } from '../../services/services';
-import { loadBusinessScope } from '../businesses/businessScope';
 import { purgeExpiredRecords } from '../recentlyDeleted/purgeDeletedRecords';
+import { verifyInstallationId } from '../sync/verifyInstallationId';
 
 type TaskServices = Omit<Services, 'controls'>;
 type Task = (services: TaskServices) => Promise<unknown>;
@@ -9,10 +9,10 @@ const LAUNCH_TASKS: Task[] = [purgeExpiredRecords];
 
 /** The work that must finish before the first screen. The first query opens and migrates the database. */
 export async function initializeApp(
-  services: Pick<Services, 'database' | 'fileStorage' | 'unlockedBusinessIds'>,
+  services: Pick<Services, 'database' | 'fileStorage' | 'idGenerator' | 'installationMarker'>,
 ): Promise<void> {
   await services.fileStorage.deletePath(services.fileStorage.temporaryDirectoryUri).catch(console.warn);
-  await loadBusinessScope(services);
+  await verifyInstallationId(services);
 }
 
 // A failed task runs again next time, and must not stop the tasks after it.
