@@ -1,3 +1,5 @@
+import type { BusinessName } from '../businesses/business';
+import type { Quarter } from '../dates/periods';
 import { removeDiacritics } from '../text/normalization';
 
 const MAX_SEGMENT_LENGTH = 32;
@@ -18,4 +20,23 @@ export function reserveUniqueName(usedNames: Set<string>, name: string): string 
   for (let suffix = 2; usedNames.has(uniqueName.toLowerCase()); suffix++) uniqueName = `${name}-${suffix}`;
   usedNames.add(uniqueName.toLowerCase());
   return uniqueName;
+}
+
+/** "R1A2B3C4D". The letter keeps a spreadsheet from reading the hex digits as a number. */
+export function createReference(itemId: string): string {
+  return `R${itemId
+    .replace(/[^A-Za-z0-9]/g, '')
+    .slice(0, 8)
+    .toUpperCase()}`;
+}
+
+export function getReceiptDirectory(safeBusinessName: string, quarter: Quarter): string {
+  return `receipts/${safeBusinessName}/Q${quarter}`;
+}
+
+/** "Alder-Bakery-2026-tax-records", without an extension. It names the business only when there is one. */
+export function createExportName(businesses: BusinessName[], year: number): string {
+  const [business, ...otherBusinesses] = businesses;
+  const prefix = business && otherBusinesses.length === 0 ? `${createSafeName(business.name, 'Business')}-` : '';
+  return `${prefix}${year}-tax-records`;
 }

@@ -37,13 +37,14 @@ function getPostedItem({ itemId, allocationIndex, kind, merchant, date }: Alloca
   return { itemId, allocationIndex, kind, merchant, date };
 }
 
-function postSum(context: AllowanceContext, sum: AllocationSum): Posting {
+function postSum(catalog: CategoryCatalog, sum: AllocationSum): Posting {
+  const category = getCategory(catalog, sum.categoryId);
   return {
     date: sum.date,
-    category: getCategory(context.catalog, sum.categoryId),
+    category,
     amountCents: sum.amountCents,
     isRefund: false,
-    allowance: getSumAllowance(context, sum),
+    allowance: getSumAllowance(category, sum),
     item: null,
     vehicleYearKey: null,
   };
@@ -115,7 +116,7 @@ export function listPostings(business: Business, sources: PostingSources): Posti
     centsWithinGiftCap: mapCentsWithinGiftCap(gifts, business.fiscalStartMonth),
   };
   return [
-    ...sources.sums.filter(isOwn).map((sum) => postSum(context, sum)),
+    ...sources.sums.filter(isOwn).map((sum) => postSum(catalog, sum)),
     ...allocations
       .filter((allocation) => isOwn(allocation) || isCostOfDrivenVehicle(context, allocation))
       .map((allocation) => postAllocation(context, allocation)),

@@ -63,7 +63,7 @@ function listExclusionTotals(subtotals: Subtotal[]): ExclusionTotal[] {
     .filter(({ excludedCents }) => excludedCents !== 0);
 }
 
-function listMissingOdometers(journals: Journal[], range: DateRange): VehicleYearKey[] {
+export function listMissingOdometers(journals: Journal[], range: DateRange): VehicleYearKey[] {
   const keys = new Map<string, VehicleYearKey>();
   for (const { postings } of journals) {
     for (const { date, allowance, vehicleYearKey } of postings) {

@@ -3,6 +3,11 @@ import { idSchema, instantSchema, recordMetadataSchema, yearSchema } from '../re
 
 const businessYearMetadataSchema = recordMetadataSchema.extend({ businessId: idSchema, year: yearSchema });
 
+/** The id of a business's `business_year` and `export_record`, which two phones could both create. */
+export function getBusinessYearId(businessId: string, year: number): string {
+  return `${businessId}:${year}`;
+}
+
 /** The optional whole-year figures of a business. */
 export const businessYearSchema = businessYearMetadataSchema.extend({
   openingInventoryCents: z.int().nonnegative().nullable(),

@@ -1,10 +1,11 @@
 import { UNCATEGORIZED } from '../categories/bundledCategories';
 import { type Category, getDeductiblePercent } from '../categories/category';
 import { type CategoryCatalog, getCategory } from '../categories/categoryCatalog';
-import { getYear } from '../dates/calendarDate';
+import { type CalendarDate, getYear } from '../dates/calendarDate';
 import { getFiscalYear } from '../dates/periods';
 import { sumBy } from '../money/arithmetic';
 import { DEFAULT_VEHICLE } from '../vehicles/vehicle';
+import type { VehicleYearFields } from '../vehicles/vehicleYear';
 import type { AllocationSum, CappedAllocation, Purchase } from './allocations';
 import {
   createEquipmentExclusion,
@@ -36,6 +37,10 @@ export function isVehicleCost({ taxTreatment }: Category): boolean {
   return taxTreatment === 'vehicleRunningCost' || taxTreatment === 'vehicleOwnershipCost';
 }
 
+export function isCoveredByMileageRate({ taxTreatment }: Category, { method }: VehicleYearFields): boolean {
+  return taxTreatment === 'vehicleRunningCost' && method === 'standard';
+}
+
 export function getVehicleYearKey(purchase: Purchase): VehicleYearKey {
   return { vehicleId: purchase.vehicleId ?? DEFAULT_VEHICLE.id, year: getYear(purchase.date) };
 }
@@ -44,10 +49,11 @@ export function excludeAll(exclusion: Exclusion): Allowance {
   return { baseCents: 0, ratio: { numerator: 1, denominator: 1 }, exclusion };
 }
 
-function getCategoryAllowance(category: Category, baseCents: number, taxYear: number): Allowance {
+/** The law changes a percentage for amounts paid after a given day, so a fiscal year can have two. */
+function getCategoryAllowance(category: Category, baseCents: number, paymentDate: CalendarDate): Allowance {
   if (category.taxTreatment === 'nonBusiness') return excludeAll(EXCLUSIONS.nonBusiness);
   const isIncomeLine = category.taxTreatment === 'income' || category.taxTreatment === 'customerRefund';
-  const percent = isIncomeLine ? 100 : getDeductiblePercent(category, taxYear);
+  const percent = isIncomeLine ? 100 : getDeductiblePercent(category, getYear(paymentDate));
   if (percent === 0 || category.lineId === null) {
     return excludeAll(ZERO_PERCENT_EXCLUSIONS.get(category.id) ?? EXCLUSIONS.notDeductible);
   }
@@ -55,18 +61,18 @@ function getCategoryAllowance(category: Category, baseCents: number, taxYear: nu
   return { baseCents, ratio: { numerator: percent, denominator: 100 }, exclusion };
 }
 
-/** Sharing one asset with another business or with personal use does not make it cheaper. */
-function getEquipmentCostCents(catalog: CategoryCatalog, purchase: Purchase): number {
-  const assetParts = purchase.allocations.filter(({ categoryId }) =>
-    ['equipment', 'nonBusiness'].includes(getCategory(catalog, categoryId).taxTreatment),
+/** Splitting an asset with another business or with personal use does not lower its cost. */
+function getEquipmentCostCents(context: AllowanceContext, purchase: Purchase): number {
+  const assetParts = purchase.allocations.filter(
+    ({ businessId, categoryId }) =>
+      businessId !== context.businessId ||
+      ['equipment', 'nonBusiness'].includes(getCategory(context.catalog, categoryId).taxTreatment),
   );
   return sumBy(assetParts, (part) => part.amountCents);
 }
 
 function applyVehicleUse(allowance: Allowance, category: Category, { vehicleYear, share }: VehicleUse): Allowance {
-  if (category.taxTreatment === 'vehicleRunningCost' && vehicleYear.method === 'standard') {
-    return excludeAll(EXCLUSIONS.coveredByMileageRate);
-  }
+  if (isCoveredByMileageRate(category, vehicleYear)) return excludeAll(EXCLUSIONS.coveredByMileageRate);
   if (share === null) return excludeAll(EXCLUSIONS.odometerNeeded);
   const ratio = {
     numerator: allowance.ratio.numerator * share.numerator,
@@ -76,10 +82,9 @@ function applyVehicleUse(allowance: Allowance, category: Category, { vehicleYear
 }
 
 /** A running cost is summed only while every vehicle uses the standard method. */
-export function getSumAllowance({ catalog, fiscalStartMonth }: AllowanceContext, sum: AllocationSum): Allowance {
-  const category = getCategory(catalog, sum.categoryId);
+export function getSumAllowance(category: Category, sum: AllocationSum): Allowance {
   if (category.taxTreatment === 'vehicleRunningCost') return excludeAll(EXCLUSIONS.coveredByMileageRate);
-  return getCategoryAllowance(category, sum.amountCents, getFiscalYear(sum.date, fiscalStartMonth));
+  return getCategoryAllowance(category, sum.amountCents, sum.date);
 }
 
 /** A refund follows the rules of its purchase's year, so that it takes back only what the purchase deducted. */
@@ -87,7 +92,7 @@ export function getAllowance(context: AllowanceContext, allocation: CappedAlloca
   const { purchase } = allocation;
   const category = getCategory(context.catalog, allocation.categoryId);
   const taxYear = getFiscalYear(purchase.date, context.fiscalStartMonth);
-  const allowance = getCategoryAllowance(category, allocation.amountCents, taxYear);
+  const allowance = getCategoryAllowance(category, allocation.amountCents, purchase.date);
 
   if (isVehicleCost(category)) {
     const use = getVehicleUse(context.vehicleFacts, context.businessId, getVehicleYearKey(purchase));
@@ -95,7 +100,7 @@ export function getAllowance(context: AllowanceContext, allocation: CappedAlloca
   }
   if (category.taxTreatment === 'equipment') {
     const limits = getTaxLimits(taxYear);
-    const isCapitalized = getEquipmentCostCents(context.catalog, purchase) > limits.deMinimisCents;
+    const isCapitalized = getEquipmentCostCents(context, purchase) > limits.deMinimisCents;
     return isCapitalized ? excludeAll(createEquipmentExclusion(limits)) : allowance;
   }
   const centsWithinCap = context.centsWithinGiftCap.get(allocation);

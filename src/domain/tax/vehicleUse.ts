@@ -1,4 +1,5 @@
 import { sumBy } from '../money/arithmetic';
+import type { VehicleFields } from '../vehicles/vehicle';
 import { createVehicleYear, type VehicleYearFields } from '../vehicles/vehicleYear';
 
 /** `year` is a calendar year. */
@@ -23,12 +24,18 @@ export type VehicleUse = {
   share: Ratio | null;
 };
 
+export type NamedVehicleUse = VehicleUse & { vehicle: VehicleFields };
+
+/** A missing start reading is the end reading of the previous year. */
 export function getVehicleYear(
   vehicleYears: VehicleYearFields[],
   { vehicleId, year }: VehicleYearKey,
 ): VehicleYearFields {
-  const stored = vehicleYears.find((vehicleYear) => vehicleYear.year === year && vehicleYear.vehicleId === vehicleId);
-  return stored ?? createVehicleYear(vehicleId, year);
+  const findYear = (storedYear: number): VehicleYearFields | undefined =>
+    vehicleYears.find((stored) => stored.year === storedYear && stored.vehicleId === vehicleId);
+  const vehicleYear = findYear(year) ?? createVehicleYear(vehicleId, year);
+  if (vehicleYear.startOdometerMiles !== null) return vehicleYear;
+  return { ...vehicleYear, startOdometerMiles: findYear(year - 1)?.endOdometerMiles ?? null };
 }
 
 function getOdometerDistanceTenths({ startOdometerMiles, endOdometerMiles }: VehicleYearFields): number | null {

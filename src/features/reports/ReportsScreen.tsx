@@ -2,80 +2,90 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { formatDateRange } from '../../domain/dates/calendarDate';
-import { getFiscalYear, type Quarter, QUARTERS } from '../../domain/dates/periods';
-import { formatMiles } from '../../domain/mileage/miles';
-import { formatCents } from '../../domain/money/amounts';
-import type { CategoryTotal } from '../../domain/reports/report';
-import { ESTIMATE_DISCLAIMER } from '../../domain/tax/disclaimer';
-import { formatLine } from '../../domain/tax/scheduleC';
+import { type Period, type Quarter, QUARTERS } from '../../domain/dates/periods';
+import type { Report } from '../../domain/reports/report';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/Chip';
-import { ListRow } from '../../ui/ListRow';
+import { EmptyState } from '../../ui/EmptyState';
 import { ListSection } from '../../ui/ListSection';
 import { OptionChip } from '../../ui/OptionChip';
+import type { Option } from '../../ui/OptionSheet';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabTitle } from '../../ui/TabTitle';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
+import type { ReportOverview } from '../../workflows/reports/loadReportOverview';
 import { BusinessChip } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
 import { useYearOptions } from '../businesses/useYearOptions';
+import { ChecklistSummaryRow } from '../checklist/ChecklistSummaryRow';
+import { ExportStatusRows } from '../export/ExportStatusRows';
+import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { QueryView } from '../shell/QueryView';
-import { useServices } from '../shell/servicesContext';
 import { optionalYearParam, useRouteParams } from '../shell/useRouteParams';
+import { CategorySection } from './CategorySection';
+import { PreviousYearSection, QuarterSection } from './ComparisonSections';
+import {
+  AdjustmentSection,
+  DeductionSection,
+  ExclusionSection,
+  IncompleteBanners,
+  MileageSection,
+} from './EstimateSections';
+import { MonthlyChart } from './MonthlyChart';
 import { ProfitCard } from './ProfitCard';
-import { useReportQuery } from './queries';
+import { useDefaultReportYearQuery, useReportOverviewQuery } from './queries';
+import { openFigure } from './reportRoutes';
 
 const paramsSchema = z.object({ year: optionalYearParam });
 
-const PERIOD_OPTIONS = [{ label: 'Year', value: null }, ...QUARTERS.map((value) => ({ label: `Q${value}`, value }))];
+type Division = 'quarter' | 'estimatedTaxPeriod';
+
+const DIVISION_OPTIONS: Option<Division>[] = [
+  { value: 'quarter', label: 'Quarters', subtitle: 'Three months each' },
+  { value: 'estimatedTaxPeriod', label: 'Estimated-tax periods', subtitle: 'The IRS periods of 3, 2, 3 and 4 months' },
+];
+
+const ORDINALS: Record<Quarter, string> = { 1: '1st', 2: '2nd', 3: '3rd', 4: '4th' };
+
+function listPeriodOptions(division: Division): Option<Quarter | null>[] {
+  const parts = QUARTERS.map((value) => ({ label: division === 'quarter' ? `Q${value}` : ORDINALS[value], value }));
+  return [{ label: 'Year', value: null }, ...parts];
+}
 
 export function ReportsScreen(): ReactNode {
   return <ScopedTab>{(scope) => <Reports scope={scope} />}</ScopedTab>;
 }
 
-function CategorySection({
-  title,
-  totals,
-  taxYear,
-}: {
-  title: string;
-  totals: CategoryTotal[];
-  taxYear: number;
-}): ReactNode {
-  if (totals.length === 0) return null;
+function Reports({ scope }: { scope: BusinessScope }): ReactNode {
+  const defaultYearQuery = useDefaultReportYearQuery(scope);
+  const { year = defaultYearQuery.data } = useRouteParams(paramsSchema);
+  const sendButton = (
+    <Button
+      variant="filled"
+      label="Send to accountant"
+      symbol="square.and.arrow.up"
+      onPress={() => router.push({ pathname: '/export', params: { year } })}
+    />
+  );
   return (
-    <ListSection title={title}>
-      {totals.map(({ categoryId, category, netCents }) => (
-        <ListRow
-          key={categoryId}
-          symbol={category.symbol}
-          title={category.name}
-          subtitle={formatLine(category.lineId, taxYear)}
-          value={formatCents(netCents)}
-        />
-      ))}
-    </ListSection>
+    <Screen footer={sendButton}>
+      <TabTitle title="Reports" />
+      <QueryView query={{ data: year, error: defaultYearQuery.error, refetch: defaultYearQuery.refetch }}>
+        {(shownYear) => <YearReport scope={scope} year={shownYear} />}
+      </QueryView>
+    </Screen>
   );
 }
 
-function Reports({ scope }: { scope: BusinessScope }): ReactNode {
-  const { clock } = useServices();
-  const { year = getFiscalYear(clock.getToday(), scope.fiscalStartMonth) } = useRouteParams(paramsSchema);
-  const [quarter, setQuarter] = useState<Quarter | null>(null);
-  const query = useReportQuery({ businessIds: scope.businessIds, year, quarter });
+function YearReport({ scope, year }: { scope: BusinessScope; year: number }): ReactNode {
+  const [division, setDivision] = useState<Division>('quarter');
+  const [partNumber, setPartNumber] = useState<Quarter | null>(null);
+  const period: Period = partNumber === null ? { year } : { year, [division]: partNumber };
+  const query = useReportOverviewQuery({ businessIds: scope.businessIds, ...period });
   return (
-    <Screen
-      footer={
-        <Button
-          variant="filled"
-          label="Send to accountant"
-          symbol="square.and.arrow.up"
-          onPress={() => router.push({ pathname: '/export', params: { year } })}
-        />
-      }
-    >
-      <TabTitle title="Reports" />
+    <>
       <ChipRow>
         <OptionChip
           title="Year"
@@ -84,26 +94,58 @@ function Reports({ scope }: { scope: BusinessScope }): ReactNode {
           onChange={(value) => router.setParams({ year: value })}
         />
         <BusinessChip scope={scope} />
+        <OptionChip title="Periods" options={DIVISION_OPTIONS} value={division} onChange={setDivision} />
       </ChipRow>
-      <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={quarter} onChange={setQuarter} />
-      <QueryView query={query}>
-        {(report) => (
-          <>
-            <ProfitCard periodLabel={formatDateRange(report.range)} report={report} />
-            <ListSection footer={ESTIMATE_DISCLAIMER}>
-              <ListRow
-                title="Mileage"
-                subtitle={`${formatMiles(report.mileage.distanceTenths)} miles`}
-                value={formatCents(report.mileage.valueCents)}
-              />
-              <ListRow title="Estimated deduction" value={formatCents(report.estimatedDeductionCents)} />
-            </ListSection>
-            <CategorySection title="Income" totals={report.income} taxYear={report.taxYear} />
-            <CategorySection title="Expenses" totals={report.expenses} taxYear={report.taxYear} />
-            <CategorySection title="Left out of profit" totals={report.excluded} taxYear={report.taxYear} />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+      <SegmentedControl
+        label="Period"
+        options={listPeriodOptions(division)}
+        value={partNumber}
+        onChange={setPartNumber}
+      />
+      <OmittedBusinessesBanner scope={scope} />
+      <QueryView query={query}>{(overview) => <ReportSections scope={scope} overview={overview} />}</QueryView>
+    </>
+  );
+}
+
+function hasRecords({ income, expenses, excluded, mileage }: Report): boolean {
+  return income.length + expenses.length + excluded.length + mileage.distanceTenths > 0;
+}
+
+function ReportSections({ scope, overview }: { scope: BusinessScope; overview: ReportOverview }): ReactNode {
+  const { request, report } = overview;
+  const yearRequest = { businessIds: request.businessIds, year: request.year };
+  return (
+    <>
+      {overview.hasMixedFiscalYears && (
+        <Banner message="These businesses have different tax years, so this shows the calendar year. Choose one business to see its own." />
+      )}
+      <ProfitCard
+        periodLabel={formatDateRange(report.range)}
+        report={report}
+        onPressFigure={(figure) => openFigure(request, { figure })}
+      />
+      <IncompleteBanners report={report} />
+      <MonthlyChart overview={overview} />
+      {!hasRecords(report) && (
+        <EmptyState
+          symbol="chart.bar"
+          title="Nothing in this period"
+          message="Income, expenses and trips appear here as you add them."
+        />
+      )}
+      <ListSection>
+        <ChecklistSummaryRow request={yearRequest} />
+        <ExportStatusRows request={yearRequest} />
+      </ListSection>
+      <CategorySection section="income" overview={overview} />
+      <CategorySection section="expenses" overview={overview} />
+      <MileageSection overview={overview} />
+      {overview.yearBreakdown && <AdjustmentSection overview={overview} business={scope.selectedBusiness} />}
+      <DeductionSection overview={overview} />
+      <ExclusionSection overview={overview} />
+      <QuarterSection overview={overview} />
+      <PreviousYearSection overview={overview} />
+    </>
   );
 }

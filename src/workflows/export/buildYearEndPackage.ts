@@ -1,50 +1,106 @@
-import { QUARTERS } from '../../domain/dates/periods';
+import { renderHtml } from '../../domain/export/html/renderHtml';
+import {
+  type FileProblems,
+  listProblemFiles,
+  type PackageContent,
+  type ProblemFile,
+} from '../../domain/export/packageContent';
+import { renderCsv } from '../../domain/export/renderCsv';
+import { renderWorkbook } from '../../domain/export/renderWorkbook';
+import { buildLedgerTable, buildMileageTable } from '../../domain/export/spreadsheetTables';
 import type { FileStorage } from '../../services/fileStorage';
 import type { Services } from '../../services/services';
-import type { AccessServices } from '../businesses/businessAccess';
-import { getStoredFileUri, runInTemporaryDirectory } from '../files/storedFiles';
-import { type BusinessContent, loadPackageContent } from './loadPackageContent';
-import { renderHtml } from './renderHtml';
-import { renderMileageLog, renderWorkbook } from './renderSpreadsheets';
+import type { ChecklistServices } from '../checklist/loadChecklist';
+import { runInTemporaryDirectory } from '../files/storedFiles';
+import type { YearRequest } from '../reports/loadJournals';
+import { copyReceipts } from './copyReceipts';
+import { beginStep, type ExportOptions } from './exportProgress';
+import { loadPackageContent } from './loadPackageContent';
 
-type PackageServices = AccessServices & Pick<Services, 'fileStorage' | 'idGenerator' | 'pdfPrinter' | 'zipArchiver'>;
-type PackageRequest = { businessIds: string[]; year: number };
+export type PackageServices = ChecklistServices &
+  Pick<Services, 'fileStorage' | 'idGenerator' | 'pdfPrinter' | 'zipArchiver'>;
 
-async function copyReceipts(fileStorage: FileStorage, content: BusinessContent, stagingUri: string): Promise<void> {
-  for (const quarter of QUARTERS)
-    await fileStorage.createDirectory(`${stagingUri}/${content.receiptDirectory}/Q${quarter}`);
-  for (const { filePath, packagePath } of content.entries.flatMap((entry) => entry.receipts)) {
-    await fileStorage.copyFile(getStoredFileUri(fileStorage, filePath), `${stagingUri}/${packagePath}`);
+export type BuiltExport = { content: PackageContent; problemFiles: ProblemFile[] };
+
+async function writeDocuments(
+  { fileStorage, pdfPrinter }: PackageServices,
+  { content, problems }: { content: PackageContent; problems: FileProblems },
+  stagingUri: string,
+  options: ExportOptions,
+): Promise<void> {
+  await beginStep(options, 'Writing the spreadsheet', 0.5);
+  await fileStorage.writeFile(`${stagingUri}/ledger.xlsx`, await renderWorkbook(content, problems));
+  await fileStorage.writeFile(`${stagingUri}/ledger.csv`, renderCsv(buildLedgerTable(content.businesses, problems)));
+  await fileStorage.writeFile(`${stagingUri}/mileage-log.csv`, renderCsv(buildMileageTable(content.businesses)));
+
+  await beginStep(options, 'Writing the summary', 0.6);
+  const summaryHtml = renderHtml('summary', content, problems);
+  await fileStorage.writeFile(`${stagingUri}/index.html`, renderHtml('index', content, problems));
+  await fileStorage.writeFile(`${stagingUri}/summary.html`, summaryHtml);
+  await fileStorage.moveFile(await pdfPrinter.printToFile(summaryHtml), `${stagingUri}/summary.pdf`);
+}
+
+/** Writes the format of `sha256sum`: the hash, two spaces and the path. */
+async function writeChecksums(
+  fileStorage: FileStorage,
+  stagingUri: string,
+  receiptHashes: Map<string, string>,
+): Promise<void> {
+  const hashes = new Map(receiptHashes);
+  for (const { name, uri, isDirectory } of await fileStorage.listDirectory(stagingUri)) {
+    if (!isDirectory) hashes.set(name, await fileStorage.computeSha256(uri));
+  }
+  const lines = [...hashes.keys()].sort().map((path) => `${hashes.get(path)}  ${path}\n`);
+  await fileStorage.writeFile(`${stagingUri}/SHA256SUMS`, lines.join(''));
+}
+
+async function writeArchive(
+  { fileStorage, zipArchiver }: PackageServices,
+  stagingUri: string,
+  zipUri: string,
+  options: ExportOptions,
+): Promise<void> {
+  const label = 'Making the zip file';
+  await beginStep(options, label, 0.7);
+  try {
+    await zipArchiver.zipDirectory(stagingUri, zipUri, {
+      signal: options.signal,
+      onProgress: (fraction) => void options.onProgress?.({ label, fraction: 0.7 + 0.3 * fraction }),
+    });
+  } catch (error) {
+    await fileStorage.deletePath(zipUri);
+    throw error;
   }
 }
 
-/** Writes the package for the accountant to `zipUri`. */
+/** Writes the package for the accountant to `zipUri`. After a failure or a cancellation, no file of it remains. */
 export async function buildYearEndPackage(
   services: PackageServices,
-  { businessIds, year }: PackageRequest,
+  request: YearRequest,
   zipUri: string,
-): Promise<void> {
-  const { fileStorage, pdfPrinter, zipArchiver } = services;
-  const contents = await loadPackageContent(services, businessIds, year);
-  await runInTemporaryDirectory(services, async (stagingUri) => {
-    const summaryHtml = renderHtml('summary', year, contents);
-    await fileStorage.writeFile(`${stagingUri}/index.html`, renderHtml('index', year, contents));
-    await fileStorage.writeFile(`${stagingUri}/summary.html`, summaryHtml);
-    await fileStorage.moveFile(await pdfPrinter.printToFile(summaryHtml), `${stagingUri}/summary.pdf`);
-    await fileStorage.writeFile(`${stagingUri}/ledger.xlsx`, await renderWorkbook(contents));
-    await fileStorage.writeFile(`${stagingUri}/mileage-log.csv`, renderMileageLog(contents));
-    for (const content of contents) await copyReceipts(fileStorage, content, stagingUri);
-    await zipArchiver.zipDirectory(stagingUri, zipUri);
+  options: ExportOptions = {},
+): Promise<BuiltExport> {
+  await beginStep(options, 'Reading your records', 0);
+  const content = await loadPackageContent(services, request);
+  return runInTemporaryDirectory(services, async (stagingUri) => {
+    const { hashes, problems } = await copyReceipts(services, content, stagingUri, options);
+    await writeDocuments(services, { content, problems }, stagingUri, options);
+    await writeChecksums(services.fileStorage, stagingUri, hashes);
+    await writeArchive(services, stagingUri, zipUri, options);
+    return { content, problemFiles: listProblemFiles(content, problems) };
   });
 }
 
-export function shareYearEndPackage(
-  services: PackageServices & Pick<Services, 'shareSheet'>,
-  request: PackageRequest,
-): Promise<void> {
-  return runInTemporaryDirectory(services, async (directoryUri) => {
-    const zipUri = `${directoryUri}/Tax-records-${request.year}.zip`;
-    await buildYearEndPackage(services, request, zipUri);
-    await services.shareSheet.shareFile(zipUri);
-  });
+/** Writes only the workbook, without links to receipts, to `fileUri`. */
+export async function buildSpreadsheet(
+  services: PackageServices,
+  request: YearRequest,
+  fileUri: string,
+  options: ExportOptions,
+): Promise<BuiltExport> {
+  await beginStep(options, 'Reading your records', 0);
+  const content = await loadPackageContent(services, request);
+  await beginStep(options, 'Writing the spreadsheet', 0.4);
+  await services.fileStorage.writeFile(fileUri, await renderWorkbook(content, null));
+  return { content, problemFiles: [] };
 }

@@ -1,84 +1,91 @@
-import { listItemAttachments } from '../../database/attachmentRepository';
 import { loadCategoryCatalog } from '../../database/categoryRepository';
-import { loadRateTable } from '../../database/mileageRateRepository';
+import { listAllPaymentLabels } from '../../database/exportRepository';
 import { listSavedTrips } from '../../database/tripRepository';
-import type { Business } from '../../domain/businesses/business';
-import type { Category } from '../../domain/categories/category';
-import { getCategory } from '../../domain/categories/categoryCatalog';
-import type { DateRange } from '../../domain/dates/calendarDate';
-import { getFiscalQuarter } from '../../domain/dates/periods';
+import { getMonthsRange, getYearRange, listCalendarYears } from '../../domain/dates/periods';
+import { UserFacingError } from '../../domain/errors/userFacingError';
 import { createSafeName, reserveUniqueName } from '../../domain/export/fileNames';
-import type { LedgerEntry } from '../../domain/items/ledger';
-import { computeTripValueCents } from '../../domain/mileage/valuation';
-import { formatDecimalCents } from '../../domain/money/amounts';
-import type { Report } from '../../domain/reports/report';
-import type { Trip } from '../../domain/trips/trip';
-import type { AccessServices } from '../businesses/businessAccess';
-import { listItems } from '../items/listItems';
-import { loadRecord } from '../records/loadRecord';
-import { buildReport } from '../reports/buildReport';
-
-type PackageEntry = LedgerEntry & { category: Category; receipts: { filePath: string; packagePath: string }[] };
-
-export type BusinessContent = {
-  business: Business;
-  receiptDirectory: string;
-  report: Report;
-  entries: PackageEntry[];
-  trips: (Trip & { valueCents: number | null })[];
-};
-
-async function listAllEntries(services: AccessServices, businessId: string, range: DateRange): Promise<LedgerEntry[]> {
-  let page = await listItems(services, { businessId, range });
-  const entries = page.entries;
-  while (page.nextCursor) {
-    page = await listItems(services, { businessId, range }, page.nextCursor);
-    entries.push(...page.entries);
-  }
-  return entries.reverse();
-}
+import type { BusinessContent, PackageContent } from '../../domain/export/packageContent';
+import type { Journal } from '../../domain/reports/journal';
+import { buildMileageLog } from '../../domain/reports/journalMileage';
+import { computeReport } from '../../domain/reports/report';
+import { listReportRows } from '../../domain/reports/reportRows';
+import { assertBusinessesUnlocked, listHiddenBusinesses } from '../businesses/businessAccess';
+import { type ChecklistServices, listJournalChecklistRows } from '../checklist/loadChecklist';
+import { loadNames } from '../records/loadNames';
+import { loadFiscalYearJournals, type YearRequest } from '../reports/loadJournals';
+import { loadEvidence, type PackageLookups } from './loadEvidence';
+import { loadContractorTotals, loadEstimatedTaxPayments, loadVehicleSummaries } from './loadSchedules';
 
 async function loadBusinessContent(
-  services: AccessServices,
-  businessId: string,
-  year: number,
-  usedPaths: Set<string>,
+  services: ChecklistServices,
+  journal: Journal,
+  safeName: string,
+  lookups: PackageLookups,
 ): Promise<BusinessContent> {
-  const { database } = services;
-  const business = await loadRecord(services, 'business', businessId);
-  const report = await buildReport(services, { businessIds: [businessId], year });
-  const catalog = await loadCategoryCatalog(database);
-  const receiptDirectory = reserveUniqueName(usedPaths, `receipts/${createSafeName(business.name, 'Business')}`);
+  const { clock, database } = services;
+  const { business } = journal;
+  const { id: businessId, fiscalStartMonth } = business;
+  const range = getYearRange(journal.year, fiscalStartMonth);
+  const calendarYears = listCalendarYears(range);
+  const categories = [...(await loadCategoryCatalog(database)).values()];
+  const evidence = await loadEvidence(database, { businessId, range, safeName, fiscalStartMonth }, lookups);
 
-  const entries: PackageEntry[] = [];
-  for (const entry of await listAllEntries(services, businessId, report.range)) {
-    const { quarter } = getFiscalQuarter(entry.date, business.fiscalStartMonth);
-    const fileStem = [
-      entry.date,
-      createSafeName(entry.merchant, 'Receipt'),
-      formatDecimalCents(entry.amountCents),
-    ].join('_');
-    const receipts = (await listItemAttachments(database, entry.itemId)).map(({ filePath }) => ({
-      filePath,
-      packagePath: `${reserveUniqueName(usedPaths, `${receiptDirectory}/Q${quarter}/${fileStem}`)}.jpg`,
-    }));
-    entries.push({ ...entry, category: getCategory(catalog, entry.categoryId), receipts });
+  const calendarRange = getMonthsRange(journal.year, 1, 12 * calendarYears.length);
+  const savedTrips = (await listSavedTrips(database, [businessId], calendarRange)).reverse();
+  const mileageLog = buildMileageLog(journal, range, savedTrips);
+  const trips = mileageLog.trips.map((valuedTrip) => ({
+    vehicleName: lookups.names.get(valuedTrip.trip.vehicleId) ?? '',
+    entryDate: clock.getLocalDate(valuedTrip.trip.createdAt),
+    ...valuedTrip,
+  }));
+
+  const contractorYears = [];
+  for (const year of calendarYears) {
+    contractorYears.push({
+      year,
+      totals: await loadContractorTotals(database, { businessId, year }, categories, lookups),
+    });
   }
-
-  const rateTable = await loadRateTable(database);
-  const trips = (await listSavedTrips(database, [businessId], report.range))
-    .reverse()
-    .map((trip) => ({ ...trip, valueCents: computeTripValueCents(rateTable, trip) }));
-  return { business, receiptDirectory, report, entries, trips };
+  return {
+    business,
+    safeName,
+    report: computeReport([journal], journal.year, range),
+    ledger: listReportRows(journal, range).map((row) => ({
+      evidence: evidence.get(row.item?.itemId ?? '') ?? null,
+      ...row,
+    })),
+    evidence: [...evidence.values()],
+    mileageLog: { ...mileageLog, trips },
+    vehicles: await loadVehicleSummaries(database, journal, categories, savedTrips),
+    contractorYears,
+    estimatedTaxPayments: await loadEstimatedTaxPayments(database, journal),
+    checklist: await listJournalChecklistRows(services, journal),
+  };
 }
 
-export async function loadPackageContent(
-  services: AccessServices,
-  businessIds: string[],
-  year: number,
-): Promise<BusinessContent[]> {
-  const usedPaths = new Set<string>();
-  const contents: BusinessContent[] = [];
-  for (const businessId of businessIds) contents.push(await loadBusinessContent(services, businessId, year, usedPaths));
-  return contents;
+/** Reads everything in one transaction, so that a sync in between cannot make two files disagree. */
+export function loadPackageContent(
+  { clock, database: rootDatabase, unlockedBusinessIds }: ChecklistServices,
+  request: YearRequest,
+): Promise<PackageContent> {
+  return rootDatabase.transaction().execute(async (database) => {
+    const services = { clock, database, unlockedBusinessIds };
+    const preparedAt = clock.getNowMs();
+    const journals = await loadFiscalYearJournals(services, request, 'item');
+    await assertBusinessesUnlocked(database, unlockedBusinessIds, request.businessIds);
+    if (journals.length === 0) throw new UserFacingError('Choose at least one business.');
+
+    const lookups = {
+      names: await loadNames(database),
+      paymentLabels: new Map((await listAllPaymentLabels(database)).map((label) => [label.id, label])),
+      lockedBusinessIds: (await listHiddenBusinesses(database, unlockedBusinessIds)).map(({ id }) => id),
+    };
+    const usedNames = new Set<string>();
+    const businesses: BusinessContent[] = [];
+    for (const journal of journals) {
+      const safeName = reserveUniqueName(usedNames, createSafeName(journal.business.name, 'Business'));
+      businesses.push(await loadBusinessContent(services, journal, safeName, lookups));
+    }
+    return { year: request.year, preparedAt, preparedOn: clock.getLocalDate(preparedAt), businesses };
+  });
 }

@@ -4,6 +4,7 @@ import { formatMiles } from '../../domain/mileage/miles';
 import { formatCents } from '../../domain/money/amounts';
 import { sumBy } from '../../domain/money/arithmetic';
 import { type Figure, FIGURE_NAMES, getFigureCents } from '../../domain/reports/amounts';
+import { buildRecordHref } from '../../domain/reports/hrefs';
 import type { Journal } from '../../domain/reports/journal';
 import { buildMileageLog } from '../../domain/reports/journalMileage';
 import { listReportRows, type ReportRow, ROUNDING_DESCRIPTION } from '../../domain/reports/reportRows';
@@ -19,8 +20,8 @@ type FigureEntry = {
   title: string;
   caption: string;
   cents: number;
-  /** Null for a computed amount. */
-  record: { type: 'item' | 'trip'; id: string } | null;
+  /** Opens the record. Null for a computed amount. */
+  href: string | null;
 };
 
 export type FigureRow = FigureEntry & { key: string; businessId: string; businessName: string };
@@ -47,7 +48,7 @@ function describeRow(row: ReportRow, cents: number): FigureEntry {
       item && paidCents !== Math.abs(cents) && `Part of ${formatCents(paidCents)}`,
     ),
     cents,
-    record: item && { type: 'item', id: item.itemId },
+    href: item && buildRecordHref('item', item.itemId),
   };
 }
 
@@ -62,13 +63,13 @@ async function listTripEntries(
     title: getTripTitle(trip),
     caption: joinCaption(formatDate(trip.date), `${formatMiles(trip.distanceTenths)} miles`, missingValueReason),
     cents: valueCents ?? 0,
-    record: { type: 'trip', id: trip.id },
+    href: buildRecordHref('trip', trip.id),
   }));
   const rounding = {
     title: ROUNDING_DESCRIPTION,
     caption: 'The total is rounded once, not per trip',
     cents: roundingCents,
-    record: null,
+    href: null,
   };
   return roundingCents === 0 ? entries : [...entries, rounding];
 }

@@ -22,7 +22,8 @@ import { isVehicleCost } from '../../domain/tax/allowance';
 import { computeYearAdjustments } from '../../domain/tax/yearAdjustments';
 import { type AccessServices, isBusinessVisible } from '../businesses/businessAccess';
 
-export type ReportRequest = Period & { businessIds: string[] };
+export type YearRequest = { businessIds: string[]; year: number };
+export type ReportRequest = YearRequest & Period;
 
 /** How far SQL aggregates the items that need no rule of their own. The figures are the same for all three. */
 type Granularity = 'period' | 'month' | 'item';
@@ -59,13 +60,6 @@ async function listGiftsOutsideRange(
   return yearGifts.filter(({ date }) => !isInRange(date, range));
 }
 
-function spansTwoFiscalYears({ businesses, range }: Selection): boolean {
-  return businesses.some(
-    ({ fiscalStartMonth }) =>
-      getFiscalYear(range.startDate, fiscalStartMonth) !== getFiscalYear(range.endDate, fiscalStartMonth),
-  );
-}
-
 async function loadPostingSources(
   database: Database,
   allBusinesses: Business[],
@@ -88,7 +82,8 @@ async function loadPostingSources(
           businessIds,
           range,
           omittedCategoryIds: [...pooledCategoryIds, ...equipmentCategoryIds],
-          isMonthly: granularity === 'month' || spansTwoFiscalYears(selection),
+          // A deductible percentage can change on January 1.
+          isMonthly: granularity === 'month' || getYear(range.startDate) !== getYear(range.endDate),
         });
   const details = [
     ...(await listPooledDetails(database, pooledCategoryIds, range)),
@@ -149,4 +144,17 @@ export async function loadJournals(
     adjustments: computeYearAdjustments(business, request.year, allBusinesses, businessYears),
   }));
   return { journals, range, fiscalStartMonth };
+}
+
+/** Loads each business's own fiscal year, which is what its tax return covers. */
+export async function loadFiscalYearJournals(
+  services: AccessServices,
+  { businessIds, year }: YearRequest,
+  granularity: Granularity,
+): Promise<Journal[]> {
+  const journals: Journal[] = [];
+  for (const businessId of new Set(businessIds)) {
+    journals.push(...(await loadJournals(services, { businessIds: [businessId], year }, granularity)).journals);
+  }
+  return journals;
 }

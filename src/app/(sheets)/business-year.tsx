@@ -1,0 +1,1 @@
+export { BusinessYearScreen as default } from '../../features/reports/BusinessYearScreen';

@@ -1,0 +1,1 @@
+export { ExportChangesScreen as default } from '../features/export/ExportChangesScreen';

@@ -1,0 +1,108 @@
+import { formatDate } from '../../dates/calendarDate';
+import { formatMiles } from '../../mileage/miles';
+import { formatRate } from '../../mileage/rates';
+import { formatCents } from '../../money/amounts';
+import { multiplyByRatio } from '../../money/arithmetic';
+import { groupThousands } from '../../text/formatting';
+import type { BusinessContent, VehicleSummary } from '../packageContent';
+import { getSectionId } from './recordTables';
+import { buildTableViews, createMoneyCell, type TableView } from './tableView';
+
+const NOT_ENTERED = 'Not entered';
+const NEEDS_ODOMETER = 'Needs odometer';
+
+function formatAnswer(answer: boolean | null): string {
+  if (answer === null) return NOT_ENTERED;
+  return answer ? 'Yes' : 'No';
+}
+
+function formatReading(miles: number | null): string {
+  return miles === null ? NOT_ENTERED : groupThousands(miles);
+}
+
+function listVehicleFacts(summary: VehicleSummary): [lineNumber: string, label: string, value: string][] {
+  const { vehicle, vehicleYear, share, businessDistanceTenths, commutingDistanceTenths, odometerDistanceTenths } =
+    summary;
+  const { runningCostCents, standardValueCents } = summary;
+  const otherMiles =
+    odometerDistanceTenths === null
+      ? NEEDS_ODOMETER
+      : formatMiles(Math.max(odometerDistanceTenths - businessDistanceTenths - commutingDistanceTenths, 0));
+  const actualCosts = share && formatCents(multiplyByRatio(runningCostCents, share.numerator, share.denominator));
+  return [
+    ['43', 'Placed in service', vehicle.inServiceDate ? formatDate(vehicle.inServiceDate) : NOT_ENTERED],
+    ['44a', 'Business miles', formatMiles(businessDistanceTenths)],
+    ['44b', 'Commuting miles, as logged', formatMiles(commutingDistanceTenths)],
+    ['44c', 'Other miles', otherMiles],
+    ['45', 'Available for personal use off duty', formatAnswer(vehicleYear.isAvailableOffDuty)],
+    ['46', 'Another vehicle for personal use', formatAnswer(vehicleYear.hasOtherPersonalVehicle)],
+    ['47a', 'Evidence supports the deduction', formatAnswer(vehicleYear.hasEvidence)],
+    ['47b', 'The evidence is written', formatAnswer(vehicleYear.isEvidenceWritten)],
+    ['', 'Odometer at the start of the year', formatReading(vehicleYear.startOdometerMiles)],
+    ['', 'Odometer at the end of the year', formatReading(vehicleYear.endOdometerMiles)],
+    ['', 'Business use', share ? `${((100 * share.numerator) / share.denominator).toFixed(1)}%` : NEEDS_ODOMETER],
+    [
+      '',
+      'Business miles at the standard rate',
+      standardValueCents === null ? 'Rate needed' : formatCents(standardValueCents),
+    ],
+    [
+      '',
+      `Business share of the ${formatCents(runningCostCents)} of running costs paid by this business`,
+      actualCosts ?? NEEDS_ODOMETER,
+    ],
+  ];
+}
+
+export function buildVehicleTables(content: BusinessContent): TableView[] {
+  const { hasScheduleCLines } = content.report;
+  return content.vehicles.flatMap((summary, index) => {
+    const { method, year } = summary.vehicleYear;
+    return buildTableViews({
+      id: getSectionId(content, `vehicle-${index + 1}`),
+      title: `${hasScheduleCLines ? 'Part IV. ' : ''}${summary.vehicle.name}, ${year}`,
+      note:
+        method === 'standard'
+          ? 'The worksheet uses the standard mileage rate for this vehicle and calendar year.'
+          : 'The worksheet uses actual costs, without depreciation, for this vehicle and calendar year.',
+      columns: [
+        [hasScheduleCLines ? 'Line' : '', 'short'],
+        ['Question', 'main'],
+        ['Answer', 'number'],
+      ],
+      rows: listVehicleFacts(summary).map(([lineNumber, ...cells]) => ({
+        cells: [hasScheduleCLines ? lineNumber : '', ...cells],
+      })),
+    });
+  });
+}
+
+export function buildRatePeriodTables(content: BusinessContent): TableView[] {
+  const { ratePeriods, unratedDistanceTenths, actualMethodDistanceTenths, distanceTenths, valueCents } =
+    content.report.mileage;
+  const href = `#${getSectionId(content, 'mileage')}`;
+  const unvaluedDistances = [
+    { label: 'Rate needed', tenths: unratedDistanceTenths },
+    { label: 'In vehicles that deduct actual costs', tenths: actualMethodDistanceTenths },
+  ].filter(({ tenths }) => tenths > 0);
+  return buildTableViews({
+    id: getSectionId(content, 'miles'),
+    title: 'Business miles',
+    columns: [
+      ['Rate', 'main'],
+      ['Miles', 'number'],
+      ['Value', 'number'],
+    ],
+    rows: [
+      ...ratePeriods.map((period) => ({
+        cells: [
+          `${formatRate(period.rate.millsPerMile)} a mile from ${formatDate(period.rate.effectiveFrom)}`,
+          formatMiles(period.distanceTenths),
+          createMoneyCell(period.valueCents, href),
+        ],
+      })),
+      ...unvaluedDistances.map(({ label, tenths }) => ({ cells: [label, formatMiles(tenths)] })),
+    ],
+    totalCells: ['Total', formatMiles(distanceTenths), createMoneyCell(valueCents, href)],
+  });
+}
