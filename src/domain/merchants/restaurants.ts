@@ -39,7 +39,7 @@ export const RESTAURANTS: MerchantGroup[] = [
   // Coffee, bakeries and desserts
   { categoryId: 'meals', entries: [
     '7 Brew', '85C Bakery Cafe', "Andy's Frozen Custard", 'Au Bon Pain', 'Baskin-Robbins', "Ben & Jerry's",
-    'Biggby Coffee', 'Black Rock Coffee Bar', 'Blue Bottle Coffee', 'Bluestone Lane', "Bruegger's Bagels", "Bruster's",
+    'Biggby Coffee', 'Black Rock Coffee Bar', 'Blue Bottle|Blue Bottle Coffee', 'Bluestone Lane', "Bruegger's Bagels", "Bruster's",
     'Caribou Coffee', 'Carvel', 'Cinnabon', 'The Coffee Bean & Tea Leaf', 'Cold Stone Creamery', 'Crumbl',
     'Duck Donuts', "Dunkin'|Dunkin' Donuts", 'Dunn Brothers Coffee', 'Dutch Bros',
     'Einstein Bros|Einstein Bros. Bagels', 'Ghirardelli', 'Gong Cha', 'Great Harvest Bread', 'Gregorys Coffee',
