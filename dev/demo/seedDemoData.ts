@@ -15,6 +15,7 @@ import { DEMO_BUSINESSES, type DemoBusiness } from './demoBusinesses';
 import { seedCapture } from './seedCapture';
 import { seedRecords } from './seedRecords';
 import { seedRecurring } from './seedRecurring';
+import { seedReports } from './seedReports';
 import { seedTripDetails } from './seedTripDetails';
 
 type DemoServices = Omit<Services, 'controls'>;
@@ -94,5 +95,6 @@ export async function seedDemoData(services: DemoServices): Promise<void> {
   await seedTripDetails(services);
   await seedRecords(services);
   await seedRecurring(services);
+  await seedReports(services);
   await selectBusiness(services, 'demo-bakery');
 }

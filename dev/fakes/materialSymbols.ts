@@ -37,6 +37,7 @@ export const MATERIAL_SYMBOLS: Partial<Record<SymbolName, AndroidSymbol>> = {
   'chevron.left': 'chevron_left',
   'chevron.right': 'chevron_right',
   'chevron.up.chevron.down': 'unfold_more',
+  circle: 'radio_button_unchecked',
   clock: 'schedule',
   'clock.arrow.circlepath': 'history',
   creditcard: 'credit_card',

@@ -22,6 +22,8 @@ type ListRowProps = {
   hasChevron?: boolean;
   /** When set, the row is a checkbox. */
   isChecked?: boolean;
+  /** Shows an empty circle while unchecked, in a list where several rows can be checked. */
+  isMultiSelect?: boolean;
   onPress?(): void;
   onLongPress?(): void;
 };
@@ -59,6 +61,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         ) : null}
       </View>
       {isChecked && <Icon name="checkmark" size={18} />}
+      {props.isMultiSelect && isChecked === false && <Icon name="circle" size={18} color="outline" />}
       {props.hasChevron && <Icon name="chevron.right" size={14} color="outline" />}
     </>
   );

@@ -1,4 +1,5 @@
-import { router, Stack, useIsFocused, useNavigation } from 'expo-router';
+import { router, Stack, useIsFocused } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -25,8 +26,9 @@ export const SHEET_GROUP = '(sheets)';
 
 /** A screen that opens above a sheet is a sheet too, and iOS gives it no back button. */
 function useDefaultHeaderLeft(): ReactNode {
-  const navigation = useNavigation();
-  const [isAboveSheet] = useState(() => navigation.getState()?.routes.some(({ name }) => name.startsWith(SHEET_GROUP)));
+  const isSheetOpen = useNavigationState(({ routes }) => routes.some(({ name }) => name.startsWith(SHEET_GROUP)));
+  // Only the value at mount counts, because a sheet that opens later is above this screen.
+  const [isAboveSheet] = useState(isSheetOpen);
   return isAboveSheet && <Button variant="plain" label="Close" onPress={router.back} />;
 }
 

@@ -14,6 +14,7 @@ import { InboxButton } from '../inbox/InboxButton';
 import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { LedgerRow } from '../records/LedgerRow';
 import { ProfitCard } from '../reports/ProfitCard';
+import { openFigure } from '../reports/reportRoutes';
 import { QueryView } from '../shell/QueryView';
 import { SyncPausedBanner } from '../sync/SyncPausedBanner';
 import { RunningTripBanner } from '../trips/RunningTripBanner';
@@ -40,7 +41,11 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
       <QueryView query={useHomeSummaryQuery()}>
         {({ fiscalQuarter, report, recentEntries, yearToFile }) => (
           <>
-            <ProfitCard periodLabel={formatQuarter(fiscalQuarter, fiscalStartMonth)} report={report} />
+            <ProfitCard
+              periodLabel={formatQuarter(fiscalQuarter, fiscalStartMonth)}
+              report={report}
+              onPressFigure={(figure) => openFigure({ businessIds: scope.businessIds, ...fiscalQuarter }, { figure })}
+            />
             {yearToFile !== null && (
               <ListSection>
                 <ListRow
