@@ -7,6 +7,8 @@ import { formatRate } from '../mileage/rates';
 import { formatCents } from '../money/amounts';
 import { getLineName } from '../tax/scheduleC';
 import { formatCount, groupThousands, joinCaption } from '../text/formatting';
+import { TRIP_TYPE_NAMES } from '../trips/trip';
+import { METHOD_NAMES } from '../vehicles/vehicleYear';
 
 type Names = ReadonlyMap<string, string>;
 
@@ -68,7 +70,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   startLabel: { label: 'From' },
   endLabel: { label: 'To' },
   purpose: { label: 'Purpose' },
-  tripType: { label: 'Trip type', formatValue: capitalizeWord },
+  tripType: { label: 'Trip type', formatValue: (tripType: keyof typeof TRIP_TYPE_NAMES) => TRIP_TYPE_NAMES[tripType] },
   status: { label: 'Reviewed', formatValue: (status: string) => formatBoolean(status === 'saved') },
 
   frequency: { label: 'Repeats', formatValue: capitalizeWord },
@@ -101,7 +103,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   millsPerMile: { label: 'Rate per mile', formatValue: formatRate },
 
   inServiceDate: { label: 'First used for business', formatValue: formatDate },
-  method: { label: 'Deduction method', formatValue: capitalizeWord },
+  method: { label: 'Deduction method', formatValue: (method: keyof typeof METHOD_NAMES) => METHOD_NAMES[method] },
   startOdometerMiles: { label: 'Odometer at start of year', formatValue: groupThousands },
   endOdometerMiles: { label: 'Odometer at end of year', formatValue: groupThousands },
   isAvailableOffDuty: { label: 'Available for personal use', formatValue: formatBoolean },

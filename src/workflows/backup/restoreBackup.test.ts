@@ -177,3 +177,13 @@ test('a business that was unlocked for the summary is locked after the restore',
   expect(await findLiveRecord(emptyPhone.database, 'business', business.id)).not.toBeNull();
   expect(await listVisibleBusinessIds(emptyPhone)).toEqual([]);
 });
+
+test('backup and restore read no receipt into JavaScript', async () => {
+  const { services } = await createPhoneWithReceipt();
+  const readFile = jest.fn(services.fileStorage.readFile);
+  const observedServices = { ...services, fileStorage: { ...services.fileStorage, readFile } };
+
+  await restoreBackupBytes(observedServices, await createBackupBytes(observedServices));
+
+  expect(new Set(readFile.mock.calls.map(([uri]) => uri.split('.').at(-1)))).toEqual(new Set(['json']));
+});

@@ -1,0 +1,71 @@
+// Saves a backup of sample records in the current format as a test fixture. Never run it again for a format version that
+// has been released. Usage: npm run generate:backup-fixture
+import { copyFileSync, mkdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
+import { drawReceiptImage } from '../dev/fakes/receiptImage';
+import { createNodeHost } from '../dev/node/createNodeHost';
+import { ITEM_DEFAULTS, type ItemFields, type ItemKind } from '../src/domain/items/item';
+import { FORMAT_VERSION } from '../src/domain/sync/shardFormat';
+import { TRIP_DEFAULTS } from '../src/domain/trips/trip';
+import { saveBackup } from '../src/workflows/backup/saveBackup';
+import { purgeDeletedRecord } from '../src/workflows/recentlyDeleted/purgeDeletedRecords';
+import { deleteRecord } from '../src/workflows/records/deleteRecord';
+import { saveRecord } from '../src/workflows/records/saveRecord';
+import { runScript } from './runScript';
+import { buildBusiness, storeReceiptFile } from './syncSimulation/sampleRecords';
+
+const BUSINESS_ID = 'bakery';
+
+function buildItem(id: string, kind: ItemKind, categoryId: string, amountCents: number): ItemFields {
+  const allocation = { businessId: BUSINESS_ID, categoryId, eventId: null, amountCents };
+  return {
+    ...ITEM_DEFAULTS,
+    id,
+    kind,
+    merchant: 'Café Olé',
+    date: '2026-03-03',
+    amountCents,
+    allocations: [allocation],
+  };
+}
+
+async function saveReceipt(services: FakeServices, id: string, itemId: string | null): Promise<void> {
+  const fields = await storeReceiptFile(services.fileStorage, id, drawReceiptImage([id.toUpperCase()]));
+  await saveRecord(services, 'attachment', { ...fields, itemId });
+}
+
+/** src/workflows/backup/backupFixture.test.ts states the totals of these records. */
+async function saveSampleRecords(services: FakeServices): Promise<void> {
+  await saveRecord(services, 'business', buildBusiness(BUSINESS_ID));
+  await saveRecord(services, 'item', buildItem('sale', 'income', 'sales', 50_000));
+  await saveRecord(services, 'item', buildItem('meal', 'expense', 'meals', 10_000));
+  await saveRecord(services, 'item', { ...buildItem('refund', 'refund', 'meals', 4_000), linkedPurchaseId: 'meal' });
+  await saveRecord(services, 'trip', {
+    ...TRIP_DEFAULTS,
+    id: 'trip',
+    businessId: BUSINESS_ID,
+    date: '2026-03-03',
+    distanceTenths: 100,
+  });
+  await saveReceipt(services, 'meal-receipt', 'meal');
+  await saveReceipt(services, 'inbox-receipt', null);
+  for (const id of ['deleted', 'purged']) {
+    await saveRecord(services, 'item', buildItem(id, 'expense', 'supplies', 999));
+    await saveReceipt(services, `${id}-receipt`, id);
+    await deleteRecord(services, 'item', id);
+  }
+  await purgeDeletedRecord(services, 'item', 'purged');
+}
+
+runScript(async (scratchDirectory) => {
+  const services = createFakeServices(createNodeHost(scratchDirectory));
+  await saveSampleRecords(services);
+  const backup = await saveBackup(services);
+  mkdirSync('test/fixtures', { recursive: true });
+  copyFileSync(
+    fileURLToPath(`${backup?.directoryUri}/${backup?.fileName}`),
+    `test/fixtures/backup-v${FORMAT_VERSION}.zip`,
+  );
+  await services.database.destroy();
+});
