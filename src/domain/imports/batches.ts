@@ -1,7 +1,7 @@
 /** Receives the finished fraction of a task. It may yield to the event loop, and rejects to cancel the task. */
 export type ProgressListener = (fraction: number) => Promise<void>;
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 50;
 
 /** Maps `elements` in order, and awaits `onProgress` between batches. */
 export async function mapInBatches<Element, Result>(

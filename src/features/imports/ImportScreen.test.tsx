@@ -64,17 +64,34 @@ test('reconciles a month, records the missing rows, and imports the file again w
   expect(onDatabaseChange).not.toHaveBeenCalled();
 });
 
-test('records one row of a shared statement in the item editor', async () => {
-  const { services } = await createContext();
-  await openSharedFile(services, MARCH_LINES.slice(0, 2));
+/** Records, in the item editor, the charge of the sample receipt from Harbor Hardware. */
+async function recordSampleCharge(services) {
+  await openSharedFile(services, buildChaseCardLines([['10/13/2026', 'HARBOR HARDWARE 0012', '-42.00']]));
   await pressButton('Find matches');
   await pressButton(/^Harbor Hardware/);
   await pressButton('Record it');
   await pressButton('Save');
+  return (await listItems(services))[0];
+}
 
-  expect(await listLiveRecords(services.database, 'statement_link')).toMatchObject([
-    { itemId: (await listItems(services))[0].id },
-  ]);
+test('shows a row that was recorded by itself as reconciled', async () => {
+  const { services } = await createContext();
+  const item = await recordSampleCharge(services);
+  await navigateTo(`/item?id=${item.id}`);
+
+  expect(screen.getByText('On the statement of Main •••• 4242')).toBeVisible();
+});
+
+test('offers a receipt that is scanned later to the item from the statement', async () => {
+  const { services } = await createContext();
+  const item = await recordSampleCharge(services);
+  await navigateTo('/');
+  await pressButton('Scan');
+  await pressButton('Harbor Hardware');
+  await pressButton('Save');
+  await pressButton('Add receipt to existing');
+
+  expect(await listLiveRecords(services.database, 'attachment')).toMatchObject([{ itemId: item.id }]);
 });
 
 test('records a payout only once its fee is entered', async () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { useDiscardGuard } from '../editors/useDiscardGuard';
@@ -46,7 +47,13 @@ export function StepScreen({
       footer={task?.progressCard ?? (buttons.length > 0 && buttons)}
       isScrollable={false}
     >
-      {children}
+      <View style={[styles.content, task?.isRunning && styles.disabledContent]}>{children}</View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // A choice made while the task runs would be displayed but not saved.
+  disabledContent: { pointerEvents: 'none' },
+});

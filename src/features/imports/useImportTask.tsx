@@ -10,7 +10,7 @@ class TaskCancelledError extends Error {}
 export type ImportTask = {
   runTask(operation: (onProgress: ProgressListener) => Promise<void>): void;
   isRunning: boolean;
-  /** Shows progress and Cancel once the task has reported any. A small file reports none. */
+  /** Shows progress and Cancel once the task has run for `PROGRESS_INTERVAL_MS`. */
   progressCard: ReactNode;
 };
 
@@ -24,7 +24,7 @@ export function useImportTask(progressLabel: string, errorTitle: string): Import
     controller.current?.abort();
     controller.current = new AbortController();
     const { signal } = controller.current;
-    let lastReportMs = -Infinity;
+    let lastReportMs = performance.now();
     try {
       await operation(async (finishedFraction) => {
         if (performance.now() - lastReportMs >= PROGRESS_INTERVAL_MS) {

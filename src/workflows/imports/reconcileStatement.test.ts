@@ -109,6 +109,13 @@ describe('comparing', () => {
     expect((await loadReconciliation(services, statement, [statement.rows[0].id])).missingRows).toHaveLength(1);
   });
 
+  test('offers a tip for an uncategorized receipt when the description shows a restaurant', async () => {
+    await insertExpense(services, { business, merchant: 'Juniper', categoryId: 'uncategorized', amountCents: 4_400 });
+    const statement = await openCharges(['03/04/2026', 'TST* JUNIPER SEATTLE WA', '-52.80']);
+
+    expect((await loadReconciliation(services, statement)).proposedTips).toHaveLength(1);
+  });
+
   test('remembers a personal merchant for later statements', async () => {
     const statement = await openCharges(COFFEE_CHARGE);
     await setMerchantPersonal(services, statement, { row: statement.rows[0], isPersonal: true });

@@ -58,6 +58,12 @@ export function isAmbiguousDateCell(cell: string): boolean {
   return monthFirstDate !== null && dayFirstDate !== null && monthFirstDate !== dayFirstDate;
 }
 
+/** True for March 4, May 4 and June 4, which is how the days of one month look when they are read in the wrong order. */
+function isOneDayOfSeveralMonths(dateTexts: string[], dateOrder: DateOrder): boolean {
+  const dates = new Set(dateTexts.map((text) => parseDateCell(text, dateOrder)));
+  return dates.size >= 3 && new Set([...dates].map((date) => date?.slice(-2))).size === 1;
+}
+
 /**
  * Returns the order of day and month in `cells`, or null when the owner has to say. `expectedOrder` is that of the
  * layout or of the remembered mapping, and holds unless the dates contradict it.
@@ -80,5 +86,6 @@ export function detectDateOrder(cells: string[], expectedOrder: DateOrder | null
     const proofCount = allTexts.filter((text) => proofTexts.has(text)).length;
     return expectedOrder === 'dayFirst' || proofCount >= (hasAmbiguousDate ? 2 : 1) ? 'dayFirst' : null;
   }
-  return expectedOrder ?? (hasAmbiguousDate ? null : 'monthFirst');
+  if (!hasAmbiguousDate) return expectedOrder ?? 'monthFirst';
+  return expectedOrder && !isOneDayOfSeveralMonths(dateTexts, expectedOrder) ? expectedOrder : null;
 }

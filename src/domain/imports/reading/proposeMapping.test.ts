@@ -16,6 +16,10 @@ describe('the order of day and month', () => {
     ['dates that prove both orders', buildDatedLines('03/14/2026', '14/03/2026', '05/06/2026')],
     ['a single day-first date among ambiguous ones', buildDatedLines('13/04/2026', '05/06/2026')],
     ['dates that may have a two-digit year first', buildDatedLines('26/03/04', '26/03/05')],
+    [
+      'a known layout whose dates are one month when read day first',
+      buildChaseCardLines(['01/04/2026', '02/04/2026', '09/04/2026'].map((date) => [date, 'CAFE', '-5.00'])),
+    ],
     ['a known layout with dotted dates', buildChaseCardLines([['04.03.2026', 'CAFE', '-5.00']])],
     [
       'an ISO layout that was saved with slashes',

@@ -6,7 +6,7 @@ test.each([
   ['TST* LUNA GRILL ROOM SAN DIEGO CA', 'Luna Grill Room'],
   ["SQ *MARGE'S BBQ", "Marge's BBQ"],
   ['AMZN Mktp US*2K4LM89Q0', 'Amazon'],
-  ['COSTCO WHSE #0481', 'Costco'],
+  ['COSTCO WHSE #0481', 'Costco Wholesale'],
   ['7-ELEVEN 33012', '7-Eleven'],
   ['1-800-FLOWERS.COM', '1-800-Flowers'],
   ['PAYPAL *FERNWORKS 4029357733', 'Fernworks'],

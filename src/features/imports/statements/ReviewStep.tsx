@@ -80,7 +80,7 @@ export function ReviewStep({ statement, rows, onClose }: ReviewStepProps): React
         />
       </ListSection>
       <SectionHeader
-        title="Keep what’s business"
+        title="To record"
         detail={
           <Button
             variant="plain"
