@@ -50,8 +50,8 @@ export type VehicleSummary = NamedVehicleUse & {
   commutingDistanceTenths: number;
   /** The calendar year's business miles at the standard rate, whatever the method. Null while a rate is missing. */
   standardValueCents: number | null;
-  /** The running costs that this business recorded in the calendar year, net of refunds. */
-  runningCostCents: number;
+  /** The vehicle's running costs in the calendar year, net of refunds. Null when a locked business paid any. */
+  runningCostCents: number | null;
 };
 
 export type Payment = { date: CalendarDate; payee: string; amountCents: number };

@@ -19,7 +19,8 @@ import {
   type SpreadsheetTable,
 } from './spreadsheetTables';
 
-const MONEY_FORMAT = '$#,##0.00';
+/** A negative amount is in parentheses and zero is a dash, as accountants write them. */
+const MONEY_FORMAT = '"$"#,##0.00_)_);("$"#,##0.00)_);"-"_)_)';
 const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#EAE8E2' } as const;
 const LINK_STYLE = { textColor: '#2450C8', textDecoration: { underline: true } } as const;
 
@@ -29,20 +30,22 @@ function createCell(value: CellValue, type: ColumnType | undefined): Cell {
   if (typeof value === 'object')
     return { formula: `HYPERLINK("${value.packagePath}","Open")`, value: 'Open', ...LINK_STYLE };
   // The library converts a Date in UTC.
-  if (type === 'date') return new Date(`${value}T00:00:00Z`);
+  if (type === 'date') return { value: new Date(`${value}T00:00:00Z`), format: 'mm/dd/yyyy', align: 'left' };
   if (typeof value === 'string') return value;
   if (type === 'money') return { value: value / 100, format: MONEY_FORMAT };
   return type === 'miles' ? { value: value / 10, format: '#,##0.0' } : { value: value / 1_000, format: '$0.000' };
 }
 
 function createTableSheet(sheet: string, { columns, rows }: SpreadsheetTable): Sheet<FileContent> {
-  const headerRow: Row = columns.map(({ header }) => ({ value: header, ...HEADER_STYLE }));
+  // The indent keeps a right-aligned header clear of its filter button.
+  const headerRow: Row = columns.map(({ header, type }) =>
+    type === 'text' || type === 'date' ? { value: header, ...HEADER_STYLE } : { value: header, align: 'right', indent: 2, ...HEADER_STYLE },
+  );
   return {
     sheet,
     data: [headerRow, ...rows.map((row) => row.map((value, index) => createCell(value, columns[index]?.type)))],
     columns: columns.map(({ width }) => ({ width })),
     autoFilter: { from: { row: 1, column: 1 }, to: { row: rows.length + 1, column: columns.length } },
-    dateFormat: 'mm/dd/yyyy',
     orientation: 'landscape',
     stickyRowsCount: 1,
   };
@@ -66,7 +69,7 @@ function createWorksheetRow({ type, lineNumber, label, amounts, cents }: Workshe
 
 function createSummaryRows(content: BusinessContent): Row[] {
   return [
-    [{ value: content.business.name, fontWeight: 'bold', fontSize: 15 }],
+    [{ value: content.business.name, fontWeight: 'bold', fontSize: 15, height: 30 }],
     ...[...describeBusiness(content), ...listNotices(content)].map((text) => [text]),
     ...buildWorksheet(content.report).flatMap(({ title, rows }): Row[] => [
       [],
@@ -80,7 +83,7 @@ function createSummaryRows(content: BusinessContent): Row[] {
 function createSummarySheet({ businesses, preparedOn }: PackageContent): Sheet<FileContent> {
   const headerRow: Row = [
     ...['Line', 'Description'].map((value) => ({ value, ...HEADER_STYLE })),
-    ...AMOUNT_HEADERS.map((value) => ({ value, align: 'right' as const, ...HEADER_STYLE })),
+    ...AMOUNT_HEADERS.map((value) => ({ value, align: 'right' as const, indent: 1, ...HEADER_STYLE })),
   ];
   return {
     sheet: 'Summary',

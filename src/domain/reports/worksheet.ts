@@ -18,7 +18,8 @@ export type WorksheetRow = {
   groupKey: string | null;
 };
 
-export type WorksheetPart = { title: string; rows: WorksheetRow[] };
+/** A supplement follows the net profit and is no step toward it. */
+export type WorksheetPart = { title: string; rows: WorksheetRow[]; isSupplement?: boolean };
 
 /** The form prints these as positive numbers and subtracts them. */
 const SUBTRACTED_LINE_NUMBERS = ['2', '41'];
@@ -128,7 +129,7 @@ function buildScheduleCParts(report: Report): WorksheetPart[] {
       ],
     },
     {
-      title: 'Part III. Cost of goods sold',
+      title: 'Part III. Cost of goods sold', isSupplement: true,
       rows: appendTotal(
         [
           ...appendTotal(listRows(35, 39), createTotalRow('40', 'Goods available', sumLines(35, 39))),
@@ -138,14 +139,14 @@ function buildScheduleCParts(report: Report): WorksheetPart[] {
       ),
     },
     {
-      title: 'Part V. Other expenses',
+      title: 'Part V. Other expenses', isSupplement: true,
       rows: appendTotal(
         listCategoryRows(report, otherExpenses, 'detail'),
         createTotalRow('48', 'Total other expenses', sumAmounts(otherExpenses).deductibleCents),
       ),
     },
     {
-      title: 'Not on Schedule C',
+      title: 'Not on Schedule C', isSupplement: true,
       rows: listCategoryRows(
         report,
         totals.filter(({ category }) => category.lineId === null),
@@ -180,7 +181,7 @@ function buildCategoryParts(report: Report): WorksheetPart[] {
         createTotalRow('', 'Net profit or loss', incomeCents - estimatedDeductionCents),
       ],
     },
-    { title: 'Not income or expense', rows: listCategoryRows(report, report.excluded) },
+    { title: 'Not income or expense', isSupplement: true, rows: listCategoryRows(report, report.excluded) },
   ];
 }
 

@@ -56,7 +56,7 @@ async function loadBusinessContent(
     })),
     evidence: [...evidence.values()],
     mileageLog: { ...mileageLog, trips },
-    vehicles: await loadVehicleSummaries(database, journal, categories, savedTrips),
+    vehicles: await loadVehicleSummaries(database, journal, categories, savedTrips, lookups.lockedBusinessIds),
     contractorYears,
     estimatedTaxPayments: await loadEstimatedTaxPayments(database, journal),
     checklist: await listJournalChecklistRows(services, journal),

@@ -3,7 +3,7 @@ import { listBusinessItems } from '../../database/exportRepository';
 import { listPooledDetails } from '../../database/reportRepository';
 import type { Database } from '../../database/schema';
 import type { Category } from '../../domain/categories/category';
-import { getYear } from '../../domain/dates/calendarDate';
+import { type DateRange, getYear } from '../../domain/dates/calendarDate';
 import { getMonthsRange, getYearRange, isInRange } from '../../domain/dates/periods';
 import type { Payment, VehicleSummary } from '../../domain/export/packageContent';
 import { computeMileageTotal } from '../../domain/mileage/valuation';
@@ -17,17 +17,18 @@ import type { Trip } from '../../domain/trips/trip';
 import { listVehicleUses } from '../reports/listVehicleUses';
 import type { PackageLookups } from './loadEvidence';
 
-/** Lists the payments in `scope`, oldest first, and the refunds of those payments with a negative `amountCents`. */
-async function listSignedPayments(
-  database: Database,
-  { businessId, range }: BusinessRange,
-  categoryIds: string[],
-): Promise<CappedAllocation[]> {
+/** Lists the payments of every business in `range`, oldest first, and their refunds with a negative `amountCents`. */
+async function listPooledPayments(database: Database, range: DateRange, categoryIds: string[]): Promise<CappedAllocation[]> {
   return (await listPooledDetails(database, categoryIds, range))
-    .flatMap((detail) => (detail.businessId === businessId ? (capRefund(detail) ?? []) : []))
+    .flatMap((detail) => capRefund(detail) ?? [])
     .filter(({ purchase, categoryId }) => isInRange(purchase.date, range) && categoryIds.includes(categoryId))
     .map((payment) => (payment.kind === 'refund' ? { ...payment, amountCents: -payment.amountCents } : payment))
     .sort((first, second) => compareText(first.date, second.date));
+}
+
+async function listBusinessPayments(database: Database, scope: BusinessRange, categoryIds: string[]): Promise<CappedAllocation[]> {
+  const payments = await listPooledPayments(database, scope.range, categoryIds);
+  return payments.filter(({ businessId }) => businessId === scope.businessId);
 }
 
 export async function loadContractorTotals(
@@ -41,7 +42,7 @@ export async function loadContractorTotals(
     .filter(({ lineId }) => lineId && CONTRACTOR_LINE_IDS.includes(lineId))
     .map(({ id }) => id);
   const items = new Map((await listBusinessItems(database, scope, categoryIds)).map((item) => [item.id, item]));
-  const payments = (await listSignedPayments(database, scope, categoryIds)).map(({ purchase, amountCents }) => {
+  const payments = (await listBusinessPayments(database, scope, categoryIds)).map(({ purchase, amountCents }) => {
     const { merchant = '', paymentLabelId } = items.get(purchase.id) ?? {};
     const [contactId = '', ...otherContactIds] = purchase.contactIds;
     return {
@@ -57,7 +58,7 @@ export async function loadContractorTotals(
 /** The last payment for a year is due in the first month of the next, so the range is the year shifted by a month. */
 export async function loadEstimatedTaxPayments(database: Database, { business, year }: Journal): Promise<Payment[]> {
   const range = getMonthsRange(year, business.fiscalStartMonth + 1, 12);
-  const payments = await listSignedPayments(database, { businessId: business.id, range }, ['estimatedTax']);
+  const payments = await listBusinessPayments(database, { businessId: business.id, range }, ['estimatedTax']);
   return payments.map(({ date, merchant, amountCents }) => ({ date, payee: merchant, amountCents }));
 }
 
@@ -67,6 +68,7 @@ export async function loadVehicleSummaries(
   journal: Journal,
   categories: Category[],
   savedTrips: Trip[],
+  lockedBusinessIds: string[],
 ): Promise<VehicleSummary[]> {
   const categoryIds = categories
     .filter(({ taxTreatment }) => taxTreatment === 'vehicleRunningCost')
@@ -81,18 +83,15 @@ export async function loadVehicleSummaries(
       journal.rateTable,
       trips.filter(({ tripType }) => tripType === 'business'),
     );
-    const costs = await listSignedPayments(
-      database,
-      { businessId: journal.business.id, range: getYearRange(year, 1) },
-      categoryIds,
+    const costs = (await listPooledPayments(database, getYearRange(year, 1), categoryIds)).filter(
+      ({ purchase }) => getVehicleYearKey(purchase).vehicleId === vehicleId,
     );
+    const hasLockedCost = costs.some(({ businessId }) => lockedBusinessIds.includes(businessId));
     summaries.push({
       ...use,
       commutingDistanceTenths: sumBy(trips, (trip) => (trip.tripType === 'commuting' ? trip.distanceTenths : 0)),
       standardValueCents: mileage.unratedDistanceTenths > 0 ? null : mileage.valueCents,
-      runningCostCents: sumBy(costs, (cost) =>
-        getVehicleYearKey(cost.purchase).vehicleId === vehicleId ? cost.amountCents : 0,
-      ),
+      runningCostCents: hasLockedCost ? null : sumBy(costs, (cost) => cost.amountCents),
     });
   }
   return summaries;

@@ -20,14 +20,14 @@ import {
 import { describeTripSource } from '../tripSource';
 import {
   buildTableViews,
-  type Cell,
+  type Cell, type Column,
   createMoneyCell,
   createOptionalMoneyCell,
   type RowInput,
   type TableView,
 } from './tableView';
 
-export const AMOUNT_COLUMNS = AMOUNT_HEADERS.map((header): [string, 'number'] => [header, 'number']);
+export const AMOUNT_COLUMNS = AMOUNT_HEADERS.map((header): Column => [header, 'number']);
 
 /** A safe name holds no underscore, so the ids of two businesses cannot collide. */
 export function getSectionId({ safeName }: BusinessContent, sectionKey: string): string {

@@ -10,7 +10,6 @@ h1 { font-size: 2em; }
 h2 { font-size: 1.6em; margin-bottom: 0.25em; }
 h3 { font-size: 1.15em; margin-bottom: 0.3em; }
 article { border-top: 2px solid var(--text); margin-top: 2em; padding: 1.2em 0 1em; }
-footer.note { margin-top: 2em; }
 nav { display: flex; flex-wrap: wrap; gap: 0.4em; margin: 1em 0; }
 nav a { background: var(--tint); border-radius: 1.2em; font-size: 0.93em; max-width: 100%; padding: 0.45em 0.9em; }
 nav.businesses a { background: var(--accent); color: #fff; font-weight: 600; }
@@ -26,6 +25,7 @@ nav.businesses a { background: var(--accent); color: #fff; font-weight: 600; }
 .figures div { border: 1px solid var(--rule); border-radius: 0.6em; flex: 1 1 auto; padding: 0.6em 0.8em; }
 .figures dt { color: var(--muted); font-size: 0.87em; }
 .figures dd { font-size: 1.3em; font-variant-numeric: tabular-nums; font-weight: 600; margin: 0; }
+.figures a { color: inherit; }
 .table { margin-top: 1.2em; padding-top: 0.8em; }
 .table:target h3 { color: var(--accent); }
 table { border-collapse: collapse; margin-top: 0.3em; width: 100%; }
@@ -38,8 +38,8 @@ small { display: block; font-size: 0.87em; white-space: pre-line; }
 .main, .text { overflow-wrap: anywhere; }
 .short { white-space: nowrap; width: 1%; }
 .number { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
-td.number { width: 7.5em; }
-.records td.text { width: 11em; }
+td.number { width: 7em; }
+.records td.text { width: 10em; }
 .part td { background: var(--tint); font-weight: 600; }
 .detail td { color: var(--muted); }
 .detail .main { padding-left: 1.6em; }
@@ -56,11 +56,12 @@ td.number { width: 7.5em; }
   td, td.short, td.number, .records td.text { border: 0; padding: 0; width: auto; }
   td.short { color: var(--muted); }
   td.main { flex: 1 1 60%; }
+  .records td.short { flex: 1 1 100%; font-size: 0.87em; }
   td.text, td.number { flex: 1 1 100%; }
   td.number::before { color: var(--muted); content: attr(data-label); float: left; font-size: 0.87em; font-weight: 400; }
 }
 
-@page { size: letter; margin: 48pt; }
+@page { size: letter; }
 @media print {
   body { font-size: 9.5pt; max-width: none; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   nav, input { display: none; }

@@ -3,12 +3,12 @@ import { getMonthName } from '../../dates/calendarDate';
 import { sumBy } from '../../money/arithmetic';
 import { sumAmounts } from '../../reports/amounts';
 import type { ReportCategory } from '../../reports/reportCategories';
-import { buildWorksheet, getGroupKey } from '../../reports/worksheet';
+import { buildWorksheet, getGroupKey, type WorksheetPart } from '../../reports/worksheet';
 import { formatLimit } from '../../tax/exclusions';
 import { getTaxLimits } from '../../tax/limits';
 import type { BusinessContent, Payment } from '../packageContent';
 import { AMOUNT_COLUMNS, createAmountCells, createDateCell, getSectionId } from './recordTables';
-import { buildTableViews, createMoneyCell, createOptionalMoneyCell, type RowInput, type TableView } from './tableView';
+import { buildTableViews, type Column, createMoneyCell, createOptionalMoneyCell, type RowInput, type TableView } from './tableView';
 import { buildRatePeriodTables, buildVehicleTables } from './vehicleTables';
 
 /** Links to the records of the first category that `isMatch` accepts, if the year has any. */
@@ -18,26 +18,34 @@ function findRecordsHref(content: BusinessContent, isMatch: (category: ReportCat
   return total && `#${getSectionId(content, getGroupKey(content.report, total.category))}`;
 }
 
+function listPartRows(content: BusinessContent, part: WorksheetPart): RowInput[] {
+  return part.rows.map(({ type, lineNumber, label, amounts, cents, groupKey }) => {
+    const href = `#${getSectionId(content, groupKey ?? 'records')}`;
+    return { rowStyle: type, cells: [lineNumber, label, ...createAmountCells(amounts ?? {}, cents, href)] };
+  });
+}
+
 function buildWorksheetTables(content: BusinessContent): TableView[] {
+  if (content.ledger.length === 0) return [];
   const { hasScheduleCLines, taxYear } = content.report;
-  const rows = buildWorksheet(content.report).flatMap((part): RowInput[] => [
-    { rowStyle: 'part', cells: ['', part.title] },
-    ...part.rows.map(({ type, lineNumber, label, amounts, cents, groupKey }) => ({
-      rowStyle: type,
-      cells: [
-        lineNumber,
-        label,
-        ...createAmountCells(amounts ?? {}, cents, `#${getSectionId(content, groupKey ?? 'records')}`),
-      ],
-    })),
-  ]);
-  return buildTableViews({
+  const parts = buildWorksheet(content.report);
+  const columns: Column[] = [[hasScheduleCLines ? 'Line' : '', 'short'], ['Description', 'main'], ...AMOUNT_COLUMNS];
+  const mainTables = buildTableViews({
     id: getSectionId(content, 'worksheet'),
     title: hasScheduleCLines ? `${taxYear} Schedule C worksheet` : 'Totals by category',
     note: 'On return is gross, less refunded, less excluded: the deductible or taxable amount.',
-    columns: [[hasScheduleCLines ? 'Line' : '', 'short'], ['Description', 'main'], ...AMOUNT_COLUMNS],
-    rows: content.ledger.length > 0 ? rows : [],
+    columns,
+    rows: parts
+      .filter((part) => !part.isSupplement)
+      .flatMap((part): RowInput[] => [{ rowStyle: 'part', cells: ['', part.title] }, ...listPartRows(content, part)]),
   });
+  const supplementTables = parts
+    .filter((part) => part.isSupplement)
+    .flatMap((part, index) => {
+      const id = getSectionId(content, `worksheet-${index + 2}`);
+      return buildTableViews({ id, title: part.title, columns, rows: listPartRows(content, part) });
+    });
+  return [...mainTables, ...supplementTables];
 }
 
 function buildExclusionTables(content: BusinessContent): TableView[] {

@@ -17,7 +17,7 @@ export type CellView = {
 export type Cell = CellView | string;
 
 type ColumnStyle = 'main' | 'text' | 'short' | 'number';
-type Column = [header: string, style: ColumnStyle];
+export type Column = [header: string, style: ColumnStyle];
 
 export type RowInput = { rowStyle?: 'line' | 'detail' | 'total' | 'part'; cells: Cell[] };
 

@@ -28,8 +28,8 @@ const BUSINESS = `<article id="{{businessAnchor}}">
 <h2>{{businessName}}</h2>
 {{#descriptionLines}}<p class="note">{{.}}</p>{{/descriptionLines}}
 {{#notices}}<p class="notice">{{.}}</p>{{/notices}}
-<dl class="figures">{{#figures}}<div><dt>{{label}}</dt><dd>{{amount}}</dd></div>{{/figures}}</dl>
-{{#profitDifference}}<p class="note">{{profitDifference}}</p>{{/profitDifference}}
+<dl class="figures">{{#figures}}<div><dt>{{label}}</dt><dd><a{{#hasRecords}} href="#{{recordsAnchor}}"{{/hasRecords}}>{{amount}}</a></dd></div>{{/figures}}</dl>
+<p class="note">{{profitDifference}} {{disclaimer}}</p>
 {{#isIndex}}
 <nav aria-label="Sections of {{businessName}}">
 {{#summaryTables}}<a href="#{{id}}">{{title}}</a>{{/summaryTables}}
@@ -37,7 +37,7 @@ const BUSINESS = `<article id="{{businessAnchor}}">
 {{#mileageTables}}<a href="#{{id}}">{{title}}</a>{{/mileageTables}}
 </nav>
 {{/isIndex}}
-{{#openQuestions}}<p class="notice">Before filing, see the <a href="#{{questionsAnchor}}">{{openQuestions}}</a>.</p>{{/openQuestions}}
+{{#openQuestions}}<p class="notice">To check before filing: <a href="#{{questionsAnchor}}">{{openQuestions}}</a>.</p>{{/openQuestions}}
 {{#summaryTables}}{{> table}}{{/summaryTables}}
 {{#hasRecords}}
 <header class="records-header" id="{{recordsAnchor}}">
@@ -91,7 +91,6 @@ export const PAGE_TEMPLATE = `<!doctype html>
 {{#businesses}}{{> business}}{{/businesses}}
 {{#isIndex}}{{> about}}{{/isIndex}}
 </main>
-<footer class="note">{{disclaimer}}</footer>
 {{#isIndex}}<script>{{{script}}}</script>{{/isIndex}}
 </body>
 </html>

@@ -20,15 +20,20 @@ function formatReading(miles: number | null): string {
   return miles === null ? NOT_ENTERED : groupThousands(miles);
 }
 
+function formatActualCosts({ share, runningCostCents }: VehicleSummary): string {
+  if (share === null) return NEEDS_ODOMETER;
+  if (runningCostCents === null) return 'Not available';
+  return formatCents(multiplyByRatio(runningCostCents, share.numerator, share.denominator));
+}
+
 function listVehicleFacts(summary: VehicleSummary): [lineNumber: string, label: string, value: string][] {
   const { vehicle, vehicleYear, share, businessDistanceTenths, commutingDistanceTenths, odometerDistanceTenths } =
     summary;
-  const { runningCostCents, standardValueCents } = summary;
+  const { standardValueCents } = summary;
   const otherMiles =
     odometerDistanceTenths === null
       ? NEEDS_ODOMETER
       : formatMiles(Math.max(odometerDistanceTenths - businessDistanceTenths - commutingDistanceTenths, 0));
-  const actualCosts = share && formatCents(multiplyByRatio(runningCostCents, share.numerator, share.denominator));
   return [
     ['43', 'Placed in service', vehicle.inServiceDate ? formatDate(vehicle.inServiceDate) : NOT_ENTERED],
     ['44a', 'Business miles', formatMiles(businessDistanceTenths)],
@@ -43,13 +48,12 @@ function listVehicleFacts(summary: VehicleSummary): [lineNumber: string, label: 
     ['', 'Business use', share ? `${((100 * share.numerator) / share.denominator).toFixed(1)}%` : NEEDS_ODOMETER],
     [
       '',
-      'Business miles at the standard rate',
+      'Standard method: business miles at the rate',
       standardValueCents === null ? 'Rate needed' : formatCents(standardValueCents),
     ],
     [
       '',
-      `Business share of the ${formatCents(runningCostCents)} of running costs paid by this business`,
-      actualCosts ?? NEEDS_ODOMETER,
+      'Actual method: share of running costs, before depreciation', formatActualCosts(summary)
     ],
   ];
 }
