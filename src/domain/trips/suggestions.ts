@@ -64,6 +64,13 @@ function findTripBetween(trips: Trip[], start: Endpoint, end: Endpoint): Trip | 
   });
 }
 
+/** Returns nothing when the trips to `end` disagree, as they do for the owner's home or shop. */
+function findTripTo(trips: Trip[], end: Endpoint): Trip | undefined {
+  const arrivals = trips.filter((trip) => measureSeparationMeters(getEndpoints(trip)[1], end) <= NEAR_RADIUS_METERS);
+  const variants = new Set(arrivals.map(({ businessId, tripType, purpose }) => [businessId, tripType, purpose].join()));
+  return variants.size === 1 ? arrivals[0] : undefined;
+}
+
 /**
  * Proposes each label from any earlier endpoint nearby. The purpose, business and type come from an earlier trip on the
  * same route, else on the reverse route, else to the same destination. `earlierTrips` must be sorted newest first.
@@ -76,7 +83,7 @@ export function suggestTripValues(trip: Trip, earlierTrips: Trip[]): TripSuggest
   const similarTrip =
     findTripBetween(earlierTrips, start, end) ??
     findTripBetween(earlierTrips, end, start) ??
-    findNearby(earlierTrips, (earlierTrip) => measureSeparationMeters(getEndpoints(earlierTrip)[1], end));
+    findTripTo(earlierTrips, end);
 
   const values: TripSuggestion['values'] = {};
   if (startMatch) values.startLabel = startMatch.label;

@@ -14,7 +14,7 @@ export type ValuationRules = {
 
 export type DailyDistances = Pick<Trip, 'businessId' | 'date' | 'vehicleId'> & { distancesTenths: number[] };
 
-export type Subtotal = { distanceTenths: number; valueCents: number };
+type Subtotal = { distanceTenths: number; valueCents: number };
 
 export type TripTotals = Subtotal & {
   /** Keyed by month, 1 to 12. Each value is the sum of the values of that month's rows. */

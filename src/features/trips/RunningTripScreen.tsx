@@ -118,7 +118,7 @@ function ProgressFigures({
         </Text>
       </View>
       <Text variant="secondary" isCentered>
-        {progress.signal === 'searching' ? 'Finding GPS…' : 'You can lock your iPhone or use other apps.'}
+        {progress.signal === 'searching' ? 'Finding GPS…' : 'Miles count with the screen locked.'}
       </Text>
     </>
   );

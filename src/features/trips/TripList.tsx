@@ -69,22 +69,25 @@ export function TripList({ year, yearLabel, totals, header }: TripListProps): Re
             value={formatCents(roundingCents)}
           />
         ) : (
-          <TripRow trip={row} />
+          <TripRow trip={row} hasYear={row.status === 'review'} />
         )
       }
       onEndReached={() => {
         if (hasNextPage && !isFetching) void fetchNextPage();
       }}
+      // Until `totals` has loaded, the header shows the loading or error state.
       emptyState={
-        <QueryView query={listQuery}>
-          {() => (
-            <EmptyState
-              symbol="car"
-              title={`No trips in ${yearLabel}`}
-              message="Tap Start trip when you leave, or enter the miles afterward."
-            />
-          )}
-        </QueryView>
+        totals && (
+          <QueryView query={listQuery}>
+            {() => (
+              <EmptyState
+                symbol="car"
+                title={`No trips in ${yearLabel}`}
+                message="Tap Start trip when you leave, or enter the miles afterward."
+              />
+            )}
+          </QueryView>
+        )
       }
     />
   );

@@ -17,7 +17,7 @@ describe('a GPS trip', () => {
   test('survives a restart, stops through the link of the Live Activity, and saves its miles and value', async () => {
     const firstProcess = launchProcess();
     await insertBusiness(firstProcess);
-    const firstApp = await renderApp(firstProcess, '/trips');
+    const firstApp = await renderApp(firstProcess);
     await pressButton('Start trip');
     await firstApp.unmount();
     await deliverBatch(firstProcess, TEN_MILE_DRIVE.slice(0, 300));
@@ -71,16 +71,16 @@ describe('a GPS trip', () => {
     expect(screen.queryByText(/^Still driving/)).toBeNull();
   });
 
-  test('waits in the list when its review is cancelled', async () => {
+  test('waits on Home when its review is cancelled', async () => {
     const { services } = await createRunningTripContext();
     await deliverBatch(services, TEN_MILE_DRIVE);
-    await renderApp(services, '/trips');
-    await pressButton('Show trip');
+    await renderApp(services);
+    await pressButton('Trip in progress, 10.0 mi · 10:00');
 
     await navigateTo(services.tripActivity.getContent().stopHref);
     await pressButton('Cancel');
 
-    expect(screen.getByRole('button', { name: 'Trip, Jun 1 · 10.0 mi, Review' })).toBeVisible();
+    expect(screen.getByRole('button', { name: '1 trip to review, Jun 1 · Not counted yet, 10.0 mi' })).toBeVisible();
   });
 
   test('keeps the measured distance beside an edited one', async () => {
@@ -99,11 +99,11 @@ describe('a GPS trip', () => {
 
   test('of a locked business has a banner without figures', async () => {
     const { services } = await createRunningTripContext({ isLocked: true });
-    await insertBusiness(services, { name: 'Studio' });
     await deliverBatch(services, TEN_MILE_DRIVE);
     services.unlockedBusinessIds.clear();
 
-    await renderApp(services, '/trips');
+    await renderApp(services);
+    await pressButton('Cancel');
 
     expect(screen.getByRole('button', { name: 'Stop trip' })).toBeVisible();
     expect(screen.queryByText(/10\.0|10:00/)).toBeNull();
@@ -197,6 +197,14 @@ describe('the trip form', () => {
     await pressButton('Use this version');
 
     expect(screen.getByLabelText('Miles')).toHaveDisplayValue('10.0');
+  });
+
+  test('deletes a trip', async () => {
+    await renderApp(services, `/trip?id=${trip.id}`);
+
+    await pressButton('Delete trip');
+
+    expect(await listLiveRecords(services.database, 'trip')).toEqual([]);
   });
 
   test('opens a parking expense on the date of the trip', async () => {

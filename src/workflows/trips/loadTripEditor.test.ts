@@ -60,6 +60,19 @@ describe('the suggestion for a trip in review', () => {
     expect((await loadSuggestion(SHOP, UNKNOWN)).values).toEqual({ startLabel: 'Shop' });
   });
 
+  test('copies the purpose of a known destination', async () => {
+    await insertGpsTrip(SHOP, MILL, MILL_TRIP);
+
+    expect((await loadSuggestion(UNKNOWN, MILL)).values.purpose).toBe('Buy flour');
+  });
+
+  test('has only a label for a destination whose earlier trips disagree', async () => {
+    await insertGpsTrip(MILL, SHOP, { endLabel: 'Shop', purpose: 'Buy flour' });
+    await insertGpsTrip(MILL, SHOP, { endLabel: 'Shop', purpose: '', tripType: 'personal' });
+
+    expect((await loadSuggestion(UNKNOWN, SHOP)).values).toEqual({ endLabel: 'Shop' });
+  });
+
   test('prefers an exact endpoint to a newer neighbor', async () => {
     await insertGpsTrip(SHOP, MILL, MILL_TRIP);
     services.setNow('2026-10-16T12:00:00Z');
