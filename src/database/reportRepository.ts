@@ -8,9 +8,13 @@ import type { AnnualDistance } from '../domain/tax/vehicleUse';
 import { decodeRow } from './rowCodec';
 import type { Database } from './schema';
 
+// The larger results are returned as one JSON value, which reaches JavaScript several times faster than rows do.
+
 // These literals repeat the condition of the partial index, which a bound parameter would not match.
 const BUSINESS_TRIPS = sql`trip INDEXED BY trip_business_distance
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business'`;
+
+const IN_ANY_BUSINESS = sql`businessId IN (SELECT id FROM business)`;
 
 export function matchRange(column: string, { startDate, endDate }: DateRange): RawBuilder<boolean> {
   return sql`${sql.raw(column)} BETWEEN ${startDate} AND ${endDate}`;
@@ -30,19 +34,29 @@ type SumFilter = { businessIds: string[]; range: DateRange; omittedCategoryIds: 
 
 /** Sums the allocations of income and expenses by business and category and, with `isMonthly`, by month. */
 export async function sumAllocations(database: Database, filter: SumFilter): Promise<AllocationSum[]> {
-  const { rows } = await sql<AllocationSum>`
-    SELECT businessId, categoryId, min(date) AS date, sum(amountCents) AS amountCents
-    FROM allocation NOT INDEXED
-    WHERE ${matchAny('businessId', filter.businessIds)} AND ${matchRange('date', filter.range)} AND kind <> 'refund'
-    GROUP BY categoryId, businessId ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
+  // Stepping through the categories in use makes each sum one range of the index, with nothing to sort.
+  const { rows } = await sql<{ sums: string }>`
+    WITH RECURSIVE usedCategory (id) AS (
+      SELECT min(categoryId) FROM allocation
+      UNION ALL SELECT (SELECT min(categoryId) FROM allocation WHERE categoryId > id) FROM usedCategory WHERE id NOT NULL
+    )
+    SELECT json_group_array(
+      json_object('businessId', businessId, 'categoryId', categoryId, 'date', date, 'amountCents', amountCents)
+    ) AS sums
+    FROM (
+      SELECT businessId, categoryId, min(date) AS date, sum(amountCents) AS amountCents
+      FROM allocation INDEXED BY allocation_by_category_and_date
+      WHERE categoryId IN (SELECT id FROM usedCategory WHERE NOT ${matchAny('id', filter.omittedCategoryIds)})
+        AND ${matchAny('businessId', filter.businessIds)} AND ${matchRange('date', filter.range)} AND kind <> 'refund'
+      GROUP BY categoryId, businessId ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
+    )
   `.execute(database);
-  return rows.filter(({ categoryId }) => !filter.omittedCategoryIds.includes(categoryId));
+  return rows.flatMap(({ sums }) => JSON.parse(sums) as AllocationSum[]);
 }
 
-// One JSON column per row crosses into JavaScript several times faster than fifteen plain ones.
 async function listDetails(database: Database, condition: RawBuilder<boolean>): Promise<AllocationDetail[]> {
-  const { rows } = await sql<{ detail: string }>`
-    SELECT json_object(
+  const { rows } = await sql<{ details: string }>`
+    SELECT json_group_array(json_object(
       'businessId', part.businessId, 'categoryId', part.categoryId, 'date', part.date, 'amountCents', part.amountCents,
       'itemId', part.itemId, 'allocationIndex', part.allocationIndex, 'kind', part.kind, 'merchant', item.merchant,
       'purchase', CASE WHEN purchase.id IS NOT NULL THEN json_object(
@@ -57,33 +71,37 @@ async function listDetails(database: Database, condition: RawBuilder<boolean>): 
           AND earlierPart.businessId = part.businessId AND earlierPart.date = earlier.date
           AND earlierPart.allocationIndex = part.allocationIndex
       ) ELSE 0 END
-    ) AS detail
+    )) AS details
     FROM allocation AS part
     CROSS JOIN item ON item.id = part.itemId
     LEFT JOIN item AS purchase ON purchase.id = coalesce(iif(item.kind = 'refund', item.linkedPurchaseId, NULL), item.id)
       AND purchase.deletedAt IS NULL AND (purchase.id = item.id OR purchase.kind = 'expense')
     WHERE ${condition}
   `.execute(database);
-  return rows.map(({ detail }) => JSON.parse(detail) as AllocationDetail);
+  return rows.flatMap(({ details }) => JSON.parse(details) as AllocationDetail[]);
 }
 
-type DetailFilter = {
-  businessIds: string[];
-  range: DateRange;
-  /** Refunds are listed whatever their category. Null lists every allocation. */
-  categoryIds: string[] | null;
-  omittedCategoryIds: string[];
-};
+type DetailFilter = { businessIds: string[]; range: DateRange; isRefundsOnly: boolean; omittedCategoryIds: string[] };
 
 export function listBusinessDetails(database: Database, filter: DetailFilter): Promise<AllocationDetail[]> {
-  const { businessIds, range, categoryIds, omittedCategoryIds } = filter;
-  const isListed = categoryIds
-    ? sql`(part.kind = 'refund' OR ${matchAny('+part.categoryId', categoryIds)})`
-    : sql`TRUE`;
+  const { businessIds, range, isRefundsOnly, omittedCategoryIds } = filter;
   return listDetails(
     database,
     sql`${matchAny('part.businessId', businessIds)} AND ${matchRange('part.date', range)}
-      AND ${isListed} AND NOT ${matchAny('part.categoryId', omittedCategoryIds)}`,
+      AND NOT ${matchAny('part.categoryId', omittedCategoryIds)} ${isRefundsOnly ? sql`AND part.kind = 'refund'` : sql``}`,
+  );
+}
+
+export function listCategoryDetails(
+  database: Database,
+  businessIds: string[],
+  categoryIds: string[],
+  range: DateRange,
+): Promise<AllocationDetail[]> {
+  return listDetails(
+    database,
+    sql`${matchAny('part.categoryId', categoryIds)} AND ${matchAny('part.businessId', businessIds)}
+      AND ${matchRange('part.date', range)}`,
   );
 }
 
@@ -93,7 +111,10 @@ export function listPooledDetails(
   categoryIds: string[],
   range: DateRange,
 ): Promise<AllocationDetail[]> {
-  return listDetails(database, sql`${matchAny('part.categoryId', categoryIds)} AND ${matchRange('part.date', range)}`);
+  return listDetails(
+    database,
+    sql`${matchAny('part.categoryId', categoryIds)} AND ${IN_ANY_BUSINESS} AND ${matchRange('part.date', range)}`,
+  );
 }
 
 /** Sums business miles by business, vehicle and month. A month is divided at each of `rateChangeDates`. */
@@ -121,7 +142,7 @@ export async function sumAnnualDistances(database: Database, calendarYears: numb
   for (const year of new Set(calendarYears)) {
     const { rows } = await sql<Omit<AnnualDistance, 'year'>>`
       SELECT businessId, vehicleId, sum(distanceTenths) AS distanceTenths
-      FROM ${BUSINESS_TRIPS} AND ${matchRange('date', getYearRange(year, 1))}
+      FROM ${BUSINESS_TRIPS} AND ${IN_ANY_BUSINESS} AND ${matchRange('date', getYearRange(year, 1))}
       GROUP BY businessId, vehicleId
     `.execute(database);
     distances.push(...rows.map((row) => ({ ...row, year })));

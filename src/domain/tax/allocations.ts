@@ -20,11 +20,16 @@ export type AllocationDetail = AllocationSum & {
 
 export type CappedAllocation = AllocationDetail & { purchase: Purchase };
 
+function isOwnPurchase(allocation: AllocationDetail): allocation is CappedAllocation {
+  return allocation.purchase?.id === allocation.itemId;
+}
+
 /**
  * Limits a linked refund to what is left of its purchase, and gives it the purchase's current category. Only sync can
  * make either differ. Returns null when nothing is left. Any other allocation is returned unchanged.
  */
 export function capRefund(allocation: AllocationDetail): CappedAllocation | null {
+  if (isOwnPurchase(allocation)) return allocation;
   const { purchase } = allocation;
   const purchasePart = purchase?.allocations[allocation.allocationIndex];
   if (!purchase || purchasePart?.businessId !== allocation.businessId) return null;

@@ -40,7 +40,7 @@ function YearChecklist({ scope }: { scope: BusinessScope }): ReactNode {
 function StatusBanner({ openRowCount }: { openRowCount: number }): ReactNode {
   if (openRowCount === 0)
     return <Banner tone="income" message="Ready for your accountant. There is nothing left to check." />;
-  const message = `${formatCount(openRowCount, 'thing')} your accountant may ask about. Tap one to fix it, or its speech bubble to explain. You can send the package either way.`;
+  const message = `${formatCount(openRowCount, 'thing')} to fix or explain. You can send the package either way.`;
   return <Banner symbol="checklist" message={message} />;
 }
 

@@ -16,9 +16,9 @@ const COMPARED_FIGURES: { figure: Figure; getCents(report: Report): number }[] =
   { figure: 'profit', getCents: (report) => report.profitCents },
 ];
 
-function describeChange(changeCents: number): string {
-  if (changeCents === 0) return 'Unchanged since';
-  return `${changeCents > 0 ? 'Up' : 'Down'} ${formatCents(Math.abs(changeCents))} since`;
+function describeChange(changeCents: number, year: number): string {
+  if (changeCents === 0) return `The same in ${year}`;
+  return `${changeCents > 0 ? 'Up' : 'Down'} ${formatCents(Math.abs(changeCents))} in ${year}`;
 }
 
 export function PreviousYearSection({
@@ -33,7 +33,7 @@ export function PreviousYearSection({
         <ListRow
           key={figure}
           title={FIGURE_NAMES[figure]}
-          subtitle={describeChange(getCents(report) - getCents(previousReport))}
+          subtitle={describeChange(getCents(report) - getCents(previousReport), report.taxYear)}
           value={formatCents(getCents(previousReport))}
           onPress={() => openFigure({ ...request, year: request.year - 1 }, { figure })}
         />

@@ -106,11 +106,10 @@ export function AdjustmentSection({
           key={category.id}
           symbol={category.symbol}
           title={category.name}
-          subtitle={
-            report.hasScheduleCLines && category.lineId
-              ? `Line ${getLineNumber(category.lineId, report.taxYear)}`
-              : undefined
-          }
+          subtitle={joinCaption(
+            report.hasScheduleCLines && category.lineId && `Line ${getLineNumber(category.lineId, report.taxYear)}`,
+            category.lineId === 'homeOffice' ? 'In the deduction only' : 'In expenses',
+          )}
           value={formatCents(deductibleCents)}
           onPress={openEditor}
         />

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { getFiscalYear } from '../../domain/dates/periods';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import { findYearToFile } from '../../workflows/reports/findYearToFile';
@@ -23,6 +24,8 @@ export function useReportOverviewQuery(request: ReportRequest): UseQueryResult<R
   return useQuery({
     queryKey: ['reportOverview', request],
     queryFn: () => loadReportOverview(services, request),
+    // The tab stays mounted, and would otherwise slow down every save on another tab.
+    enabled: useIsFocused(),
     // The previous period stays in view while the next loads, but never that of a business that has been relocked.
     placeholderData: (previous) =>
       previous?.request.businessIds.join() === request.businessIds.join() ? previous : undefined,

@@ -66,7 +66,7 @@ async function listExcessRefundFindings(
   const refunds = await listBusinessDetails(database, {
     businessIds: [businessId],
     range,
-    categoryIds: [],
+    isRefundsOnly: true,
     omittedCategoryIds: [],
   });
   return refunds

@@ -4,6 +4,7 @@ import { listLiveRecords } from '../../database/recordStore';
 import {
   listAllBusinesses,
   listBusinessDetails,
+  listCategoryDetails,
   listPooledDetails,
   sumAllocations,
   sumAnnualDistances,
@@ -60,40 +61,44 @@ async function listGiftsOutsideRange(
   return yearGifts.filter(({ date }) => !isInRange(date, range));
 }
 
+/** Below `item` granularity, only equipment and refunds are read one by one. */
+async function loadUnpooledAmounts(
+  database: Database,
+  { businesses, range, granularity }: Selection,
+  catalog: CategoryCatalog,
+  pooledCategoryIds: string[],
+): Promise<Pick<PostingSources, 'sums' | 'details'>> {
+  const businessIds = businesses.map(({ id }) => id);
+  if (granularity === 'item') {
+    const filter = { businessIds, range, omittedCategoryIds: pooledCategoryIds, isRefundsOnly: false };
+    return { sums: [], details: await listBusinessDetails(database, filter) };
+  }
+  const equipmentCategoryIds = listCategoryIds(catalog, ['equipment']);
+  const filter = { businessIds, range, omittedCategoryIds: [...pooledCategoryIds, ...equipmentCategoryIds] };
+  // A deductible percentage can change on January 1.
+  const isMonthly = granularity === 'month' || getYear(range.startDate) !== getYear(range.endDate);
+  return {
+    sums: await sumAllocations(database, { ...filter, isMonthly }),
+    details: [
+      ...(await listCategoryDetails(database, businessIds, equipmentCategoryIds, range)),
+      ...(await listBusinessDetails(database, { ...filter, isRefundsOnly: true })),
+    ],
+  };
+}
+
 async function loadPostingSources(
   database: Database,
   allBusinesses: Business[],
   selection: Selection,
 ): Promise<PostingSources> {
-  const { businesses, range, granularity } = selection;
-  const businessIds = businesses.map(({ id }) => id);
   const catalog = await loadCategoryCatalog(database);
   const vehicleYears = await listLiveRecords(database, 'vehicle_year');
 
   const pooledTreatments: TaxTreatment[] = ['gift', 'vehicleOwnershipCost'];
   if (vehicleYears.some(({ method }) => method === 'actual')) pooledTreatments.push('vehicleRunningCost');
   const pooledCategoryIds = listCategoryIds(catalog, pooledTreatments);
-  const equipmentCategoryIds = listCategoryIds(catalog, ['equipment']);
-
-  const sums =
-    granularity === 'item'
-      ? []
-      : await sumAllocations(database, {
-          businessIds,
-          range,
-          omittedCategoryIds: [...pooledCategoryIds, ...equipmentCategoryIds],
-          // A deductible percentage can change on January 1.
-          isMonthly: granularity === 'month' || getYear(range.startDate) !== getYear(range.endDate),
-        });
-  const details = [
-    ...(await listPooledDetails(database, pooledCategoryIds, range)),
-    ...(await listBusinessDetails(database, {
-      businessIds,
-      range,
-      categoryIds: granularity === 'item' ? null : equipmentCategoryIds,
-      omittedCategoryIds: pooledCategoryIds,
-    })),
-  ];
+  const { sums, details: ownDetails } = await loadUnpooledAmounts(database, selection, catalog, pooledCategoryIds);
+  const details = [...ownDetails, ...(await listPooledDetails(database, pooledCategoryIds, selection.range))];
   const otherGifts = await listGiftsOutsideRange(database, selection, listCategoryIds(catalog, ['gift']), details);
   const vehicleCostYears = details
     .filter(({ purchase }) =>

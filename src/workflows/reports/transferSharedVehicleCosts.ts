@@ -1,6 +1,6 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
 import { listLiveRecords, writeRecord } from '../../database/recordStore';
-import { listAllBusinesses, listPooledDetails, sumAnnualDistances } from '../../database/reportRepository';
+import { listAllBusinesses, listCategoryDetails, sumAnnualDistances } from '../../database/reportRepository';
 import type { WriteTransaction } from '../../database/writeTransaction';
 import { getCategory } from '../../domain/categories/categoryCatalog';
 import { getYear } from '../../domain/dates/calendarDate';
@@ -44,9 +44,9 @@ export async function transferSharedVehicleCosts(
     .map(({ id }) => id)
     .filter((id) => id !== purgedBusinessId);
   const categoryIds = [...catalog.values()].filter(isVehicleCost).map(({ id }) => id);
-  const costs = (await listPooledDetails(database, categoryIds, ALL_DATES))
-    .filter(({ businessId }) => businessId === purgedBusinessId)
-    .flatMap((detail) => capRefund(detail) ?? []);
+  const costs = (await listCategoryDetails(database, [purgedBusinessId], categoryIds, ALL_DATES)).flatMap(
+    (detail) => capRefund(detail) ?? [],
+  );
   const distances = await sumAnnualDistances(
     database,
     costs.map(({ purchase }) => getYear(purchase.date)),

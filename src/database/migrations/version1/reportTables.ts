@@ -26,8 +26,9 @@ CREATE TABLE export_record (${RECORD_COLUMNS},
   estimatedDeductionCents INTEGER NOT NULL
 ) STRICT;
 
--- Gifts, vehicle costs and a vehicle's miles are read across businesses.
-CREATE INDEX allocation_by_category_and_date ON allocation (categoryId, date);
-CREATE INDEX trip_business_distance ON trip (date, businessId, vehicleId, distanceTenths, deletedAt)
+CREATE INDEX allocation_by_category_and_date ON allocation (categoryId, businessId, date, kind, amountCents);
+CREATE INDEX allocation_refund_by_date ON allocation (businessId, kind, date, categoryId, amountCents)
+  WHERE kind = 'refund';
+CREATE INDEX trip_business_distance ON trip (businessId, date, vehicleId, distanceTenths, deletedAt)
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business';
 `;
