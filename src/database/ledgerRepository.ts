@@ -41,7 +41,8 @@ function buildFilterCondition(visibleBusinessIds: string[], filter: LedgerFilter
   if (filter.minAmountCents) conditions.push(sql`allocation.amountCents >= ${filter.minAmountCents}`);
   if (filter.maxAmountCents) conditions.push(sql`allocation.amountCents <= ${filter.maxAmountCents}`);
   if (paymentLabelId) {
-    conditions.push(sql`(SELECT paymentLabelId FROM item WHERE item.id = allocation.itemId) = ${paymentLabelId}`);
+    conditions.push(sql`(SELECT 1 FROM item INDEXED BY item_id_by_payment_label
+      WHERE paymentLabelId = ${paymentLabelId} AND item.id = allocation.itemId)`);
   }
   if (contactId) {
     conditions.push(sql`allocation.itemId IN (SELECT itemId FROM item_contact WHERE contactId = ${contactId})`);

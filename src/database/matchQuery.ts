@@ -20,7 +20,9 @@ function buildColumnQuery(column: 'text' | 'tags', phrases: string[]): string {
 }
 
 /** Builds an FTS5 query that includes every document with the short `term`, or returns null when all are candidates. */
-function buildCandidateQuery(term: string): string | null {
+function buildCandidateQuery(recordType: SearchableType, term: string): string | null {
+  // Scanning these few documents is faster than looking up one trigram per character of the alphabet.
+  if (recordType === 'event' || recordType === 'contact') return null;
   const characters = [...term].map(foldCharacter);
   const nonAsciiQuery = buildColumnQuery('tags', [NON_ASCII_TAG]);
   if (characters.some((character) => !ASCII_ALPHABET.includes(character))) return nonAsciiQuery;
@@ -55,7 +57,9 @@ export function buildMatchQuery({ recordType, terms, businessIds, range }: Match
   const shortTerms = terms.filter((term) => [...term].length < TRIGRAM_LENGTH);
   const businessTags = businessIds.map((businessId) => `__${businessId}`.slice(-TRIGRAM_LENGTH));
   const indexQueries = [
-    ...terms.map((term) => (shortTerms.includes(term) ? buildCandidateQuery(term) : buildColumnQuery('text', [term]))),
+    ...terms.map((term) =>
+      shortTerms.includes(term) ? buildCandidateQuery(recordType, term) : buildColumnQuery('text', [term]),
+    ),
     buildColumnQuery('tags', businessTags),
   ].filter((query) => query !== null);
 

@@ -12,7 +12,7 @@ let variantsByLetter: Map<string, string> | undefined;
 export function splitSearchTerms(searchText: string): string[] {
   const plainText = searchText
     .normalize('NFC')
-    .replace(/[\u0300-\u036f\ufe0f]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'");
   return [...new Set(plainText.split(/[\s\0]+/))].filter((term) => term !== '');
 }

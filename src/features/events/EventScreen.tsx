@@ -5,23 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { formatFiscalYear } from '../../domain/dates/periods';
 import type { ItemKind } from '../../domain/items/item';
-import type { LedgerFilter } from '../../domain/items/ledger';
+import { getEntryKey, type LedgerEntry, type LedgerFilter } from '../../domain/items/ledger';
 import { formatCents } from '../../domain/money/amounts';
-import { groupThousands, joinCaption } from '../../domain/text/formatting';
+import { joinCaption } from '../../domain/text/formatting';
 import { Button, IconButton } from '../../ui/Button';
 import { Card, StatisticRow } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { GroupedList } from '../../ui/GroupedList';
 import { MainFigure } from '../../ui/MainFigure';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { EventWithBusiness } from '../../workflows/events/loadEvent';
 import { deleteRecord } from '../../workflows/records/deleteRecord';
-import { LedgerList } from '../records/LedgerList';
 import { SelectableLedgerRow } from '../records/SelectableLedgerRow';
 import { SelectionSheet } from '../records/SelectionSheet';
 import { SelectButton, SelectionToolbar } from '../records/SelectionToolbar';
-import { useLedgerTotalsQuery } from '../records/queries';
+import { useLedgerEntriesQuery, useLedgerTotalsQuery } from '../records/queries';
 import { useLedgerSelection } from '../records/useLedgerSelection';
 import { QueryView } from '../shell/QueryView';
 import { navigateBack } from '../shell/navigateBack';
@@ -31,6 +31,14 @@ import { optionalTextParam, useRouteParams } from '../shell/useRouteParams';
 import { useEventQuery } from './queries';
 
 const paramsSchema = z.object({ id: optionalTextParam });
+
+const NO_ENTRIES = (
+  <EmptyState
+    symbol="doc.text"
+    title="Nothing in this event yet"
+    message="Add an expense, or touch and hold one in Records and choose Move to event."
+  />
+);
 
 export function EventScreen(): ReactNode {
   const query = useEventQuery(useRouteParams(paramsSchema).id ?? '');
@@ -45,17 +53,16 @@ export function EventScreen(): ReactNode {
 function TotalsCard({ filter, caption }: { filter: LedgerFilter; caption: string }): ReactNode {
   const totals = useLedgerTotalsQuery(filter).data;
   if (!totals) return null;
-  const { receivedCents, spentCents, entryCount } = totals;
+  const { receivedCents, spentCents } = totals;
   const hasIncome = receivedCents > 0;
   return (
     <Card>
-      <Text variant="secondary">{joinCaption(hasIncome ? 'Profit' : 'Spent', caption)}</Text>
+      <Text variant="secondary">{joinCaption(hasIncome ? 'Net' : 'Spent', caption)}</Text>
       <MainFigure>{formatCents(hasIncome ? receivedCents - spentCents : spentCents)}</MainFigure>
       <StatisticRow
         statistics={[
           { label: 'Income', value: `+${formatCents(receivedCents)}`, color: 'income' },
           { label: 'Expenses', value: formatCents(spentCents) },
-          { label: 'Records', value: groupThousands(entryCount) },
         ]}
       />
     </Card>
@@ -76,6 +83,8 @@ function EventDetail({ event, business }: EventWithBusiness): ReactNode {
   const services = useServices();
   const confirmWithUndo = useConfirmWithUndo();
   const filter = { businessId: business.id, eventId: event.id };
+  const caption = joinCaption(business.name, formatFiscalYear(event.year, business.fiscalStartMonth));
+  const entriesQuery = useLedgerEntriesQuery(filter);
   const selection = useLedgerSelection(filter);
   const deleteMutation = useMutation({
     mutationFn: () => deleteRecord(services, 'event', event.id),
@@ -116,24 +125,18 @@ function EventDetail({ event, business }: EventWithBusiness): ReactNode {
       }
       footer={isSelecting ? <SelectionToolbar selection={selection} /> : <AddItemButtons eventId={event.id} />}
     >
-      <LedgerList
-        filter={filter}
-        fiscalStartMonth={business.fiscalStartMonth}
-        header={
-          <TotalsCard
-            filter={filter}
-            caption={joinCaption(business.name, formatFiscalYear(event.year, business.fiscalStartMonth))}
+      <QueryView query={entriesQuery}>
+        {(entries) => (
+          <GroupedList<LedgerEntry>
+            rows={entries}
+            getRowKey={getEntryKey}
+            renderRow={(entry) => <SelectableLedgerRow entry={entry} selection={selection} hasYear />}
+            header={<TotalsCard filter={filter} caption={caption} />}
+            emptyState={NO_ENTRIES}
+            onEndReached={() => void entriesQuery.fetchNextPage({ cancelRefetch: false })}
           />
-        }
-        renderEntry={(entry) => <SelectableLedgerRow entry={entry} selection={selection} />}
-        emptyState={
-          <EmptyState
-            symbol="doc.text"
-            title="Nothing in this event yet"
-            message="Add an expense, or touch and hold one in Records and choose Move to event."
-          />
-        }
-      />
+        )}
+      </QueryView>
       <SelectionSheet selection={selection} />
     </Screen>
   );

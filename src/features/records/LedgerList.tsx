@@ -18,7 +18,6 @@ type LedgerListProps = {
   filter: LedgerFilter;
   fiscalStartMonth: number;
   emptyState: ReactElement;
-  header?: ReactElement;
   /** A plain `LedgerRow` by default. */
   renderEntry?(entry: LedgerEntry): ReactNode;
 };
@@ -41,7 +40,7 @@ function QuarterHeader({ date, filter, fiscalStartMonth }: QuarterHeaderProps): 
 }
 
 /** The entries that match `filter`, paged, under sticky quarter headers with totals. */
-export function LedgerList({ filter, fiscalStartMonth, emptyState, header, renderEntry }: LedgerListProps): ReactNode {
+export function LedgerList({ filter, fiscalStartMonth, emptyState, renderEntry }: LedgerListProps): ReactNode {
   const query = useLedgerEntriesQuery(filter);
   const getQuarterKey = useCallback(
     (entry: LedgerEntry) => formatQuarter(getFiscalQuarter(entry.date, fiscalStartMonth), fiscalStartMonth),
@@ -58,7 +57,7 @@ export function LedgerList({ filter, fiscalStartMonth, emptyState, header, rende
             <QuarterHeader date={date} filter={filter} fiscalStartMonth={fiscalStartMonth} />
           )}
           renderRow={renderEntry ?? ((entry) => <LedgerRow entry={entry} />)}
-          header={header}
+
           emptyState={emptyState}
           onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
         />

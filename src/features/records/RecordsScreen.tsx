@@ -41,7 +41,7 @@ export function RecordsScreen(): ReactNode {
 function FilteredTotals({ filter }: { filter: LedgerFilter }): ReactNode {
   const totals = useLedgerTotalsQuery(filter).data;
   return (
-    <Text variant="secondary" isNumeric style={styles.totals}>
+    <Text variant="caption" color="textPrimary" isNumeric style={styles.totals}>
       {totals ? joinCaption(formatCount(totals.entryCount, 'record'), formatLedgerTotals(totals)) : 'Counting…'}
     </Text>
   );
@@ -54,14 +54,13 @@ function Records({ scope }: { scope: BusinessScope }): ReactNode {
   const isFiltered = hasActiveFilter(filters);
   const filter = { ...buildLedgerFilter(filters, fiscalStartMonth), businessId: selectedBusiness?.id, searchText };
   const selection = useLedgerSelection(filter);
+  const isSelecting = selection.entriesByKey !== null;
 
   return (
-    <Screen isScrollable={false} footer={selection.entriesByKey && <SelectionToolbar selection={selection} />}>
+    <Screen isScrollable={false} footer={isSelecting && <SelectionToolbar selection={selection} />}>
       <View style={styles.header}>
         <TabTitle title="Records">
-          {selection.entriesByKey === null && (
-            <Button variant="plain" label="Events" onPress={() => router.push('/events')} />
-          )}
+          {!isSelecting && <Button variant="plain" label="Events" onPress={() => router.push('/events')} />}
           <SelectButton selection={selection} />
         </TabTitle>
         <RecordSearchField onSearch={setSearchText} />
@@ -78,6 +77,7 @@ function Records({ scope }: { scope: BusinessScope }): ReactNode {
         />
       ) : (
         <SearchResults
+          isSelecting={isSelecting}
           filter={filter}
           renderEntry={(entry) => <SelectableLedgerRow entry={entry} selection={selection} hasYear />}
           emptyState={NO_MATCHES}

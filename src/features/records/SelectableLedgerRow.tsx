@@ -26,7 +26,8 @@ export function SelectableLedgerRow({ entry, selection, hasYear }: SelectableLed
     else if (action !== null) selection.startAction(action, [entry]);
   }
 
-  if (selection.entriesByKey === null) return <LedgerRow entry={entry} hasYear={hasYear} onLongPress={showActions} />;
+  if (selection.entriesByKey === null)
+    return <LedgerRow entry={entry} hasYear={hasYear} onLongPress={() => void showActions()} />;
   return (
     <LedgerRow
       entry={entry}

@@ -58,17 +58,22 @@ function describeTotals(group: ResultRow['group'], { items, recordCounts }: Sear
 
 type SearchResultsProps = {
   filter: LedgerFilter;
+  /** Hides the groups that cannot be selected. */
+  isSelecting: boolean;
   renderEntry(entry: LedgerEntry): ReactNode;
   emptyState: ReactElement;
 };
 
 /** The matches of `filter.searchText`, grouped by record type. */
-export function SearchResults({ filter, renderEntry, emptyState }: SearchResultsProps): ReactNode {
+export function SearchResults({ filter, isSelecting, renderEntry, emptyState }: SearchResultsProps): ReactNode {
   const [expansion, setExpansion] = useState({ searchText: filter.searchText, groupSizes: INITIAL_GROUP_SIZES });
   const groupSizes = expansion.searchText === filter.searchText ? expansion.groupSizes : INITIAL_GROUP_SIZES;
   const query = useSearchPagesQuery(filter, groupSizes);
   const totals = useSearchTotalsQuery(filter).data;
-  const rows = useMemo(() => buildResultRows(query.data ?? [], totals), [query.data, totals]);
+  const rows = useMemo(
+    () => buildResultRows(query.data ?? [], totals).filter((row) => !isSelecting || row.group === 'item'),
+    [query.data, totals, isSelecting],
+  );
 
   function expandGroup(group: PlainSearchableType): void {
     setExpansion({

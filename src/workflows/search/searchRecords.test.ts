@@ -67,6 +67,7 @@ describe('matching', () => {
     ['AND', 'Sand Co'],
     ['text:', 'Text: One'],
     ['🍕', 'Luigi 🍕'],
+    ['I❤️NY', 'I❤️NY Gifts'],
   ])('%s finds only %s', async (searchText, merchant) => {
     await insertExpense(services, { business, merchant });
     await insertExpense(services, { business, merchant: 'Öl–Depot' });

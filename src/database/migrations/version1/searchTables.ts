@@ -132,6 +132,9 @@ function buildIndexedCondition(row: 'OLD' | 'NEW'): string {
 }
 
 export const SEARCH_TABLES = `
+-- The filters test these for each listed item without reading a whole row.
+CREATE INDEX attachment_receipt_by_item ON attachment (itemId, deletedAt, type) WHERE deletedAt IS NULL;
+CREATE INDEX item_id_by_payment_label ON item (paymentLabelId, id) WHERE paymentLabelId IS NOT NULL;
 ${SOURCES.map(buildSearchIndex).join('\n')}
 
 CREATE TRIGGER item_document_after_attachment_insert AFTER INSERT ON attachment
