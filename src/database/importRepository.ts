@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { DateRange } from '../domain/dates/calendarDate';
-import type { LinkedItem } from '../domain/imports/statements/reconciliation';
 import type { Item } from '../domain/items/item';
+import type { RecordFields } from '../domain/records/recordMetadata';
+import type { RecordOf } from '../domain/records/recordTypes';
 import { listRecordsByColumn } from './purgeRepository';
 import { decodeRow } from './rowCodec';
 import type { Database } from './schema';
@@ -56,26 +57,17 @@ export async function listItemsInRange(database: Database, businessIds: string[]
   return rows.map((row) => decodeRow('item', row));
 }
 
-/** Lists the live links that have one of `linkIds` or `itemIds`, and whose item is live. */
-export async function listLinkedItems(
+/** Lists the live links that have one of `linkIds` or one of `itemIds`. Their items may be deleted. */
+export function listStatementLinks(
   database: Database,
-  { linkIds, itemIds }: { linkIds: string[]; itemIds: string[] },
-): Promise<LinkedItem[]> {
-  const rows = await database
-    .selectFrom('statement_link as link')
-    .innerJoin('item', 'item.id', 'link.itemId')
-    .selectAll('item')
-    .select(['link.id as linkId', 'link.paymentLabelId as linkPaymentLabelId', 'link.formatId'])
-    .where((eb) => eb('link.id', 'in', selectValues(linkIds)).or('link.itemId', 'in', selectValues(itemIds)))
-    .where('link.deletedAt', 'is', null)
-    .where('item.deletedAt', 'is', null)
+  { linkIds = [], itemIds = [] }: { linkIds?: string[]; itemIds?: string[] },
+): Promise<RecordFields<RecordOf<'statement_link'>>[]> {
+  return database
+    .selectFrom('statement_link')
+    .select(['id', 'itemId', 'paymentLabelId', 'formatId'])
+    .where((eb) => eb('id', 'in', selectValues(linkIds)).or('itemId', 'in', selectValues(itemIds)))
+    .where('deletedAt', 'is', null)
     .execute();
-  return rows.map(({ linkId, linkPaymentLabelId, formatId, ...itemRow }) => ({
-    linkId,
-    paymentLabelId: linkPaymentLabelId,
-    formatId,
-    item: decodeRow('item', itemRow),
-  }));
 }
 
 /** True when a live item of the business has the payment label, or was reconciled against its statement. */

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { listLinkedItems } from '../../database/importRepository';
+import { listStatementLinks } from '../../database/importRepository';
 import { formatPaymentLabel } from '../../domain/paymentLabels/paymentLabel';
 import { ListRow } from '../../ui/ListRow';
 import { usePaymentLabelsQuery } from '../paymentLabels/queries';
@@ -12,7 +12,7 @@ export function ReconciledRow({ itemId }: { itemId: string }): ReactNode {
   const paymentLabels = usePaymentLabelsQuery().data;
   const link = useQuery({
     queryKey: ['statementLinks', itemId],
-    queryFn: () => listLinkedItems(database, { linkIds: [], itemIds: [itemId] }),
+    queryFn: () => listStatementLinks(database, { itemIds: [itemId] }),
   }).data?.[0];
   if (!link) return null;
 

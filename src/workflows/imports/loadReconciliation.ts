@@ -1,8 +1,14 @@
-import { isPaymentLabelUsedByBusiness, listItemsInRange, listLinkedItems } from '../../database/importRepository';
+import { isPaymentLabelUsedByBusiness, listItemsInRange, listStatementLinks } from '../../database/importRepository';
+import { listRecordsByColumn } from '../../database/purgeRepository';
 import { listLiveRecords } from '../../database/recordStore';
+import type { Database } from '../../database/schema';
 import { widenDateRange } from '../../domain/imports/dateRanges';
 import { MATCH_WINDOW_DAYS } from '../../domain/imports/statements/matching';
-import { reconcileStatement, type Reconciliation } from '../../domain/imports/statements/reconciliation';
+import {
+  type LinkedItem,
+  reconcileStatement,
+  type Reconciliation,
+} from '../../domain/imports/statements/reconciliation';
 import type { Statement } from '../../domain/imports/statements/statement';
 import { getItemBusinessIds, type Item } from '../../domain/items/item';
 import {
@@ -24,6 +30,24 @@ export async function assertPaymentLabelUnlocked(
   if (lockedBusinesses.length > 0) throw new BusinessLockedError(lockedBusinesses);
 }
 
+/** Lists the links of the statement's rows and of `nearbyItems`, each with its item, if that is live. */
+async function listLinkedItems(database: Database, statement: Statement, nearbyItems: Item[]): Promise<LinkedItem[]> {
+  const itemsById = new Map(nearbyItems.map((item) => [item.id, item]));
+  const links = await listStatementLinks(database, {
+    linkIds: statement.rows.map(({ id }) => id),
+    itemIds: [...itemsById.keys()],
+  });
+
+  // The owner can move a reconciled item to any date.
+  const distantItemIds = links.map(({ itemId }) => itemId).filter((itemId) => !itemsById.has(itemId));
+  for (const item of await listRecordsByColumn(database, 'item', 'id', distantItemIds)) itemsById.set(item.id, item);
+
+  return links.flatMap(({ id: linkId, itemId, paymentLabelId, formatId }) => {
+    const item = itemsById.get(itemId);
+    return item?.deletedAt === null ? [{ linkId, paymentLabelId, formatId, item }] : [];
+  });
+}
+
 /** Compares `statement` with the recorded items. It writes nothing. */
 export async function loadReconciliation(
   services: AccessServices,
@@ -42,10 +66,7 @@ export async function loadReconciliation(
 
   return reconcileStatement(statement, {
     nearbyItems,
-    linkedItems: await listLinkedItems(database, {
-      linkIds: statement.rows.map(({ id }) => id),
-      itemIds: nearbyItems.map(({ id }) => id),
-    }),
+    linkedItems: await listLinkedItems(database, statement, nearbyItems),
     personalMerchantIds: new Set((await listLiveRecords(database, 'personal_merchant')).map(({ id }) => id)),
     declinedRowIds: new Set(declinedRowIds),
   });
