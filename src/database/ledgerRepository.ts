@@ -12,6 +12,7 @@ import { buildMatchQuery, type SearchMatch } from './matchQuery';
 import type { Database } from './schema';
 
 type Page = { cursor: LedgerCursor | null; size: number };
+type EntryRow = { entryJson: string };
 
 const HAS_RECEIPT = sql`EXISTS (SELECT 1 FROM attachment
   WHERE attachment.itemId = allocation.itemId AND attachment.deletedAt IS NULL AND attachment.type <> 'audio')`;
@@ -19,11 +20,15 @@ const HAS_RECEIPT = sql`EXISTS (SELECT 1 FROM attachment
 const IS_RECONCILED = sql`EXISTS (SELECT 1 FROM statement_link
   WHERE statement_link.itemId = allocation.itemId AND statement_link.deletedAt IS NULL)`;
 
-/** The fields of a `LedgerEntry` that `allocation` lacks. */
-const ITEM_COLUMNS = sql`item.merchant, json_array_length(item.allocations) AS allocationCount,
-  (SELECT thumbnailPath FROM attachment
+/** One JSON column crosses into JavaScript faster than twelve plain ones. */
+const ENTRY_JSON = sql`json_object(
+  'itemId', item.id, 'allocationIndex', allocationIndex, 'allocationCount', json_array_length(item.allocations),
+  'kind', item.kind, 'merchant', item.merchant, 'date', item.date, 'createdAt', item.createdAt,
+  'businessId', businessId, 'categoryId', categoryId, 'eventId', eventId, 'amountCents', allocation.amountCents,
+  'thumbnailPath', (SELECT thumbnailPath FROM attachment
     WHERE attachment.itemId = item.id AND attachment.deletedAt IS NULL AND thumbnailPath IS NOT NULL
-    ORDER BY attachment.createdAt LIMIT 1) AS thumbnailPath`;
+    ORDER BY attachment.createdAt, captureId, pageIndex LIMIT 1)
+) AS entryJson`;
 
 const TOTAL_COLUMNS = sql`count(*) AS entryCount,
   coalesce(sum(amountCents) FILTER (WHERE kind = 'income'), 0) AS receivedCents,
@@ -67,19 +72,19 @@ function buildItemMatchQuery(visibleBusinessIds: string[], filter: LedgerFilter)
 }
 
 /** The page is cut before the join, so that only its own rows read `item` and `attachment`. */
-function buildPageQuery(filter: LedgerFilter, condition: RawBuilder<unknown>, page: Page): RawBuilder<LedgerEntry> {
+function buildPageQuery(filter: LedgerFilter, condition: RawBuilder<unknown>, page: Page): RawBuilder<EntryRow> {
   const { cursor } = page;
   const cursorCondition = cursor
     ? sql`(date, createdAt, itemId, allocationIndex)
         < (${cursor.date}, ${cursor.createdAt}, ${cursor.itemId}, ${cursor.allocationIndex})`
     : sql`TRUE`;
-  return sql`SELECT entry.*, ${ITEM_COLUMNS}
+  return sql`SELECT ${ENTRY_JSON}
     FROM (
       SELECT * FROM ${getAllocationTable(filter)} WHERE ${cursorCondition} AND ${condition}
       ORDER BY date DESC, createdAt DESC, itemId DESC, allocationIndex DESC LIMIT ${sql.lit(page.size)}
-    ) AS entry
-    CROSS JOIN item ON item.id = entry.itemId
-    ORDER BY entry.date DESC, entry.createdAt DESC, entry.itemId DESC, entry.allocationIndex DESC`;
+    ) AS allocation
+    CROSS JOIN item ON item.id = allocation.itemId
+    ORDER BY allocation.date DESC, allocation.createdAt DESC, allocation.itemId DESC, allocation.allocationIndex DESC`;
 }
 
 /** A page holds `page.size` items with all their matching entries, so that the cursor is one document id. */
@@ -87,11 +92,11 @@ function buildSearchPageQuery(
   matchQuery: RawBuilder<SearchMatch>,
   condition: RawBuilder<unknown>,
   page: Page,
-): RawBuilder<LedgerEntry> {
+): RawBuilder<EntryRow> {
   const cursorCondition = page.cursor
     ? sql`documentId < (SELECT id FROM item_document WHERE recordId = ${page.cursor.itemId})`
     : sql`TRUE`;
-  return sql`SELECT allocation.*, ${ITEM_COLUMNS}
+  return sql`SELECT ${ENTRY_JSON}
     FROM (
       SELECT * FROM ${matchQuery}
       WHERE ${cursorCondition}
@@ -115,7 +120,8 @@ export async function listLedgerEntries(
   const query = matchQuery
     ? buildSearchPageQuery(matchQuery, condition, page)
     : buildPageQuery(filter, condition, page);
-  return (await query.execute(database)).rows;
+  const { rows } = await query.execute(database);
+  return rows.map((row) => JSON.parse(row.entryJson) as LedgerEntry);
 }
 
 export async function sumLedgerEntries(

@@ -6,7 +6,7 @@ import { isVehicleCost } from '../tax/allowance';
 import { DEFAULT_VEHICLE } from '../vehicles/vehicle';
 
 /** No business has this id, live or purged, so its items are neither listed nor unassigned. */
-const ANONYMOUS_BUSINESS_ID = 'anonymous';
+export const ANONYMOUS_BUSINESS_ID = 'anonymous';
 
 export type BusinessPurge = {
   businessId: string;

@@ -46,6 +46,7 @@ export function LedgerRow({ entry, hasYear, isChecked, onPress, onLongPress }: L
       value={AMOUNT_PREFIXES[entry.kind] + formatCents(entry.amountCents)}
       valueColor={entry.kind === 'income' ? 'income' : 'textPrimary'}
       isChecked={isChecked}
+      isMultiSelect
       onPress={onPress ?? (() => router.push({ pathname: '/item', params: { id: entry.itemId } }))}
       onLongPress={onLongPress}
     />
