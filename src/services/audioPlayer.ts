@@ -1,4 +1,4 @@
-export type PlaybackStatus = { state: 'playing'; positionMs: number } | { state: 'ended' | 'failed' };
+type PlaybackStatus = { state: 'playing'; positionMs: number } | { state: 'ended' | 'failed' };
 
 export type AudioPlayer = {
   /** Plays `uri` from its start. Returns a function that stops and releases the player, which the caller must call. */

@@ -1,6 +1,6 @@
 import type { ScannedPage } from '../domain/capture/scannedPages';
 
-export type ScanResult = { status: 'scanned'; pageUris: string[] } | { status: 'cancelled' } | { status: 'denied' };
+type ScanResult = { status: 'scanned'; pageUris: string[] } | { status: 'cancelled' } | { status: 'denied' };
 
 export type DocumentScanner = {
   /** The caller deletes each page file once it is stored. */

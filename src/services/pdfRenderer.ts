@@ -2,7 +2,7 @@ import type { ImageBounds } from './imageProcessor';
 
 export type PdfPageRequest = { pdfUri: string; pageIndex: number; bounds: ImageBounds; outputUri: string };
 
-export type PdfPageResult = { status: 'rendered'; pageCount: number } | { status: 'damaged' | 'passwordProtected' };
+type PdfPageResult = { status: 'rendered'; pageCount: number } | { status: 'damaged' | 'passwordProtected' };
 
 export type PdfRenderer = {
   /** Writes one page to `outputUri` as a JPEG, scaled to fit `bounds`. A file that is not a PDF is `damaged`. */

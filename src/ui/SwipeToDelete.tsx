@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,43 +10,43 @@ import { useColors } from './uiContext';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+function DeleteAction({ progress, onPress }: { progress: SharedValue<number>; onPress(): void }): ReactNode {
+  // An opaque button behind a closed row would show as a fringe on its rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  return (
+    <Animated.View style={visibilityStyle}>
+      <Touchable aria-hidden onPress={onPress} style={[styles.button, { backgroundColor: useColors().danger }]}>
+        <Icon name="trash" size={20} color="onAccent" />
+        <Text variant="caption" color="onAccent">
+          Delete
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
 /**
  * Gives a row a Delete button behind a swipe to the left, and the same as a VoiceOver action. The screen must also have
  * a visible way to delete. In a virtualized list, give it the row's `key`, so that a recycled row starts closed.
  */
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }): ReactNode {
-  const colors = useColors();
-
-  function renderDeleteButton(progress: SharedValue<number>, { close }: SwipeableMethods): ReactNode {
-    return (
-      // An opaque button behind a closed row would show as a fringe on its rounded corners.
-      <Animated.View style={{ opacity: progress }}>
-        <Touchable
-          aria-hidden
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={(progress, _translation, { close }) => (
+        <DeleteAction
+          progress={progress}
           onPress={() => {
             close();
             onDelete();
           }}
-          style={[styles.button, { backgroundColor: colors.danger }]}
-        >
-          <Icon name="trash" size={20} color="onAccent" />
-          <Text variant="caption" color="onAccent">
-            Delete
-          </Text>
-        </Touchable>
-      </Animated.View>
-    );
-  }
-
-  return (
-    <Swipeable
-      overshootRight={false}
-      renderRightActions={(progress, _translation, methods) => renderDeleteButton(progress, methods)}
+        />
+      )}
     >
       <View
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-        style={{ backgroundColor: colors.surface }}
+        style={{ backgroundColor: useColors().surface }}
       >
         {children}
       </View>

@@ -61,8 +61,8 @@ test('lists an item under the saved contact that it was linked to', async () => 
 });
 
 test.each([
-  [/^Call/, 'tel:3605550134'],
-  [/^Email/, 'mailto:marcus@example.com'],
+  ['Call, (360) 555-0134', 'tel:3605550134'],
+  ['Email, marcus@example.com', 'mailto:marcus@example.com'],
 ])('%s opens %s', async (buttonName, expectedUrl) => {
   await openRoute('/contact?id=marcus');
 

@@ -28,10 +28,14 @@ function describeCapture({ problem, proposal, createdAt, pageCount }: InboxCaptu
   );
 }
 
-export function InboxRow({ capture, onPress }: { capture: InboxCapture; onPress(): void }): ReactNode {
+/** While `isEditing`, an options button replaces the amount, which moves to the subtitle. */
+type InboxRowProps = { capture: InboxCapture; isEditing: boolean; onPress(): void };
+
+export function InboxRow({ capture, isEditing, onPress }: InboxRowProps): ReactNode {
   const services = useServices();
   const { captureId, pageCount, proposal, thumbnailPath } = capture;
   const title = getAttachmentTitle(capture);
+  const amount = proposal?.totalCents ? formatCents(proposal.totalCents) : undefined;
   const deleteMutation = useMutation({
     mutationFn: () => deleteCapture(services, captureId),
     onSuccess: useConfirmWithUndo(),
@@ -61,15 +65,17 @@ export function InboxRow({ capture, onPress }: { capture: InboxCapture; onPress(
           />
         }
         title={title}
-        subtitle={describeCapture(capture, services.clock)}
-        value={proposal?.totalCents ? formatCents(proposal.totalCents) : undefined}
+        subtitle={joinCaption(isEditing && amount, describeCapture(capture, services.clock))}
+        value={isEditing ? undefined : amount}
         trailing={
-          <IconButton
-            symbol="ellipsis.circle"
-            label={`Options for ${title}`}
-            color="textSecondary"
-            onPress={showOptions}
-          />
+          isEditing && (
+            <IconButton
+              symbol="ellipsis.circle"
+              label={`Options for ${title}`}
+              color="textSecondary"
+              onPress={showOptions}
+            />
+          )
         }
         onPress={onPress}
       />

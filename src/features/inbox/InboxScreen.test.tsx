@@ -72,8 +72,9 @@ test('opens one of two shared statements, and then offers the other', async () =
   const services = await openInbox();
   const rows = 'Date,Description,Amount\n03/03/2026,Harbor Hardware,-42.00';
 
-  await shareFiles(services, buildTextFile('march.csv', rows), buildTextFile('april.csv', rows));
+  await shareFiles(services, buildTextFile('Card #1.csv', rows), buildTextFile('Card #2.csv', rows));
   expect(screen).toHavePathname('/import');
+  expect(services.dialogs.getOpenDialog()).toBeUndefined();
   await act(navigateBack);
   await waitUntilSettled();
 
@@ -90,11 +91,33 @@ test('the VoiceOver action of the swipe deletes a row', async () => {
   expect(screen.getByText('Files shared to the app appear here.')).toBeVisible();
 });
 
+test('separates the pages of a capture, and reads each one', async () => {
+  const { services } = await createTestContext();
+  await insertCapture(services, buildReceiptPhoto(), buildReceiptPhoto({ merchant: 'Juniper Cafe', totalCents: 900 }));
+  await renderApp(services, '/inbox');
+  await pressButton('Edit');
+  await pressButton(/^Options for/);
+
+  await pressButton('Separate into 2 receipts');
+
+  expect(screen.getByLabelText(/^Juniper Cafe, \$9\.00/)).toBeVisible();
+});
+
+test('names a shared file that a full disk rejects', async () => {
+  const services = await openInbox();
+  jest.spyOn(services.fileStorage, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
+
+  await shareFiles(services, buildPdf({ name: 'invoice.pdf' }));
+
+  expect(screen.getByText(/^invoice\.pdf: Your iPhone is out of storage/)).toBeVisible();
+});
+
 test('Save and next files a stack at one tap each', async () => {
   const services = await openInbox('Juniper Cafe', 'Harbor Hardware');
   await pressButton('Review all 2');
 
   await pressButton('Save and next');
+  expect(screen.container.queryAll(({ props }) => props.title === '2 of 2')).toHaveLength(1);
   await pressButton('Save');
 
   const items = await listLiveRecords(services.database, 'item');

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { InboxCapture } from '../../domain/attachments/attachment';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -47,12 +47,18 @@ function StatementBanners(): ReactNode {
 
 export function InboxScreen(): ReactNode {
   const query = useInboxQuery();
+  const [isEditing, setIsEditing] = useState(false);
   const captureCount = query.data?.captures.length ?? 0;
   const reviewLabel = captureCount > 1 ? `Review all ${captureCount}` : 'Review';
   return (
     <Screen
       title="Inbox"
       isScrollable={false}
+      headerRight={
+        (captureCount > 0 || isEditing) && (
+          <Button variant="plain" label={isEditing ? 'Done' : 'Edit'} onPress={() => setIsEditing(!isEditing)} />
+        )
+      }
       footer={
         captureCount > 0 && <Button variant="filled" label={reviewLabel} onPress={() => router.push('/inbox-review')} />
       }
@@ -63,7 +69,12 @@ export function InboxScreen(): ReactNode {
             rows={captures}
             getRowKey={(capture) => capture.captureId}
             renderRow={(capture) => (
-              <InboxRow key={capture.captureId} capture={capture} onPress={() => openCapture(capture.captureId)} />
+              <InboxRow
+                key={capture.captureId}
+                capture={capture}
+                isEditing={isEditing}
+                onPress={() => openCapture(capture.captureId)}
+              />
             )}
             header={
               <>

@@ -69,7 +69,7 @@ export function VoiceMemoChip({ onCapture }: { onCapture(captureId: string): voi
               {formatMemoDuration(durationMs)}
             </Text>
             <Text variant="secondary" isCentered>
-              Recording. Say who it was with and what it was for.
+              Recording. Say what this was for.
             </Text>
           </View>
           <Button

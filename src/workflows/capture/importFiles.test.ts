@@ -135,15 +135,15 @@ describe('a statement', () => {
     },
   );
 
-  test('moves to the temporary directory under its own name when it is dequeued', async () => {
+  test('is dequeued to the temporary directory under a name that needs no percent-encoding', async () => {
     const services = createTestServices();
-    const file = buildTextFile('March 2026.csv');
+    const file = buildTextFile('March 100% #2.csv');
     services.filesToChoose.push(file);
     const [statement] = (await importPickedFiles(services)).statements;
 
     const uri = await dequeueStatement(services, statement);
 
-    expect(uri).toBe(`${services.fileStorage.temporaryDirectoryUri}/${statement.id}/March%202026.csv`);
+    expect(uri).toBe(`${services.fileStorage.temporaryDirectoryUri}/${statement.id}/March-100-2.csv`);
     expect(await services.fileStorage.readFile(uri)).toEqual(file.bytes);
   });
 

@@ -1,3 +1,5 @@
+import { getFileExtension, removeFileExtension } from '../../domain/attachments/fileTypes';
+import { createSafeName } from '../../domain/export/fileNames';
 import { getFileName } from '../../domain/files/uris';
 import type { FileStorage } from '../../services/fileStorage';
 import type { Services } from '../../services/services';
@@ -10,9 +12,14 @@ function getQueueDirectoryUri(fileStorage: FileStorage): string {
   return `${fileStorage.documentsDirectoryUri}/pending-statements`;
 }
 
-/** Moves `fileUri` into a new directory under its own name, and returns its new URI. */
-async function moveIntoDirectory(fileStorage: FileStorage, fileUri: string, directoryUri: string): Promise<string> {
-  const destinationUri = `${directoryUri}/${encodeURIComponent(getFileName(fileUri))}`;
+/** Creates `directoryUri`, moves `fileUri` into it as `fileName`, and returns the new URI. */
+async function moveIntoDirectory(
+  fileStorage: FileStorage,
+  fileUri: string,
+  directoryUri: string,
+  fileName: string,
+): Promise<string> {
+  const destinationUri = `${directoryUri}/${encodeURIComponent(fileName)}`;
   await fileStorage.createDirectory(directoryUri);
   await fileStorage.moveFile(fileUri, destinationUri);
   return destinationUri;
@@ -23,8 +30,9 @@ export async function enqueueStatement(
   fileUri: string,
 ): Promise<PendingStatement> {
   const id = idGenerator.generateId();
-  await moveIntoDirectory(fileStorage, fileUri, `${getQueueDirectoryUri(fileStorage)}/${id}`);
-  return { id, fileName: getFileName(fileUri) };
+  const fileName = getFileName(fileUri);
+  await moveIntoDirectory(fileStorage, fileUri, `${getQueueDirectoryUri(fileStorage)}/${id}`, fileName);
+  return { id, fileName };
 }
 
 export async function listPendingStatements({
@@ -45,7 +53,10 @@ export async function dequeueStatement(
 ): Promise<string> {
   const directoryUri = `${getQueueDirectoryUri(fileStorage)}/${id}`;
   const fileUri = `${directoryUri}/${encodeURIComponent(fileName)}`;
-  const temporaryUri = await moveIntoDirectory(fileStorage, fileUri, `${fileStorage.temporaryDirectoryUri}/${id}`);
+  // The URI becomes a route parameter, which expo-router decodes twice, so it must hold no percent-encoding.
+  const safeName = `${createSafeName(removeFileExtension(fileName), 'statement')}.${getFileExtension(fileName)}`;
+  const temporaryDirectoryUri = `${fileStorage.temporaryDirectoryUri}/${id}`;
+  const temporaryUri = await moveIntoDirectory(fileStorage, fileUri, temporaryDirectoryUri, safeName);
   await fileStorage.deletePath(directoryUri);
   return temporaryUri;
 }
