@@ -5,12 +5,12 @@ import type { RecordOf } from '../records/recordTypes';
 import { isVehicleCost } from '../tax/allowance';
 import { DEFAULT_VEHICLE } from '../vehicles/vehicle';
 
-/** No business has this id, live or purged, so its items are neither listed nor unassigned. */
+/** Reports pool the costs under this id. No business has it, so they are neither listed nor unassigned. */
 export const ANONYMOUS_BUSINESS_ID = 'anonymous';
 
 export type BusinessPurge = {
   businessId: string;
-  /** Includes `businessId`. */
+  /** Includes `businessId` and `ANONYMOUS_BUSINESS_ID`. */
   purgedBusinessIds: string[];
   catalog: CategoryCatalog;
   /** The vehicles that another business has driven, and of whose costs it may deduct a share. */
@@ -37,12 +37,12 @@ export function getOwnership(purge: BusinessPurge, record: AllocatedRecord): 'sp
   return record.allocations.some((part) => isPooledPart(purge, record, part)) ? 'pooled' : 'exclusive';
 }
 
-/** The part in the purged business keeps its amount and business id and, if it is pooled, its category. */
+/** The part in the purged business keeps its amount and business id or, if it is pooled, its amount and category. */
 export function clearPurgedPart(purge: BusinessPurge, record: AllocatedRecord): AllocatedRecord {
   const allocations = mapAllocations(record.allocations, (part) => {
     if (part.businessId !== purge.businessId) return part;
-    const categoryId = isPooledPart(purge, record, part) ? part.categoryId : getDefaultCategoryId(record.kind);
-    return { ...part, categoryId, eventId: null };
+    if (isPooledPart(purge, record, part)) return { ...part, businessId: ANONYMOUS_BUSINESS_ID, eventId: null };
+    return { ...part, categoryId: getDefaultCategoryId(record.kind), eventId: null };
   });
   return { ...record, allocations };
 }

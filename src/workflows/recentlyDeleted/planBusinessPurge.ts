@@ -3,7 +3,7 @@ import { listOtherBusinessesUsage, listPurgedBusinessIds } from '../../database/
 import type { Database } from '../../database/schema';
 import type { Business } from '../../domain/businesses/business';
 import { getCategory } from '../../domain/categories/categoryCatalog';
-import type { BusinessPurge } from '../../domain/recentlyDeleted/businessPurge';
+import { ANONYMOUS_BUSINESS_ID, type BusinessPurge } from '../../domain/recentlyDeleted/businessPurge';
 
 export async function planBusinessPurge(database: Database, business: Business): Promise<BusinessPurge> {
   const catalog = await loadCategoryCatalog(database);
@@ -11,7 +11,7 @@ export async function planBusinessPurge(database: Database, business: Business):
   const hasOtherGifts = categoryIds.some((id) => getCategory(catalog, id).taxTreatment === 'gift');
   return {
     businessId: business.id,
-    purgedBusinessIds: [business.id, ...(await listPurgedBusinessIds(database))],
+    purgedBusinessIds: [business.id, ANONYMOUS_BUSINESS_ID, ...(await listPurgedBusinessIds(database))],
     catalog,
     sharedVehicleIds: vehicleIds,
     isGiftCapShared: hasOtherGifts && business.entityType !== 'cCorporation',

@@ -230,6 +230,17 @@ describe('purging a business', () => {
     expect(report.estimatedDeductionCents).toBe(5_000);
   });
 
+  test('keeps that share of its part of a split vehicle cost', async () => {
+    await insertPooledFuel();
+    const fuelPart = { business: studio, categoryId: 'fuel', amountCents: 600 };
+    await insertExpense(services, buildSplit(fuelPart, { business, amountCents: 40 }));
+
+    await deleteAndPurge('business', studio);
+
+    const report = await buildReport(services, { businessIds: [business.id], year: 2026, quarter: null });
+    expect(report.estimatedDeductionCents).toBe(5_000 + 300 + 40);
+  });
+
   test('keeps no text of such a vehicle cost', async () => {
     await insertPooledFuel();
 
