@@ -14,7 +14,9 @@ import type { Database } from './schema';
 const BUSINESS_TRIPS = sql`trip INDEXED BY trip_business_distance
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business'`;
 
+// Listing every value of a leading index column lets SQLite search the index by date.
 const IN_ANY_BUSINESS = sql`businessId IN (SELECT id FROM business)`;
+const OF_ANY_KIND = sql`part.kind IN ('expense', 'income', 'refund')`;
 
 export function matchRange(column: string, { startDate, endDate }: DateRange): RawBuilder<boolean> {
   return sql`${sql.raw(column)} BETWEEN ${startDate} AND ${endDate}`;
@@ -41,14 +43,17 @@ export async function sumAllocations(database: Database, filter: SumFilter): Pro
       UNION ALL SELECT (SELECT min(categoryId) FROM allocation WHERE categoryId > id) FROM usedCategory WHERE id NOT NULL
     )
     SELECT json_group_array(
-      json_object('businessId', businessId, 'categoryId', categoryId, 'date', date, 'amountCents', amountCents)
+      json_object(
+        'businessId', businessId, 'categoryId', categoryId, 'kind', kind, 'date', date, 'amountCents', amountCents
+      )
     ) AS sums
     FROM (
-      SELECT businessId, categoryId, min(date) AS date, sum(amountCents) AS amountCents
+      SELECT businessId, categoryId, kind, min(date) AS date, sum(amountCents) AS amountCents
       FROM allocation INDEXED BY allocation_by_category_and_date
       WHERE categoryId IN (SELECT id FROM usedCategory WHERE NOT ${matchAny('id', filter.omittedCategoryIds)})
-        AND ${matchAny('businessId', filter.businessIds)} AND ${matchRange('date', filter.range)} AND kind <> 'refund'
-      GROUP BY categoryId, businessId ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
+        AND ${matchAny('businessId', filter.businessIds)} AND kind IN ('expense', 'income')
+        AND ${matchRange('date', filter.range)}
+      GROUP BY categoryId, businessId, kind ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
     )
   `.execute(database);
   return rows.flatMap(({ sums }) => JSON.parse(sums) as AllocationSum[]);
@@ -101,7 +106,7 @@ export function listCategoryDetails(
   return listDetails(
     database,
     sql`${matchAny('part.categoryId', categoryIds)} AND ${matchAny('part.businessId', businessIds)}
-      AND ${matchRange('part.date', range)}`,
+      AND ${OF_ANY_KIND} AND ${matchRange('part.date', range)}`,
   );
 }
 
@@ -113,7 +118,8 @@ export function listPooledDetails(
 ): Promise<AllocationDetail[]> {
   return listDetails(
     database,
-    sql`${matchAny('part.categoryId', categoryIds)} AND ${IN_ANY_BUSINESS} AND ${matchRange('part.date', range)}`,
+    sql`${matchAny('part.categoryId', categoryIds)} AND ${IN_ANY_BUSINESS}
+      AND ${OF_ANY_KIND} AND ${matchRange('part.date', range)}`,
   );
 }
 

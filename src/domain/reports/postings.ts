@@ -1,4 +1,5 @@
 import type { Business } from '../businesses/business';
+import type { Category } from '../categories/category';
 import { type CategoryCatalog, getCategory } from '../categories/categoryCatalog';
 import { getFiscalYear } from '../dates/periods';
 import {
@@ -37,8 +38,20 @@ function getPostedItem({ itemId, allocationIndex, kind, merchant, date }: Alloca
   return { itemId, allocationIndex, kind, merchant, date };
 }
 
+/** Income whose category has not arrived through sync reads as uncategorized, and must not count as an expense. */
+function isUncategorizedIncome({ kind }: AllocationSum, category: Category): boolean {
+  return kind === 'income' && category.kind === 'expense';
+}
+
+function postUncategorizedIncome({ date, amountCents }: AllocationSum, item: PostedItem | null): Posting {
+  const category = COMPUTED_CATEGORIES.uncategorizedIncome;
+  const allowance = excludeAll(EXCLUSIONS.uncategorized);
+  return { date, category, amountCents, isRefund: false, allowance, item, vehicleYearKey: null };
+}
+
 function postSum(catalog: CategoryCatalog, sum: AllocationSum): Posting {
   const category = getCategory(catalog, sum.categoryId);
+  if (isUncategorizedIncome(sum, category)) return postUncategorizedIncome(sum, null);
   return {
     date: sum.date,
     category,
@@ -53,6 +66,8 @@ function postSum(catalog: CategoryCatalog, sum: AllocationSum): Posting {
 function postAllocation(context: AllowanceContext, allocation: CappedAllocation): Posting {
   const { date, purchase } = allocation;
   const category = getCategory(context.catalog, allocation.categoryId);
+  if (isUncategorizedIncome(allocation, category))
+    return postUncategorizedIncome(allocation, getPostedItem(allocation));
   const isOwn = allocation.businessId === context.businessId;
   const allowance = getAllowance(context, allocation);
   const posting = {
@@ -89,8 +104,8 @@ function postExcessRefund(refund: AllocationDetail): Posting {
   };
 }
 
-function isCostOfDrivenVehicle(context: AllowanceContext, { categoryId, purchase }: CappedAllocation): boolean {
-  if (!isVehicleCost(getCategory(context.catalog, categoryId))) return false;
+function isCostOfDrivenVehicle(context: AllowanceContext, { kind, categoryId, purchase }: CappedAllocation): boolean {
+  if (kind === 'income' || !isVehicleCost(getCategory(context.catalog, categoryId))) return false;
   return (
     getVehicleUse(context.vehicleFacts, context.businessId, getVehicleYearKey(purchase)).businessDistanceTenths > 0
   );

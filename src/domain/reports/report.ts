@@ -19,7 +19,7 @@ export type Report = {
   range: DateRange;
   /** False when any of the businesses files a form other than Schedule C. */
   hasScheduleCLines: boolean;
-  /** Each list of totals is ranked, largest first. */
+  /** Ranked, largest first, as are `expenses` and `excluded`. */
   income: CategoryTotal[];
   expenses: CategoryTotal[];
   /** Inventory and home office. Empty unless `range` is a whole fiscal year. */
@@ -41,9 +41,15 @@ export type Report = {
 
 function listCategoryTotals(subtotals: Subtotal[], section: Section): CategoryTotal[] {
   const sectionSubtotals = subtotals.filter(({ category }) => getSection(category) === section);
-  return [...Map.groupBy(sectionSubtotals, ({ category }) => category)]
-    .map(([category, parts]) => ({ categoryId: category.id, category, ...sumAmounts(parts) }))
-    .sort((first, second) => second.netCents - first.netCents || compareText(first.categoryId, second.categoryId));
+  const totals = [...Map.groupBy(sectionSubtotals, ({ category }) => category)].map(([category, parts]) => ({
+    categoryId: category.id,
+    category,
+    ...sumAmounts(parts),
+  }));
+  if (section === 'adjustments') return totals;
+  return totals.sort(
+    (first, second) => second.netCents - first.netCents || compareText(first.categoryId, second.categoryId),
+  );
 }
 
 function listExclusionTotals(subtotals: Subtotal[]): ExclusionTotal[] {

@@ -32,6 +32,7 @@ export function getSection(category: ReportCategory): Section {
 export const COMPUTED_CATEGORIES = {
   earlierYearRefunds: { id: 'earlierYearRefunds', name: 'Refunds of earlier years’ costs', symbol: 'arrow.uturn.backward', lineId: 'otherIncome', taxTreatment: 'income' },
   excessRefunds: { id: 'excessRefunds', name: 'Refunds beyond their purchase', symbol: 'arrow.uturn.backward', lineId: null, taxTreatment: 'nonBusiness' },
+  uncategorizedIncome: { id: 'uncategorizedIncome', name: 'Uncategorized money received', symbol: 'questionmark.circle', lineId: null, taxTreatment: 'nonBusiness' },
   standardMileage: { id: 'standardMileage', name: 'Standard mileage', symbol: 'car', lineId: 'carAndTruck', taxTreatment: 'mileage' },
   openingInventory: { id: 'openingInventory', name: 'Opening inventory', symbol: 'shippingbox', lineId: 'openingInventory', taxTreatment: 'yearAdjustment' },
   closingInventory: { id: 'closingInventory', name: 'Closing inventory', symbol: 'shippingbox', lineId: 'closingInventory', taxTreatment: 'yearAdjustment' },

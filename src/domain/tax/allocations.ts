@@ -2,7 +2,13 @@ import type { CalendarDate } from '../dates/calendarDate';
 import type { Item, ItemKind } from '../items/item';
 
 /** The total of allocations that need no rule beyond their category's. `date` is that of the earliest. */
-export type AllocationSum = { businessId: string; categoryId: string; date: CalendarDate; amountCents: number };
+export type AllocationSum = {
+  businessId: string;
+  categoryId: string;
+  kind: ItemKind;
+  date: CalendarDate;
+  amountCents: number;
+};
 
 export type Purchase = Pick<Item, 'id' | 'date' | 'createdAt' | 'allocations' | 'vehicleId' | 'contactIds'>;
 
@@ -10,7 +16,6 @@ export type Purchase = Pick<Item, 'id' | 'date' | 'createdAt' | 'allocations' | 
 export type AllocationDetail = AllocationSum & {
   itemId: string;
   allocationIndex: number;
-  kind: ItemKind;
   merchant: string;
   /** A linked refund's purchase, or else the item itself. Null when the linked purchase is no longer a live expense. */
   purchase: Purchase | null;

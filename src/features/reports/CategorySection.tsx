@@ -18,7 +18,7 @@ function isWhollyExcluded({ netCents, excludedCents }: CategoryTotal): boolean {
   return netCents === 0 && excludedCents !== 0;
 }
 
-/** Ranks the categories of income or of expenses, with a bar in proportion to the largest. */
+/** Ranks the categories of income or of expenses. An expense has a bar in proportion to the largest. */
 export function CategorySection({ section, overview: { request, report } }: CategorySectionProps): ReactNode {
   const totals = report[section].filter((total) => !isWhollyExcluded(total));
   const [largest] = totals;
@@ -39,12 +39,9 @@ export function CategorySection({ section, overview: { request, report } }: Cate
               valueColor={income?.color}
               onPress={() => openFigure(request, { categoryId })}
             />
-            {totals.length > 1 && (
+            {!isIncome && totals.length > 1 && (
               <View style={styles.bar}>
-                <ProgressBar
-                  fraction={netCents / Math.max(largest.netCents, 1)}
-                  color={isIncome ? 'income' : 'accent'}
-                />
+                <ProgressBar fraction={netCents / Math.max(largest.netCents, 1)} />
               </View>
             )}
           </View>

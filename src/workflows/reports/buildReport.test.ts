@@ -27,6 +27,15 @@ test('profit is income less expenses less mileage', async () => {
   expect((await buildBusinessReport(services, business)).profitCents).toBe(1_000_00 - 200_00 - 72_50);
 });
 
+test('income whose category has not arrived is left out, and is no expense', async () => {
+  await insertIncome(services, { business, categoryId: 'category-not-yet-synced', amountCents: 100_00 });
+
+  expect(await buildBusinessReport(services, business)).toMatchObject({
+    profitCents: 0,
+    exclusions: [{ reason: 'No category yet', excludedCents: 100_00 }],
+  });
+});
+
 test('a loan is not income', async () => {
   await insertIncome(services, { business, categoryId: 'loanReceived' });
 

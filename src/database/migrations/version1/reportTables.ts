@@ -26,7 +26,7 @@ CREATE TABLE export_record (${RECORD_COLUMNS},
   estimatedDeductionCents INTEGER NOT NULL
 ) STRICT;
 
-CREATE INDEX allocation_by_category_and_date ON allocation (categoryId, businessId, date, kind, amountCents);
+CREATE INDEX allocation_by_category_and_date ON allocation (categoryId, businessId, kind, date, amountCents);
 CREATE INDEX allocation_refund_by_date ON allocation (businessId, kind, date, categoryId, amountCents)
   WHERE kind = 'refund';
 CREATE INDEX trip_business_distance ON trip (businessId, date, vehicleId, distanceTenths, deletedAt)
