@@ -1,6 +1,7 @@
 // Runs seeded histories of three syncing devices. Usage: npm run simulate:sync -- [HISTORY_COUNT] [FIRST_SEED]
 import { runScript } from './runScript';
-import { INVARIANT_NAMES, runHistory } from './syncSimulation/runHistory';
+import { INVARIANT_NAMES } from './syncSimulation/checkHistory';
+import { runHistory } from './syncSimulation/runHistory';
 
 runScript(async (scratchDirectory) => {
   const [historyCount = 100, firstSeed = 1] = process.argv.slice(2).map(Number);

@@ -9,7 +9,8 @@ const MS_PER_MINUTE = 60_000;
 export function describeSyncStatus(state: SyncState | null): string {
   if (state === null) return 'Off';
   if (isPaused(state.status)) return 'Paused';
-  return state.status === 'upToDate' ? 'Up to date' : 'Syncing…';
+  if (state.status === 'transferring') return 'Syncing…';
+  return state.unreadableFileCount > 0 ? 'Partly synced' : 'Up to date';
 }
 
 /** "just now", "5 minutes ago", "3 hours ago" or "Mar 3, 2026". */

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
-import { createSyncedPhones, createSyncingPhone, editRecord, readFileTree, syncInTurn } from '../../../test/sync/phones';
+import {
+  createSyncedPhones,
+  createSyncingPhone,
+  editRecord,
+  readFileTree,
+  syncInTurn,
+} from '../../../test/sync/phones';
 import { findRecord } from '../../database/recordStore';
 import { disableSync } from '../../workflows/sync/configureSync';
 

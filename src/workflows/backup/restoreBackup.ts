@@ -8,7 +8,7 @@ import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
 import { getStoredFileUri } from '../files/storedFiles';
 import { reapportionRefunds } from '../items/refundRules';
-import { MERGE_BATCH_SIZE, mergeEntries } from '../sync/mergeEntries';
+import { MERGE_BATCH_SIZE, mergeEntries, runBulkMerge } from '../sync/mergeEntries';
 import { type ProgressListener, scaleProgress } from './backupProgress';
 import { type DeletedRecord, listDeletedSince } from './listDeletedSince';
 import type { OpenedBackup } from './openBackup';
@@ -84,7 +84,9 @@ export async function restoreBackup(
   }
 
   changedCount += (await mergeEntries(services, backup.contents.businessEntries)).changedCount;
-  await forEachBackupShard(fileStorage, backup, mergeShard, scaleProgress(onProgress, 0.2, 1));
+  await runBulkMerge(database, () =>
+    forEachBackupShard(fileStorage, backup, mergeShard, scaleProgress(onProgress, 0.2, 1)),
+  );
 
   const deletedRecords = await filterUnguardedRecords(access, backup, deletedSince);
   await restoreDeletedRecords(services, deletedRecords);

@@ -11,10 +11,12 @@ import { formatShardPath, type ShardPath } from '../../domain/sync/containerPath
 import { parseShard, serializeShard } from '../../domain/sync/shardFormat';
 import type { ContainerFile } from '../../services/cloudContainer';
 import { getStoredFileUri } from '../files/storedFiles';
-import { mergeEntries, type MergeResult } from './mergeEntries';
+import { mergeEntries, type MergeResult, runBulkMerge } from './mergeEntries';
 import { downloadVerifiedFile, reportUnreadableFile, type SyncPass, uploadFile } from './syncPass';
 
 export type ShardFile = ContainerFile & ShardPath;
+
+const MIN_BULK_MERGE_FILE_COUNT = 64;
 
 /** Returns null if the file was skipped. */
 async function mergeShardFile(pass: SyncPass, file: ShardFile): Promise<MergeResult | null> {
@@ -30,11 +32,9 @@ async function mergeShardFile(pass: SyncPass, file: ShardFile): Promise<MergeRes
   }
 }
 
-/** Merges each of `files` whose hash this database has not merged yet. */
-export async function mergeShardFiles(pass: SyncPass, files: ShardFile[]): Promise<void> {
+async function mergeNewFiles(pass: SyncPass, newFiles: ShardFile[]): Promise<void> {
   const { clock, database } = pass.services;
-  const mergedPaths = new Set((await listMergedFiles(database)).map(({ path }) => path));
-  for (const file of files.filter(({ path }) => !mergedPaths.has(path))) {
+  for (const file of newFiles) {
     const { path, shardIndex, sha256 } = file;
     let isObsolete = (await findMergedFile(database, shardIndex, sha256))?.isObsolete;
     if (isObsolete === undefined) {
@@ -44,6 +44,17 @@ export async function mergeShardFiles(pass: SyncPass, files: ShardFile[]): Promi
     }
     await writeMergedFile(database, { path, shardIndex, sha256, isObsolete, mergedAt: clock.getNowMs() });
   }
+}
+
+/** Merges each of `files` whose hash this database has not merged yet. */
+export async function mergeShardFiles(pass: SyncPass, files: ShardFile[]): Promise<void> {
+  const { database } = pass.services;
+  const mergedFiles = await listMergedFiles(database);
+  const mergedPaths = new Set(mergedFiles.map(({ path }) => path));
+  const mergedHashes = new Set(mergedFiles.map(({ sha256 }) => sha256));
+  const newFiles = files.filter(({ path }) => !mergedPaths.has(path));
+  const isBulkMerge = newFiles.filter(({ sha256 }) => !mergedHashes.has(sha256)).length >= MIN_BULK_MERGE_FILE_COUNT;
+  await (isBulkMerge ? runBulkMerge(database, () => mergeNewFiles(pass, newFiles)) : mergeNewFiles(pass, newFiles));
 }
 
 /** Returns the path under which this installation last published `shard`, or null if it never has. */

@@ -1,5 +1,7 @@
 import { type EntryChange, loadVersionsById, storeEntries } from '../../database/entryRepository';
 import { findRecord, writeRecord } from '../../database/recordStore';
+import type { Database } from '../../database/schema';
+import { resumeSecureDelete, suspendSecureDelete } from '../../database/searchRepository';
 import { deleteMergedFilesOfShards } from '../../database/shardRepository';
 import { listAttachmentIdsPurgedWithItems } from '../../database/tombstoneRepository';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
@@ -118,4 +120,17 @@ export async function mergeEntries(services: WriteServices, entries: RecordEntry
       (merge) => merge.versions.every(isTombstone) && merge.incomingVersions.some(hasContent),
     ),
   };
+}
+
+/**
+ * Runs `operation`, which merges many shards. A receipt that arrives after its item replaces the item's search document,
+ * which is slow under secure delete, so the search index is cleaned once at the end instead.
+ */
+export async function runBulkMerge(database: Database, operation: () => Promise<void>): Promise<void> {
+  await suspendSecureDelete(database, 'item');
+  try {
+    await operation();
+  } finally {
+    await resumeSecureDelete(database);
+  }
 }
