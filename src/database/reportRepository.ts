@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Business } from '../domain/businesses/business';
 import type { CalendarDate, DateRange } from '../domain/dates/calendarDate';
 import { getYearRange } from '../domain/dates/periods';
+import { ANONYMOUS_BUSINESS_ID } from '../domain/recentlyDeleted/businessPurge';
 import type { DistanceSum } from '../domain/reports/journal';
 import type { AllocationDetail, AllocationSum } from '../domain/tax/allocations';
 import type { AnnualDistance } from '../domain/tax/vehicleUse';
@@ -15,7 +16,7 @@ const BUSINESS_TRIPS = sql`trip INDEXED BY trip_business_distance
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business'`;
 
 // Listing every value of a leading index column lets SQLite search the index by date.
-const IN_ANY_BUSINESS = sql`businessId IN (SELECT id FROM business)`;
+const IN_ANY_BUSINESS = sql`businessId IN (SELECT id FROM business UNION ALL SELECT ${ANONYMOUS_BUSINESS_ID})`;
 const OF_ANY_KIND = sql`part.kind IN ('expense', 'income', 'refund')`;
 
 export function matchRange(column: string, { startDate, endDate }: DateRange): RawBuilder<boolean> {

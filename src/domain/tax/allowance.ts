@@ -37,7 +37,7 @@ export function isVehicleCost({ taxTreatment }: Category): boolean {
   return taxTreatment === 'vehicleRunningCost' || taxTreatment === 'vehicleOwnershipCost';
 }
 
-export function isCoveredByMileageRate({ taxTreatment }: Category, { method }: VehicleYearFields): boolean {
+function isCoveredByMileageRate({ taxTreatment }: Category, { method }: VehicleYearFields): boolean {
   return taxTreatment === 'vehicleRunningCost' && method === 'standard';
 }
 
