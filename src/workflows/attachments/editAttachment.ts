@@ -1,3 +1,4 @@
+import { enqueuePurgedFiles } from '../../database/purgeRepository';
 import { markRecordDeleted, purgeRecords, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import type { Services } from '../../services/services';
@@ -48,6 +49,8 @@ export async function rotateAttachment(
       const backdatedTransaction = { ...transaction, nowMs: current.createdAt };
       await writeRecord(backdatedTransaction, 'attachment', { ...current, id, ...paths, ...measurements });
       await purgeRecords(transaction, 'attachment', [current]);
+      // The queue deletes the original's files if the app ends before the call below.
+      await enqueuePurgedFiles(transaction.database, [current]);
     });
   } catch (error) {
     await discardAttachmentFiles(fileStorage, paths);
