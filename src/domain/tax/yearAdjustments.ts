@@ -13,11 +13,7 @@ export type YearAdjustments = {
   homeOfficeCents: number;
 };
 
-export function findBusinessYear(
-  businessYears: BusinessYear[],
-  businessId: string,
-  year: number,
-): BusinessYear | undefined {
+function findBusinessYear(businessYears: BusinessYear[], businessId: string, year: number): BusinessYear | undefined {
   return businessYears.find((record) => record.businessId === businessId && record.year === year);
 }
 
@@ -45,7 +41,7 @@ function computeHomeOfficeCents(
 }
 
 /** An opening inventory that was not entered is the previous year's closing inventory. */
-export function getInventory(
+function getInventory(
   businessYears: BusinessYear[],
   businessId: string,
   year: number,

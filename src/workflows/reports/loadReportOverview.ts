@@ -15,7 +15,7 @@ type PeriodTotals = ProfitAndDeduction & { range: DateRange; incomeCents: number
 export type MonthTotals = PeriodTotals & { fiscalMonth: number };
 
 /** The quarters, `adjustments` and `rounding` sum to the year. */
-export type YearBreakdown = {
+type YearBreakdown = {
   quarters: (PeriodTotals & { quarter: Quarter })[];
   adjustments: ProfitAndDeduction;
   rounding: ProfitAndDeduction;

@@ -2,7 +2,7 @@ import { formatCents } from '../../money/amounts';
 
 // Mustache looks a missing field up in the enclosing views, so each view has names that no enclosing one uses.
 
-export type FileLink = { label: string; path: string | null; hasPreview: boolean; problem: string | null };
+type FileLink = { label: string; path: string | null; hasPreview: boolean; problem: string | null };
 
 export type CellView = {
   text: string;
