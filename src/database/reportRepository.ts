@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Business } from '../domain/businesses/business';
 import type { CalendarDate, DateRange } from '../domain/dates/calendarDate';
-import { getYearRange } from '../domain/dates/periods';
+import { getYearRange, listCalendarYears } from '../domain/dates/periods';
 import { ANONYMOUS_BUSINESS_ID } from '../domain/recentlyDeleted/businessPurge';
 import type { DistanceSum } from '../domain/reports/journal';
 import type { AllocationDetail, AllocationSum } from '../domain/tax/allocations';
@@ -15,9 +15,8 @@ import type { Database } from './schema';
 const BUSINESS_TRIPS = sql`trip INDEXED BY trip_business_distance
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business'`;
 
-// Listing every value of a leading index column lets SQLite search the index by date.
+// Listing every value of a leading index column lets SQLite search the columns after it.
 const IN_ANY_BUSINESS = sql`businessId IN (SELECT id FROM business UNION ALL SELECT ${ANONYMOUS_BUSINESS_ID})`;
-const OF_ANY_KIND = sql`part.kind IN ('expense', 'income', 'refund')`;
 
 export function matchRange(column: string, { startDate, endDate }: DateRange): RawBuilder<boolean> {
   return sql`${sql.raw(column)} BETWEEN ${startDate} AND ${endDate}`;
@@ -25,6 +24,13 @@ export function matchRange(column: string, { startDate, endDate }: DateRange): R
 
 export function matchAny(column: string, values: string[]): RawBuilder<boolean> {
   return values.length > 0 ? sql`${sql.raw(column)} IN (${sql.join(values)})` : sql`FALSE`;
+}
+
+/** Also names the calendar years of `range`, with which the indexes of reports begin. */
+function matchIndexedRange(column: string, range: DateRange): RawBuilder<boolean> {
+  // The unary plus keeps SQLite from preferring the primary key.
+  const years = listCalendarYears(range).map((year) => String(year).padStart(4, '0'));
+  return sql`${matchAny(`substr(${column}, 1, 4)`, years)} AND ${matchRange(`+${column}`, range)}`;
 }
 
 /** Includes locked and deleted businesses. The caller must not display them. */
@@ -37,12 +43,7 @@ type SumFilter = { businessIds: string[]; range: DateRange; omittedCategoryIds: 
 
 /** Sums the allocations of income and expenses by business and category and, with `isMonthly`, by month. */
 export async function sumAllocations(database: Database, filter: SumFilter): Promise<AllocationSum[]> {
-  // Stepping through the categories in use makes each sum one range of the index, with nothing to sort.
   const { rows } = await sql<{ sums: string }>`
-    WITH RECURSIVE usedCategory (id) AS (
-      SELECT min(categoryId) FROM allocation
-      UNION ALL SELECT (SELECT min(categoryId) FROM allocation WHERE categoryId > id) FROM usedCategory WHERE id NOT NULL
-    )
     SELECT json_group_array(
       json_object(
         'businessId', businessId, 'categoryId', categoryId, 'kind', kind, 'date', date, 'amountCents', amountCents
@@ -50,14 +51,14 @@ export async function sumAllocations(database: Database, filter: SumFilter): Pro
     ) AS sums
     FROM (
       SELECT businessId, categoryId, kind, min(date) AS date, sum(amountCents) AS amountCents
-      FROM allocation INDEXED BY allocation_by_category_and_date
-      WHERE categoryId IN (SELECT id FROM usedCategory WHERE NOT ${matchAny('id', filter.omittedCategoryIds)})
-        AND ${matchAny('businessId', filter.businessIds)} AND kind IN ('expense', 'income')
-        AND ${matchRange('date', filter.range)}
-      GROUP BY categoryId, businessId, kind ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
+      FROM allocation INDEXED BY allocation_by_year
+      WHERE ${matchIndexedRange('date', filter.range)} AND ${matchAny('businessId', filter.businessIds)}
+      GROUP BY businessId, categoryId, kind ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
     )
   `.execute(database);
-  return rows.flatMap(({ sums }) => JSON.parse(sums) as AllocationSum[]);
+  return rows
+    .flatMap(({ sums }) => JSON.parse(sums) as AllocationSum[])
+    .filter(({ kind, categoryId }) => kind !== 'refund' && !filter.omittedCategoryIds.includes(categoryId));
 }
 
 async function listDetails(database: Database, condition: RawBuilder<boolean>): Promise<AllocationDetail[]> {
@@ -107,7 +108,7 @@ export function listCategoryDetails(
   return listDetails(
     database,
     sql`${matchAny('part.categoryId', categoryIds)} AND ${matchAny('part.businessId', businessIds)}
-      AND ${OF_ANY_KIND} AND ${matchRange('part.date', range)}`,
+      AND ${matchIndexedRange('part.date', range)}`,
   );
 }
 
@@ -120,7 +121,7 @@ export function listPooledDetails(
   return listDetails(
     database,
     sql`${matchAny('part.categoryId', categoryIds)} AND ${IN_ANY_BUSINESS}
-      AND ${OF_ANY_KIND} AND ${matchRange('part.date', range)}`,
+      AND ${matchIndexedRange('part.date', range)}`,
   );
 }
 
@@ -137,7 +138,7 @@ export async function sumDistances(
   ];
   const { rows } = await sql<DistanceSum>`
     SELECT businessId, vehicleId, min(date) AS date, sum(distanceTenths) AS distanceTenths
-    FROM ${BUSINESS_TRIPS} AND ${matchRange('date', range)} AND ${matchAny('businessId', businessIds)}
+    FROM ${BUSINESS_TRIPS} AND ${matchIndexedRange('date', range)} AND ${matchAny('businessId', businessIds)}
     GROUP BY ${sql.join(groups)}
   `.execute(database);
   return rows;
@@ -149,7 +150,7 @@ export async function sumAnnualDistances(database: Database, calendarYears: numb
   for (const year of new Set(calendarYears)) {
     const { rows } = await sql<Omit<AnnualDistance, 'year'>>`
       SELECT businessId, vehicleId, sum(distanceTenths) AS distanceTenths
-      FROM ${BUSINESS_TRIPS} AND ${IN_ANY_BUSINESS} AND ${matchRange('date', getYearRange(year, 1))}
+      FROM ${BUSINESS_TRIPS} AND ${matchIndexedRange('date', getYearRange(year, 1))}
       GROUP BY businessId, vehicleId
     `.execute(database);
     distances.push(...rows.map((row) => ({ ...row, year })));

@@ -71,9 +71,9 @@ export function isInRange(date: CalendarDate, { startDate, endDate }: DateRange)
   return startDate <= date && date <= endDate;
 }
 
-/** Lists the one or two calendar years that a range of at most twelve months touches. */
 export function listCalendarYears({ startDate, endDate }: DateRange): number[] {
-  return [...new Set([getYear(startDate), getYear(endDate)])];
+  const firstYear = getYear(startDate);
+  return Array.from({ length: getYear(endDate) - firstYear + 1 }, (_, index) => firstYear + index);
 }
 
 /** "2026", or "2026–27" for a fiscal year that spans two calendar years. */

@@ -26,9 +26,10 @@ CREATE TABLE export_record (${RECORD_COLUMNS},
   estimatedDeductionCents INTEGER NOT NULL
 ) STRICT;
 
-CREATE INDEX allocation_by_category_and_date ON allocation (categoryId, businessId, kind, date, amountCents);
+-- With the calendar year first, a year's rows are already in the order in which a report groups them.
+CREATE INDEX allocation_by_year ON allocation (substr(date, 1, 4), businessId, categoryId, kind, date, amountCents);
 CREATE INDEX allocation_refund_by_date ON allocation (businessId, kind, date, categoryId, amountCents)
   WHERE kind = 'refund';
-CREATE INDEX trip_business_distance ON trip (businessId, date, vehicleId, distanceTenths, deletedAt)
+CREATE INDEX trip_business_distance ON trip (substr(date, 1, 4), businessId, vehicleId, date, distanceTenths, deletedAt)
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business';
 `;
