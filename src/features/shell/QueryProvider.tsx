@@ -1,6 +1,7 @@
 import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { isRecordType } from '../../domain/records/recordTypes';
+import type { DatabaseChangeListener } from '../../services/databaseChanges';
 import type { Services } from '../../services/services';
 import { useServices } from './servicesContext';
 import { showErrorAlert } from './showErrorAlert';
@@ -39,6 +40,23 @@ async function refetchChangedQueries(queryClient: QueryClient, tableNames: strin
   await queryClient.invalidateQueries(filters);
 }
 
+/** Commits that arrive during a refetch, as in a sync or a batch of receipts, share the next one. */
+function createChangeListener(queryClient: QueryClient): DatabaseChangeListener {
+  const pendingTableNames = new Set<string>();
+  let isRefetching = false;
+  return async (tableNames) => {
+    for (const tableName of tableNames) pendingTableNames.add(tableName);
+    if (isRefetching) return;
+    isRefetching = true;
+    while (pendingTableNames.size > 0) {
+      const batch = [...pendingTableNames];
+      pendingTableNames.clear();
+      await refetchChangedQueries(queryClient, batch);
+    }
+    isRefetching = false;
+  };
+}
+
 /**
  * Keeps screens current without any manual invalidation. A change to a record or a setting refetches every query. A
  * change to another table refetches the queries whose key starts with that table's name.
@@ -46,9 +64,6 @@ async function refetchChangedQueries(queryClient: QueryClient, tableNames: strin
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [queryClient] = useState(() => createQueryClient(services));
-  useEffect(
-    () => services.databaseChanges.addListener((tableNames) => void refetchChangedQueries(queryClient, tableNames)),
-    [services, queryClient],
-  );
+  useEffect(() => services.databaseChanges.addListener(createChangeListener(queryClient)), [services, queryClient]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
