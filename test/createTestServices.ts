@@ -8,8 +8,6 @@ import { createNodeFileStorage } from '../dev/node/fileStorage';
 import { openNodeConnection } from '../dev/node/sqliteConnection';
 import { createClock } from '../src/domain/dates/clock';
 
-export type TestServices = ReturnType<typeof createTestServices>;
-
 const cleanupTasks: (() => unknown)[] = [];
 let generatedIdCount = 0;
 
