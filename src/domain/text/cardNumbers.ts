@@ -7,10 +7,16 @@ const ISSUER_PATTERNS = [
   /^3(0[0-5]|[689]\d)\d{11}$/, // Diners Club
 ];
 const MAX_GROUP_COUNT = 5;
-const DIGIT_RUN_PATTERN = /\d(?:[ \u00a0\u2010-\u2014-]{0,3}\d){12,}/g;
-
-// Identifiers, paths and hashes can pass the Luhn check by chance, and must never be altered.
 const MACHINE_FIELD_PATTERN = /^id$|Ids?$|Path$|Uri$|[sS]ha256$/;
+/** The group lengths of a printed card number. An 8 is two groups whose space OCR has missed. */
+const GROUP_LAYOUT_PATTERN = /^(\d+|[48](-[48])+|(4-){3,4}[1-3]|4-6-[45])$/;
+/** At least 13 digits with short separators. A run ends before an amount or an ISO date. */
+const DIGIT_RUN_PATTERN = /\d(?:(?:[\s._\u2010-\u2014-]{1,3}(?!\d{1,8}\.\d\d\b|\d{4}-\d\d-\d\d\b))?\d){12,}/g;
+
+/** Returns "•••• 1234". It is never longer than `numberText`, so a redacted field stays within its length limit. */
+export function maskNumber(numberText: string): string {
+  return `•••• ${numberText.replace(/\D/g, '').slice(-4)}`.slice(-numberText.length);
+}
 
 function passesLuhnCheck(digits: string): boolean {
   const checksum = [...digits].reverse().reduce((sum, digit, index) => {
@@ -21,8 +27,8 @@ function passesLuhnCheck(digits: string): boolean {
 }
 
 function isCardNumber(groups: string[]): boolean {
-  // Only the last group of a printed card number is under four digits, unlike phone numbers and dates.
-  if (groups.slice(0, -1).some((group) => group.length < 4)) return false;
+  // One in ten numbers passes the Luhn check, so the layout is what excludes order numbers and adjacent phone numbers.
+  if (!GROUP_LAYOUT_PATTERN.test(groups.map((group) => group.length).join('-'))) return false;
   const digits = groups.join('');
   return ISSUER_PATTERNS.some((pattern) => pattern.test(digits)) && passesLuhnCheck(digits);
 }
@@ -41,7 +47,7 @@ function redactDigitRun(run: string): string {
   while (index < groups.length) {
     const groupCount = countCardNumberGroups(groups.slice(index, index + MAX_GROUP_COUNT));
     const cardDigits = groups.slice(index, index + groupCount).join('');
-    output += groupCount > 0 ? `•••• ${cardDigits.slice(-4)}` : groups[index];
+    output += groupCount > 0 ? maskNumber(cardDigits) : groups[index];
     index += Math.max(groupCount, 1);
     output += separators[index - 1] ?? '';
   }
