@@ -1,6 +1,7 @@
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { createEmitter } from '../domain/listeners/emitter';
 import type { DatabaseChanges } from '../services/databaseChanges';
+import type { DatabaseFile } from '../services/databaseFile';
 import type { SqliteConnection } from '../services/sqliteConnection';
 import { createDriver } from './createDriver';
 import { applyMigrations } from './migrations/migrations';
@@ -21,6 +22,7 @@ const PRAGMAS = `
 export function createDatabase(openConnection: () => Promise<SqliteConnection>): {
   database: Database;
   databaseChanges: DatabaseChanges;
+  databaseFile: DatabaseFile;
 } {
   async function openMigratedConnection(): Promise<SqliteConnection> {
     const connection = await openConnection();
@@ -35,15 +37,23 @@ export function createDatabase(openConnection: () => Promise<SqliteConnection>):
   }
 
   const { addListener, emit } = createEmitter<string[]>();
-  return {
-    database: new Kysely<Schema>({
-      dialect: {
-        createAdapter: () => new SqliteAdapter(),
-        createDriver: () => createDriver(openMigratedConnection, emit),
-        createIntrospector: (database) => new SqliteIntrospector(database),
-        createQueryCompiler: () => new SqliteQueryCompiler(),
-      },
-    }),
-    databaseChanges: { addListener },
-  };
+  const driver = createDriver(openMigratedConnection, emit);
+  const database = new Kysely<Schema>({
+    dialect: {
+      createAdapter: () => new SqliteAdapter(),
+      createDriver: () => driver,
+      createIntrospector: (database) => new SqliteIntrospector(database),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
+
+  function runWhileClosed(operation: () => Promise<void>): Promise<void> {
+    // Holding Kysely's only connection makes every other query wait.
+    return database.connection().execute(async () => {
+      await driver.destroy();
+      await operation();
+    });
+  }
+
+  return { database, databaseChanges: { addListener }, databaseFile: { runWhileClosed } };
 }

@@ -18,17 +18,18 @@ function getWriteTarget(query: RootOperationNode): OperationNode | undefined {
 
 /**
  * A Kysely driver over one connection, to which Kysely serializes access. `onChange` receives the written tables after
- * each committed transaction or standalone statement.
+ * each committed transaction or standalone statement. The first statement, also after `destroy`, opens the connection.
  */
 export function createDriver(
   openConnection: () => Promise<SqliteConnection>,
   onChange: DatabaseChangeListener,
 ): Driver {
-  let sqlite: SqliteConnection;
+  let sqlite: SqliteConnection | null = null;
   const changedTableNames = new Set<string>();
 
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters, query }: CompiledQuery) {
+      sqlite ??= await openConnection();
       const rows = await sqlite.executeQuery(sql, parameters as SqliteValue[]);
       const target = getWriteTarget(query);
       if (target && TableNode.is(target)) changedTableNames.add(target.table.identifier.name);
@@ -40,16 +41,17 @@ export function createDriver(
   };
 
   return {
-    async init() {
-      sqlite = await openConnection();
-    },
+    async init() {},
     acquireConnection: async () => connection,
-    beginTransaction: () => sqlite.executeScript('BEGIN IMMEDIATE'),
-    commitTransaction: () => sqlite.executeScript('COMMIT'),
+    async beginTransaction() {
+      sqlite ??= await openConnection();
+      await sqlite.executeScript('BEGIN IMMEDIATE');
+    },
+    commitTransaction: async () => sqlite?.executeScript('COMMIT'),
     async rollbackTransaction() {
       changedTableNames.clear();
       try {
-        await sqlite.executeScript('ROLLBACK');
+        await sqlite?.executeScript('ROLLBACK');
       } catch (error) {
         // SQLite rolls back by itself after SQLITE_FULL or SQLITE_IOERR. Rethrowing would hide that error.
         if (!String(error).includes('no transaction is active')) throw error;
@@ -60,6 +62,9 @@ export function createDriver(
       changedTableNames.clear();
       if (tableNames.length > 0) onChange(tableNames);
     },
-    destroy: () => sqlite.close(),
+    async destroy() {
+      await sqlite?.close();
+      sqlite = null;
+    },
   };
 }

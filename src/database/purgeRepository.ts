@@ -1,15 +1,8 @@
-import { type Kysely, sql } from 'kysely';
-import type { Attachment } from '../domain/attachments/attachment';
+import { sql } from 'kysely';
 import type { RecordOf, RecordType } from '../domain/records/recordTypes';
 import { asGenericTables } from './recordStore';
 import { decodeRow } from './rowCodec';
-import type { Database, RowOf, Schema } from './schema';
-
-type PurgeTables = { purged_file: { path: string; attachmentId: string } };
-
-function addPurgeTables(database: Database): Kysely<Schema & PurgeTables> {
-  return database.$extendTables<PurgeTables>();
-}
+import type { Database, RowOf } from './schema';
 
 /** Lists the records, live or deleted, whose `column` holds one of `values`. */
 export async function listRecordsByColumn<Type extends RecordType>(
@@ -73,30 +66,6 @@ export async function deleteBusinessDraftsAndHistory(database: Database, busines
     .deleteFrom('record_history')
     .where(sql<boolean>`instr(content, ${`"businessId":${quotedId}`})`)
     .execute();
-}
-
-export async function enqueuePurgedFiles(database: Database, attachments: Attachment[]): Promise<void> {
-  const files = attachments.flatMap(({ id, filePath, thumbnailPath }) =>
-    [filePath, thumbnailPath].filter((path) => path !== null).map((path) => ({ path, attachmentId: id })),
-  );
-  if (files.length > 0) await addPurgeTables(database).replaceInto('purged_file').values(files).execute();
-}
-
-/** `restoredId` is set when sync or a backup has brought the attachment back since its purge. */
-export function listPurgedFiles(
-  database: Database,
-  maxCount: number,
-): Promise<{ path: string; restoredId: string | null }[]> {
-  return addPurgeTables(database)
-    .selectFrom('purged_file')
-    .leftJoin('attachment', 'attachment.id', 'purged_file.attachmentId')
-    .select(['purged_file.path', 'attachment.id as restoredId'])
-    .limit(maxCount)
-    .execute();
-}
-
-export async function dequeuePurgedFiles(database: Database, paths: string[]): Promise<void> {
-  await addPurgeTables(database).deleteFrom('purged_file').where('path', 'in', paths).execute();
 }
 
 /** Lists the categories of the items and the vehicles of the trips of every business except `businessId`. */

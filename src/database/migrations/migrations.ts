@@ -1,3 +1,4 @@
+import { NewerSchemaError } from '../../domain/errors/databaseErrors';
 import type { SqliteConnection } from '../../services/sqliteConnection';
 import { ATTACHMENT_TABLES } from './version1/attachmentTables';
 import { BUSINESS_TABLES } from './version1/businessTables';
@@ -36,7 +37,7 @@ export async function applyMigrations(connection: SqliteConnection): Promise<voi
   const schemaVersion = Number(row?.user_version);
   if (schemaVersion === MIGRATIONS.length) return;
   if (schemaVersion > MIGRATIONS.length) {
-    throw new RangeError(`user_version must be at most ${MIGRATIONS.length}, got ${schemaVersion}`);
+    throw new NewerSchemaError(`user_version must be at most ${MIGRATIONS.length}, got ${schemaVersion}`);
   }
   const scripts = MIGRATIONS.slice(schemaVersion).flat().join('\n');
   await connection.executeScript(`BEGIN IMMEDIATE; ${scripts} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../ui/uiContext';
-import { initializeApp, runLaunchTasks } from '../../workflows/launch/launchTasks';
+import { initializeApp } from '../../workflows/launch/launchTasks';
 import { QueryView } from './QueryView';
 import { useServices } from './servicesContext';
 
@@ -15,7 +15,6 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
     error,
   } = useMutation({
     mutationFn: () => initializeApp(services),
-    onSuccess: () => void runLaunchTasks(services),
     meta: { errorTitle: null },
   });
   useEffect(() => launchApp(), [launchApp]);

@@ -6,8 +6,6 @@ import type { Services } from '../../services/services';
 import { getStoredFileUri } from '../files/storedFiles';
 import { getStoredFileStatus } from '../sync/getStoredFileStatus';
 
-type AttachmentPaths = Pick<Attachment, 'filePath' | 'thumbnailPath'>;
-
 export function buildFilePath(attachmentId: string, extension: string): string {
   return `${ATTACHMENTS_DIRECTORY}/${attachmentId}.${extension}`;
 }
@@ -16,22 +14,11 @@ export function buildThumbnailPath(attachmentId: string): string {
   return `${ATTACHMENTS_DIRECTORY}/${attachmentId}-thumbnail.jpg`;
 }
 
-export function listAttachmentPaths({ filePath, thumbnailPath }: AttachmentPaths): string[] {
-  return thumbnailPath === null ? [filePath] : [filePath, thumbnailPath];
-}
-
 export async function measureFile(
   fileStorage: FileStorage,
   uri: string,
 ): Promise<Pick<Attachment, 'sizeBytes' | 'sha256'>> {
   return { sizeBytes: (await fileStorage.getSizeBytes(uri)) ?? 0, sha256: await fileStorage.computeSha256(uri) };
-}
-
-/** Deletes files that no record references. A failure is only logged, so that it cannot replace the caller's result. */
-export async function discardAttachmentFiles(fileStorage: FileStorage, paths: AttachmentPaths): Promise<void> {
-  for (const path of listAttachmentPaths(paths)) {
-    await fileStorage.deletePath(getStoredFileUri(fileStorage, path)).catch(console.warn);
-  }
 }
 
 /** Returns the URI of an attachment's file. Throws a `UserFacingError` when the file is not on this phone. */

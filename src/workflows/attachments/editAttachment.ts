@@ -1,19 +1,14 @@
-import { enqueuePurgedFiles } from '../../database/purgeRepository';
+import { insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import { markRecordDeleted, purgeRecords, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
 import { THUMBNAIL_BOUNDS } from '../capture/convertFile';
+import { runFileTransaction } from '../files/pendingFiles';
 import { getStoredFileUri } from '../files/storedFiles';
 import type { UndoableResult } from '../records/undoChanges';
 import { loadEditableAttachment } from './attachmentAccess';
-import {
-  buildFilePath,
-  buildThumbnailPath,
-  discardAttachmentFiles,
-  locateAttachmentFile,
-  measureFile,
-} from './attachmentFiles';
+import { buildFilePath, buildThumbnailPath, locateAttachmentFile, measureFile } from './attachmentFiles';
 
 /** Moves one attachment to Recently Deleted. */
 export function deleteAttachment(services: WriteServices & AccessServices, id: string): Promise<UndoableResult> {
@@ -36,7 +31,8 @@ export async function rotateAttachment(
   const paths = { filePath: buildFilePath(id, 'jpg'), thumbnailPath: buildThumbnailPath(id) };
   const fileUri = getStoredFileUri(fileStorage, paths.filePath);
 
-  try {
+  await runFileTransaction(services, async () => {
+    await insertPendingFiles(services.database, listAttachmentFiles({ id, ...paths }));
     await fileStorage.moveFile(await imageProcessor.rotateClockwise(originalUri), fileUri);
     const thumbnail = await imageProcessor.convertToJpeg(fileUri, THUMBNAIL_BOUNDS);
     await fileStorage.moveFile(thumbnail.uri, getStoredFileUri(fileStorage, paths.thumbnailPath));
@@ -49,12 +45,7 @@ export async function rotateAttachment(
       const backdatedTransaction = { ...transaction, nowMs: current.createdAt };
       await writeRecord(backdatedTransaction, 'attachment', { ...current, id, ...paths, ...measurements });
       await purgeRecords(transaction, 'attachment', [current]);
-      // The queue deletes the original's files if the app ends before the call below.
-      await enqueuePurgedFiles(transaction.database, [current]);
+      await insertPendingFiles(transaction.database, listAttachmentFiles(current));
     });
-  } catch (error) {
-    await discardAttachmentFiles(fileStorage, paths);
-    throw error;
-  }
-  await discardAttachmentFiles(fileStorage, original);
+  });
 }

@@ -1,11 +1,11 @@
 import { listAttachmentsWithSourceHash } from '../../database/attachmentRepository';
 import { groupPagesByScan, type ScannedPage } from '../../domain/capture/scannedPages';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { PermissionDeniedError } from '../../domain/errors/userFacingError';
 import type { DocumentScanner } from '../../services/documentScanner';
 import type { Services } from '../../services/services';
 import type { SourceFile } from './convertFile';
 import { importFiles, type ImportOptions, type ImportResult } from './importFiles';
-import { runExclusively } from './runExclusively';
 import { type CaptureServices, storeCapture } from './storeCapture';
 
 type ScanServices = CaptureServices & Pick<Services, 'documentScanner'>;

@@ -1,10 +1,10 @@
 import { listAttachmentsWithSourceHash } from '../../database/attachmentRepository';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/attachments/fileTypes';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { getFileName } from '../../domain/files/uris';
 import type { Services } from '../../services/services';
 import type { SourceFile } from './convertFile';
 import { importFiles, type ImportResult } from './importFiles';
-import { runExclusively } from './runExclusively';
 import type { CaptureServices } from './storeCapture';
 
 /** True after a crash between the commit and the deletion of `uri`, and when the owner shares one file twice. */

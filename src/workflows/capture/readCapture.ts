@@ -3,13 +3,13 @@ import { writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { type Attachment, isViewable } from '../../domain/attachments/attachment';
 import { PROBLEM_MESSAGES } from '../../domain/attachments/describeAttachment';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { buildRows } from '../../domain/receipts/buildRows';
 import { parseReceipt } from '../../domain/receipts/parseReceipt';
 import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
 import type { TextLine } from '../../domain/receipts/textLine';
 import { type RecognitionServices, recognizeAttachment } from './recognizeAttachment';
-import { runExclusively } from './runExclusively';
 
 type ReadingServices = WriteServices & RecognitionServices;
 

@@ -1,14 +1,10 @@
+import { insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import { type WritableFields, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { ATTACHMENTS_DIRECTORY } from '../../domain/attachments/attachment';
 import { getFileName } from '../../domain/files/uris';
-import {
-  buildFilePath,
-  buildThumbnailPath,
-  discardAttachmentFiles,
-  listAttachmentPaths,
-  measureFile,
-} from '../attachments/attachmentFiles';
+import { buildFilePath, buildThumbnailPath, measureFile } from '../attachments/attachmentFiles';
+import { runFileTransaction } from '../files/pendingFiles';
 import { getStoredFileUri, runInTemporaryDirectory } from '../files/storedFiles';
 import { type ConversionServices, convertFile, type SourceFile } from './convertFile';
 
@@ -46,12 +42,14 @@ async function stagePage(services: CaptureServices, source: SourceFile, stagingU
 }
 
 /** Moves the staged files to durable storage, then commits their rows. Returns the new `captureId`. */
-async function commitPages(services: CaptureServices, pages: StagedPage[], stagingUri: string): Promise<string> {
-  const { fileStorage, idGenerator } = services;
+function commitPages(services: CaptureServices, pages: StagedPage[], stagingUri: string): Promise<string> {
+  const { database, fileStorage, idGenerator } = services;
   const captureId = idGenerator.generateId();
-  try {
+  const files = pages.flatMap(listAttachmentFiles);
+  return runFileTransaction(services, async () => {
+    await insertPendingFiles(database, files);
     await fileStorage.createDirectory(getStoredFileUri(fileStorage, ATTACHMENTS_DIRECTORY));
-    for (const path of pages.flatMap(listAttachmentPaths)) {
+    for (const { path } of files) {
       await fileStorage.moveFile(`${stagingUri}/${path}`, getStoredFileUri(fileStorage, path));
     }
     await runWriteTransaction(services, async (transaction) => {
@@ -60,10 +58,7 @@ async function commitPages(services: CaptureServices, pages: StagedPage[], stagi
       }
     });
     return captureId;
-  } catch (error) {
-    for (const page of pages) await discardAttachmentFiles(fileStorage, page);
-    throw error;
-  }
+  });
 }
 
 /**

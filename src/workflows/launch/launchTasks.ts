@@ -1,11 +1,21 @@
 import type { Services } from '../../services/services';
+import { recoverScannedPages } from '../capture/captureReceipt';
+import type { ImportResult } from '../capture/importFiles';
+import { importSharedFiles } from '../capture/importSharedFiles';
+import { readInbox } from '../capture/readCapture';
+import { deleteOrphanedFiles } from '../files/pendingFiles';
 import { purgeExpiredRecords } from '../recentlyDeleted/purgeDeletedRecords';
+import { reconcileReminders, watchReminders } from '../recurring/reconcileReminders';
+import { startSyncScheduler } from '../sync/startSyncScheduler';
 import { verifyInstallationId } from '../sync/verifyInstallationId';
+import { reconcileTracking, watchRunningTrip } from '../trips/reconcileTracking';
 
 type TaskServices = Omit<Services, 'controls'>;
-type Task = (services: TaskServices) => Promise<unknown>;
 
-const LAUNCH_TASKS: Task[] = [purgeExpiredRecords];
+/** A failed task runs again next time, and must not stop the others. */
+async function waitForTasks(tasks: Promise<unknown>[]): Promise<void> {
+  await Promise.all(tasks.map((task) => task.catch(console.warn)));
+}
 
 /** The work that must finish before the first screen. The first query opens and migrates the database. */
 export async function initializeApp(
@@ -15,12 +25,24 @@ export async function initializeApp(
   await verifyInstallationId(services);
 }
 
-// A failed task runs again next time, and must not stop the tasks after it.
-async function runTasks(services: TaskServices, tasks: Task[]): Promise<void> {
-  for (const task of tasks) await task(services).catch(console.warn);
+/** Runs once behind the first screen, also when iOS launches the app in the background. */
+export function runLaunchTasks(services: TaskServices): Promise<void> {
+  return waitForTasks([reconcileTracking(services), deleteOrphanedFiles(services)]);
 }
 
-/** Runs once per launch, behind the first screen. */
-export function runLaunchTasks(services: TaskServices): Promise<void> {
-  return runTasks(services, LAUNCH_TASKS);
+/** Runs each time the app becomes active, including at launch. `onImport` receives the result of the shared files. */
+export function runForegroundTasks(services: TaskServices, onImport?: (result: ImportResult) => void): Promise<void> {
+  return waitForTasks([
+    reconcileTracking(services),
+    reconcileReminders(services),
+    importSharedFiles(services).then(onImport),
+    recoverScannedPages(services).then(() => readInbox(services)),
+    purgeExpiredRecords(services),
+  ]);
+}
+
+/** Starts the work that follows changes to the database. Returns a function that stops it. */
+export function startWatchers(services: TaskServices): () => void {
+  const stopFunctions = [watchReminders(services), watchRunningTrip(services), startSyncScheduler(services)];
+  return () => stopFunctions.forEach((stopWatcher) => stopWatcher());
 }

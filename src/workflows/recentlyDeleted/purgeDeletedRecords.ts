@@ -1,5 +1,5 @@
 import type { DeletionCursor } from '../../database/deletedRecordRepository';
-import { dequeuePurgedFiles, listExpiredRecords, listPurgedFiles } from '../../database/purgeRepository';
+import { listExpiredRecords } from '../../database/purgeRepository';
 import { resumeSecureDelete } from '../../database/searchRepository';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
 import { getExpiryCutoffMs } from '../../domain/recentlyDeleted/retention';
@@ -7,29 +7,17 @@ import { LISTED_RECORD_TYPES } from '../../domain/records/recordSummary';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/recordTypes';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
-import { getStoredFileUri } from '../files/storedFiles';
+import { deleteOrphanedFiles } from '../files/pendingFiles';
 import { listDeletions } from './listRecentlyDeleted';
 import { loadDeletedRecords, loadDeletionGroup } from './loadDeletedRecords';
 import { PURGE_BATCH_SIZE, purgeWithDependents } from './purgeWithDependents';
 
 type PurgeServices = WriteServices & Pick<Services, 'fileStorage'>;
 
-async function deletePurgedFiles({ database, fileStorage }: PurgeServices): Promise<void> {
-  for (;;) {
-    const files = await listPurgedFiles(database, PURGE_BATCH_SIZE);
-    if (files.length === 0) return;
-    for (const { path, restoredId } of files) {
-      if (restoredId === null) await fileStorage.deletePath(getStoredFileUri(fileStorage, path));
-    }
-    const paths = files.map((file) => file.path);
-    await dequeuePurgedFiles(database, paths);
-  }
-}
-
 /** Removes the files and the indexed text of purged records, including those of an interrupted purge. */
 async function finishPurge(services: PurgeServices): Promise<void> {
   await resumeSecureDelete(services.database);
-  await deletePurgedFiles(services);
+  await deleteOrphanedFiles(services);
 }
 
 /** Purges a deleted record with its dependents and files. Throws a `UserFacingError` if it is not deleted. */

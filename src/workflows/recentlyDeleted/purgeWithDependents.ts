@@ -1,6 +1,6 @@
+import { insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import {
   deleteBusinessDraftsAndHistory,
-  enqueuePurgedFiles,
   listBusinessItemIds,
   listBusinessTemplateIds,
   listRecordsByColumn,
@@ -125,7 +125,7 @@ export async function purgeWithDependents(
     const ids = batch.map((record) => record.id);
     await purgeRecords(transaction, recordType, batch);
     const attachments = batch.filter((record) => 'filePath' in record);
-    await enqueuePurgedFiles(database, attachments);
+    await insertPendingFiles(database, attachments.flatMap(listAttachmentFiles));
 
     await purgeDependents(transaction, recordType, ids);
     if (recordType === 'item') await purgeDeletedRefunds(transaction, ids);

@@ -29,6 +29,6 @@ export const PURGE_TABLES = `
 ${RECORD_TABLE_NAMES.map(buildDeletionIndex).join('\n')}
 CREATE INDEX checklist_answer_by_subject_id ON checklist_answer (subjectId);
 
--- The files of purged attachments, queued so that an interrupted purge deletes them at the next launch.
-CREATE TABLE purged_file (path TEXT PRIMARY KEY, attachmentId TEXT NOT NULL) STRICT, WITHOUT ROWID;
+-- The files that are being created or removed. Each is deleted unless its attachment exists, also after a crash.
+CREATE TABLE pending_file (path TEXT PRIMARY KEY, attachmentId TEXT NOT NULL) STRICT, WITHOUT ROWID;
 `;
