@@ -5,13 +5,13 @@ import { UserFacingError } from '../../domain/errors/userFacingError';
 import { createSafeName } from '../../domain/export/fileNames';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
-import { runInTemporaryDirectory } from '../files/storedFiles';
+import { getPageImageDirectoryUri, runInTemporaryDirectory } from '../files/storedFiles';
 import { locateAttachmentFile } from './attachmentFiles';
 import { renderPdfPage } from './renderPdfPage';
 
 export type PageImage = { imageUri: string; pageCount: number };
 
-/** Returns one page of an image or a PDF as an image. A PDF page stays in the temporary directory until the next launch. */
+/** Returns one page of an image or a PDF as an image. A PDF page is kept until the next launch or its purge. */
 export async function loadPageImage(
   services: Pick<Services, 'database' | 'fileStorage' | 'pdfRenderer'>,
   attachment: Attachment,
@@ -21,8 +21,9 @@ export async function loadPageImage(
   if (attachment.type !== 'pdf') return { imageUri: fileUri, pageCount: 1 };
 
   const { fileStorage } = services;
-  const imageUri = `${fileStorage.temporaryDirectoryUri}/${attachment.sha256}-${pageIndex}.jpg`;
-  await fileStorage.createDirectory(fileStorage.temporaryDirectoryUri);
+  const directoryUri = getPageImageDirectoryUri(fileStorage, attachment.filePath);
+  const imageUri = `${directoryUri}/${pageIndex}.jpg`;
+  await fileStorage.createDirectory(directoryUri);
   const pageCount = await renderPdfPage(services, { pdfUri: fileUri, pageIndex, outputUri: imageUri });
   return { imageUri, pageCount };
 }

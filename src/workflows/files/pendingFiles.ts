@@ -1,7 +1,7 @@
 import { deletePendingFileRows, listPendingFiles } from '../../database/pendingFileRepository';
 import { runExclusively } from '../../domain/concurrency/runExclusively';
 import type { Services } from '../../services/services';
-import { getStoredFileUri } from './storedFiles';
+import { getPageImageDirectoryUri, getStoredFileUri } from './storedFiles';
 
 type FileServices = Pick<Services, 'database' | 'fileStorage'>;
 
@@ -12,7 +12,9 @@ async function drainPendingFiles({ database, fileStorage }: FileServices): Promi
     const files = await listPendingFiles(database, BATCH_SIZE);
     if (files.length === 0) return;
     for (const { path, isReferenced } of files) {
-      if (!isReferenced) await fileStorage.deletePath(getStoredFileUri(fileStorage, path));
+      if (isReferenced) continue;
+      await fileStorage.deletePath(getStoredFileUri(fileStorage, path));
+      await fileStorage.deletePath(getPageImageDirectoryUri(fileStorage, path));
     }
     const paths = files.map((file) => file.path);
     await deletePendingFileRows(database, paths);

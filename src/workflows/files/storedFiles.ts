@@ -6,6 +6,11 @@ export function getStoredFileUri(fileStorage: FileStorage, relativePath: string)
   return `${fileStorage.documentsDirectoryUri}/${relativePath}`;
 }
 
+/** Returns the temporary directory for the rendered pages of the PDF at `relativePath`. */
+export function getPageImageDirectoryUri(fileStorage: FileStorage, relativePath: string): string {
+  return `${fileStorage.temporaryDirectoryUri}/pages/${relativePath}`;
+}
+
 /** Runs `operation` with a new, empty directory, and deletes the directory afterwards, also after a failure. */
 export async function runInTemporaryDirectory<Result>(
   { fileStorage, idGenerator }: Pick<Services, 'fileStorage' | 'idGenerator'>,

@@ -1,6 +1,7 @@
 import type { DeletionCursor } from '../../database/deletedRecordRepository';
 import { listExpiredRecords } from '../../database/purgeRepository';
 import { resumeSecureDelete } from '../../database/searchRepository';
+import { truncateWriteAheadLog } from '../../database/writeAheadLog';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
 import { getExpiryCutoffMs } from '../../domain/recentlyDeleted/retention';
 import { LISTED_RECORD_TYPES } from '../../domain/records/recordSummary';
@@ -17,6 +18,7 @@ type PurgeServices = WriteServices & Pick<Services, 'fileStorage'>;
 /** Removes the files and the indexed text of purged records, including those of an interrupted purge. */
 async function finishPurge(services: PurgeServices): Promise<void> {
   await resumeSecureDelete(services.database);
+  await truncateWriteAheadLog(services.database);
   await deleteOrphanedFiles(services);
 }
 
