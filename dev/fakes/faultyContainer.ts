@@ -4,7 +4,7 @@ import type { FileStorage } from '../../src/services/fileStorage';
 import { createFakeCloudContainer } from './cloudContainer';
 import { createParentDirectory } from './fileTree';
 
-export type ContainerFaults = {
+type ContainerFaults = {
   accountToken?: string | null;
   /** When set, uploads and deletions wait for `deliverChanges`, and a waiting upload is listed with this status. */
   delayedUploadStatus?: Exclude<UploadStatus, 'uploaded'>;

@@ -19,7 +19,7 @@ export const recordMetadataSchema = z.object({
   deletedAt: instantSchema.nullable(),
   versionVector: versionVectorSchema,
 });
-export type RecordMetadata = z.infer<typeof recordMetadataSchema>;
+type RecordMetadata = z.infer<typeof recordMetadataSchema>;
 
 /** The part of a record that a caller supplies. `writeRecord` sets the rest. */
 export type RecordFields<Stored extends RecordMetadata> = Omit<Stored, Exclude<keyof RecordMetadata, 'id'>>;

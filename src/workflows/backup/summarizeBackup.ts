@@ -19,7 +19,7 @@ export type BackupSummary = BackupCounts & {
 };
 
 /** Lists the businesses that are locked on this phone or in `backup`, and have not been unlocked. */
-export async function listHiddenBackupBusinesses(
+async function listHiddenBackupBusinesses(
   { database, unlockedBusinessIds }: AccessServices,
   backup: OpenedBackup,
 ): Promise<BusinessName[]> {

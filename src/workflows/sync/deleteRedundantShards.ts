@@ -1,6 +1,6 @@
 import { deleteMergedFiles, listMergedFiles, listShards } from '../../database/shardRepository';
 import { MS_PER_DAY } from '../../domain/dates/calendarDate';
-import { getPublishedPath, type ShardFile } from './exchangeShards';
+import { findConfirmedShardIndexes, getPublishedPath, type ShardFile } from './exchangeShards';
 import type { SyncPass } from './syncPass';
 
 const INACTIVE_INSTALLATION_MS = 90 * MS_PER_DAY;
@@ -14,13 +14,8 @@ const INACTIVE_INSTALLATION_MS = 90 * MS_PER_DAY;
 export async function deleteRedundantShards(pass: SyncPass, files: ShardFile[]): Promise<void> {
   const { clock, cloudContainer, database } = pass.services;
   const mergedByPath = new Map((await listMergedFiles(database)).map((row) => [row.path, row]));
-  const currentShards = (await listShards(database)).filter((shard) => shard.publishedRevision === shard.revision);
-  const currentPaths = new Set(currentShards.map((shard) => getPublishedPath(pass, shard)));
-  const confirmedShardIndexes = new Set(
-    files
-      .filter((file) => currentPaths.has(file.path) && file.uploadStatus === 'uploaded')
-      .map((file) => file.shardIndex),
-  );
+  const currentPaths = new Set((await listShards(database)).map((shard) => getPublishedPath(pass, shard)));
+  const confirmedShardIndexes = await findConfirmedShardIndexes(pass, files);
   const inactivityCutoffMs = clock.getNowMs() - INACTIVE_INSTALLATION_MS;
   const activeInstallationIds = new Set(
     files

@@ -88,15 +88,16 @@ async function isPermanentlyPurged({ services }: SyncPass, versions: Version[]):
  * Uploads, downloads and deletes the files of the attachments in the shards that have changed. One copy in any
  * installation's directory serves every phone. A file whose record is unknown is left alone: the record may be on its way.
  */
-export async function exchangeAttachments(pass: SyncPass): Promise<void> {
+export async function exchangeAttachments(pass: SyncPass, confirmedShardIndexes: Set<number>): Promise<void> {
   const { clock, cloudContainer, database } = pass.services;
   const shards = selectDueShards(await listShards(database), clock.getNowMs());
   if (shards.length === 0) return;
   const filesById = await listFilesByAttachmentId(pass, shards);
-  // A shard that has not been merged yet may hold the edit that brings a purged receipt back.
-  const isDeletionDeferred = pass.report.pendingDownloadCount > 0;
+  const hasUnmergedShards = pass.report.pendingDownloadCount > 0;
 
   for (const { shardIndex, revision } of shards) {
+    // An unmerged shard may bring a purged receipt back, and an unconfirmed tombstone may never reach another phone.
+    const isDeletionDeferred = hasUnmergedShards || !confirmedShardIndexes.has(shardIndex);
     let isComplete = true;
     for (const { id, versions } of await listShardEntries(database, shardIndex, 'attachment')) {
       const files = filesById.get(id) ?? [];

@@ -94,3 +94,14 @@ export async function publishShards(pass: SyncPass, files: ShardFile[]): Promise
     await publishShard(pass, shard.shardIndex);
   }
 }
+
+/** Returns the shards whose current state iCloud has confirmed, as an uploaded file among `files`. */
+export async function findConfirmedShardIndexes(pass: SyncPass, files: ShardFile[]): Promise<Set<number>> {
+  const uploadedPaths = new Set<string | null>(
+    files.filter((file) => file.uploadStatus === 'uploaded').map(({ path }) => path),
+  );
+  const shards = (await listShards(pass.services.database)).filter(
+    (shard) => shard.publishedRevision === shard.revision && uploadedPaths.has(getPublishedPath(pass, shard)),
+  );
+  return new Set(shards.map((shard) => shard.shardIndex));
+}

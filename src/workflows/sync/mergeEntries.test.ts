@@ -55,6 +55,17 @@ test('an item is purged as soon as the purge of its receipt arrives, so that it 
   expect(await findRecord(second.database, 'item', item.id)).toBeNull();
 });
 
+test('a purged receipt’s files stay in the container until the upload of its tombstone is confirmed', async () => {
+  const { first, item } = await createPhonesWithReceipt();
+  first.cloudContainer.faults = { delayedUploadStatus: 'uploading' };
+  const deleteFile = jest.spyOn(first.cloudContainer, 'deleteFile');
+
+  await deleteAndPurgeRecord(first, 'item', item.id);
+  await syncInTurn(first);
+
+  expect(deleteFile).not.toHaveBeenCalled();
+});
+
 test('a receipt that was purged by itself stays purged when its item is edited elsewhere', async () => {
   const { first, second, item, receipt } = await createPhonesWithReceipt();
   await editRecord(second, 'item', item.id, { note: 'Edited' });

@@ -128,6 +128,7 @@ export async function mergeEntries(services: WriteServices, entries: RecordEntry
  */
 export async function runBulkMerge(database: Database, operation: () => Promise<void>): Promise<void> {
   await suspendSecureDelete(database, 'item');
+  await suspendSecureDelete(database, 'trip');
   try {
     await operation();
   } finally {

@@ -8,7 +8,7 @@ import type { PauseReason, SyncState } from '../../domain/sync/syncState';
 import { runInTemporaryDirectory } from '../files/storedFiles';
 import { deleteRedundantShards } from './deleteRedundantShards';
 import { exchangeAttachments } from './exchangeAttachments';
-import { mergeShardFiles, publishShards } from './exchangeShards';
+import { findConfirmedShardIndexes, mergeShardFiles, publishShards } from './exchangeShards';
 import type { PassReport, SyncServices } from './syncPass';
 import { SYNC_ACCOUNT_SETTING, SYNC_ENABLED_SETTING } from './syncSetting';
 
@@ -56,7 +56,7 @@ async function runPass(services: SyncServices, directoryUri: string): Promise<Pa
   };
   await mergeShardFiles(pass, shardFiles);
   await publishShards(pass, shardFiles);
-  await exchangeAttachments(pass);
+  await exchangeAttachments(pass, await findConfirmedShardIndexes(pass, shardFiles));
   await deleteRedundantShards(pass, shardFiles);
   return report;
 }
