@@ -25,5 +25,9 @@ export function createFakeDialogs(): FakeDialogs {
     });
   }
 
-  return { showAlert: showDialog, showActionSheet: showDialog, getOpenDialog: () => queue[0], addListener };
+  function dismissAll(): void {
+    while (queue[0]) queue[0].pressButton(queue[0].cancelLabel);
+  }
+
+  return { showAlert: showDialog, showActionSheet: showDialog, dismissAll, getOpenDialog: () => queue[0], addListener };
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { NativeSupport } from '../../modules/native-support';
 import { removeTrailingSlash } from '../domain/files/uris';
 import type { FileStorage } from '../services/fileStorage';
 
@@ -18,11 +19,7 @@ export const fileStorage: FileStorage = {
     }));
   },
 
-  async deletePath(uri) {
-    const { exists, isDirectory } = Paths.info(uri);
-    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
-  },
-
+  deletePath: (uri) => NativeSupport.deletePath(uri),
   copyFile: async (sourceUri, destinationUri) =>
     new File(sourceUri).copy(new File(destinationUri), { overwrite: true }),
   moveFile: async (sourceUri, destinationUri) =>
@@ -36,6 +33,6 @@ export const fileStorage: FileStorage = {
     return file.exists ? file.size : null;
   },
 
-  computeSha256: async (uri) => new File(uri).digest('SHA-256'),
-  getFreeBytes: async () => Paths.availableDiskSpace,
+  computeSha256: (uri) => NativeSupport.computeSha256(uri),
+  getFreeBytes: () => NativeSupport.getAvailableBytes(),
 };

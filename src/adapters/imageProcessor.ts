@@ -1,5 +1,6 @@
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { Image as ImageCompressor } from 'react-native-compressor';
+import { NativeSupport } from '../../modules/native-support';
 import type { ImageFile, ImageProcessor } from '../services/imageProcessor';
 
 const JPEG_QUALITY = 0.8;
@@ -15,7 +16,9 @@ async function saveAsJpeg(context: ImageManipulatorContext, quality: number): Pr
 export const imageProcessor: ImageProcessor = {
   // The compressor copies GPS metadata and raises an NSException on undecodable input, so it only sees scanner pages.
   compressScan: (uri, bounds) =>
-    ImageCompressor.compress(uri, { compressionMethod: 'auto', quality: JPEG_QUALITY, ...bounds }),
+    ImageCompressor.compress(uri, { compressionMethod: 'auto', quality: JPEG_QUALITY, ...bounds })
+      // It begins an image context on the JavaScript thread and never ends it, which would leak one bitmap per page.
+      .finally(() => NativeSupport.endImageContext()),
 
   convertToJpeg: async (uri, bounds) => saveAsJpeg(ImageManipulator.manipulate(uri, bounds), JPEG_QUALITY),
 

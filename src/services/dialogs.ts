@@ -12,4 +12,6 @@ export type DialogOptions<Value> = {
 export type Dialogs = {
   showAlert<const Value>(options: DialogOptions<Value>): Promise<Value | null>;
   showActionSheet<const Value>(options: DialogOptions<Value>): Promise<Value | null>;
+  /** Closes every open dialog as if the owner had cancelled it, and also any share sheet or file preview. */
+  dismissAll(): void;
 };
