@@ -9,6 +9,7 @@ import type { CloudContainer } from './cloudContainer';
 import type { ContactPicker } from './contactPicker';
 import type { Controls } from './controls';
 import type { DatabaseChanges } from './databaseChanges';
+import type { DatabaseFile } from './databaseFile';
 import type { Dialogs } from './dialogs';
 import type { DocumentScanner } from './documentScanner';
 import type { FilePicker } from './filePicker';
@@ -44,6 +45,7 @@ export type Services = {
   controls: Controls;
   database: Database;
   databaseChanges: DatabaseChanges;
+  databaseFile: DatabaseFile;
   dialogs: Dialogs;
   documentScanner: DocumentScanner;
   filePicker: FilePicker;
