@@ -30,6 +30,11 @@ const missingHermesProperties = [
   { property: 'getOrInsert' },
   { property: 'getOrInsertComputed' },
   { property: 'formatToParts' },
+  { property: 'toBase64' },
+  { property: 'toHex' },
+  // Kysely compiles it with toSorted.
+  { property: 'modifyEnd' },
+  { object: 'Uint8Array', property: 'fromHex' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'RegExp', property: 'escape' },
   { object: 'Uint8Array', property: 'fromBase64' },
