@@ -24,7 +24,22 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSFaceIDUsageDescription: 'Face ID opens the businesses that you have locked.' },
+    infoPlist: {
+      NSFaceIDUsageDescription: 'Face ID opens the businesses that you have locked.',
+      // "Save Image" in the share sheet runs with this app's permission.
+      NSPhotoLibraryAddUsageDescription: 'You can save a receipt to Photos when you share it.',
+    },
+    // CocoaPods adds the libraries' own declarations. 1C8F.1 is the reason code for UserDefaults in an app group.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
     // Without an NSUbiquitousContainers key the container stays out of Files, where it would expose locked businesses.
     entitlements: {
       'com.apple.developer.icloud-container-environment': 'Production',
@@ -34,7 +49,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     // Expo's precompiled binaries are not ABI-compatible across the patch versions that package.json pins.
     ['expo-build-properties', { ios: { usePrecompiledModules: false } }],
     ['expo-splash-screen', { image: './assets/launch.png', imageWidth: 180, backgroundColor: '#0C0E12' }],

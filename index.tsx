@@ -70,7 +70,7 @@ const services: Services = {
   zipArchiver,
 };
 
-// iOS can launch the app for location updates alone, and unregisters a task that is not defined at module scope.
+// expo-task-manager delivers queued fixes before any screen mounts, and unregisters a task that is not defined by then.
 defineLocationTask(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -3,17 +3,26 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
-import { findBundleProblems, findEntitlementProblems, findInfoPlistProblems, type PropertyList } from './iosRules';
+import {
+  findAutolinkingProblems,
+  findBundleProblems,
+  findEntitlementProblems,
+  findInfoPlistProblems,
+  findShareExtensionProblems,
+  type PropertyList,
+} from './iosRules';
 import { runScript } from './runScript';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins'];
 
-function runNodeScript(scriptPath: string, scriptArguments: string[], cwd: string = '.'): void {
+/** Returns the script's standard output. */
+function runNodeScript(scriptPath: string, scriptArguments: string[], cwd: string = '.'): string {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  execFileSync(process.execPath, [resolve(scriptPath), ...scriptArguments], {
+  return execFileSync(process.execPath, [resolve(scriptPath), ...scriptArguments], {
     cwd,
+    encoding: 'utf8',
     env,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
 
@@ -40,6 +49,21 @@ function checkBundle(outputDirectory: string): string[] {
   );
 }
 
+function checkAutolinking(): string[] {
+  const output = runNodeScript('node_modules/.bin/expo-modules-autolinking', [
+    'resolve',
+    '--platform',
+    'apple',
+    '--json',
+  ]);
+  const { modules } = JSON.parse(output) as { modules: { packageName: string }[] };
+  const localModuleNames = readdirSync('modules').filter((name) => !name.startsWith('.'));
+  return findAutolinkingProblems(
+    localModuleNames,
+    modules.map(({ packageName }) => packageName),
+  );
+}
+
 // Prebuild runs on a copy, because it would replace a developer's ios/ directory and edit package.json.
 function checkNativeProject(projectDirectory: string): string[] {
   for (const name of PREBUILD_INPUTS.filter((path) => existsSync(path)))
@@ -55,14 +79,17 @@ function checkNativeProject(projectDirectory: string): string[] {
     return readFilesEndingWith(join(projectDirectory, 'ios'), suffix).map((xml) => plist.parse(xml) as PropertyList);
   }
   const appInfoPlist = readPropertyLists('/Info.plist').find((infoPlist) => !('NSExtension' in infoPlist)) ?? {};
+  const [shareInfoPlist = {}] = readPropertyLists('expo-sharing-extension/Info.plist');
   return [
     ...findInfoPlistProblems(appInfoPlist),
+    ...findShareExtensionProblems(shareInfoPlist, appInfoPlist),
     ...readPropertyLists('.entitlements').flatMap(findEntitlementProblems),
   ];
 }
 
 runScript(async (scratchDirectory) => {
   const problems = [
+    ...checkAutolinking(),
     ...checkNativeProject(join(scratchDirectory, 'project')),
     ...checkBundle(join(scratchDirectory, 'bundle')),
   ];

@@ -1,4 +1,10 @@
-import { findBundleProblems, findEntitlementProblems, findInfoPlistProblems } from './iosRules';
+import {
+  findAutolinkingProblems,
+  findBundleProblems,
+  findEntitlementProblems,
+  findInfoPlistProblems,
+  findShareExtensionProblems,
+} from './iosRules';
 
 test('reports a development module in the phone bundle', () => {
   expect(findBundleProblems(['/index.tsx', '/node_modules/a/dev/index.js', '/dev/fakes/host.ts'])).toEqual([
@@ -21,5 +27,23 @@ test('reports an unlisted background mode', () => {
 test('reports an unlisted entitlement', () => {
   expect(findEntitlementProblems({ 'aps-environment': 'development' })).toEqual([
     'Entitlement aps-environment is not in ALLOWED_ENTITLEMENTS',
+  ]);
+});
+
+test('reports the default usage string of a plugin', () => {
+  expect(findInfoPlistProblems({ NSMotionUsageDescription: 'Allow $(PRODUCT_NAME) to detect motion' })).toContain(
+    'Info.plist needs a usage string of our own for NSMotionUsageDescription',
+  );
+});
+
+test('reports a share extension that is named after its target', () => {
+  expect(
+    findShareExtensionProblems({ CFBundleDisplayName: '$(PRODUCT_NAME)' }, { CFBundleDisplayName: 'Receipts' }),
+  ).toEqual(['CFBundleDisplayName of the share extension must be Receipts, got $(PRODUCT_NAME)']);
+});
+
+test('reports a local module that is not linked', () => {
+  expect(findAutolinkingProblems(['document-text', 'native-support'], ['expo', 'document-text'])).toEqual([
+    'Autolinking does not find modules/native-support',
   ]);
 });

@@ -2,9 +2,11 @@ export type PropertyList = Record<string, unknown>;
 
 const REQUIRED_USAGE_KEYS = [
   'NSCameraUsageDescription',
+  'NSContactsUsageDescription',
   'NSFaceIDUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -35,14 +37,30 @@ export function findBundleProblems(sourcePaths: string[]): string[] {
 
 export function findInfoPlistProblems(infoPlist: PropertyList): string[] {
   const backgroundModes = (infoPlist.UIBackgroundModes ?? []) as string[];
+  const presentUsageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const usageKeys = [...new Set([...REQUIRED_USAGE_KEYS, ...presentUsageKeys])];
   return [
-    ...REQUIRED_USAGE_KEYS.filter((key) => !infoPlist[key] || String(infoPlist[key]).includes('$(PRODUCT_NAME)')).map(
-      (key) => `Info.plist needs a usage string of our own for ${key}`,
-    ),
+    // The default text of an Expo plugin contains $(PRODUCT_NAME).
+    ...usageKeys
+      .filter((key) => !infoPlist[key] || String(infoPlist[key]).includes('$(PRODUCT_NAME)'))
+      .map((key) => `Info.plist needs a usage string of our own for ${key}`),
     ...backgroundModes
       .filter((mode) => !(mode in ALLOWED_BACKGROUND_MODES))
       .map((mode) => `Background mode ${mode} is not in ALLOWED_BACKGROUND_MODES`),
   ];
+}
+
+export function findShareExtensionProblems(extensionInfoPlist: PropertyList, appInfoPlist: PropertyList): string[] {
+  const displayName = extensionInfoPlist.CFBundleDisplayName;
+  const expectedName = appInfoPlist.CFBundleDisplayName;
+  if (displayName === expectedName) return [];
+  return [`CFBundleDisplayName of the share extension must be ${expectedName}, got ${displayName}`];
+}
+
+export function findAutolinkingProblems(localModuleNames: string[], linkedModuleNames: string[]): string[] {
+  return localModuleNames
+    .filter((name) => !linkedModuleNames.includes(name))
+    .map((name) => `Autolinking does not find modules/${name}`);
 }
 
 export function findEntitlementProblems(entitlements: PropertyList): string[] {

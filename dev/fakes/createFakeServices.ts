@@ -37,6 +37,7 @@ export type FakeServices = Omit<Services, 'controls'> & {
 
 export function createFakeServices(host: Host): FakeServices {
   const { clock, fileStorage, idGenerator } = host;
+  const appState = createFakeAppState();
   const dialogs = createFakeDialogs();
 
   async function announceLink(destination: string): Promise<void> {
@@ -46,7 +47,7 @@ export function createFakeServices(host: Host): FakeServices {
   return {
     ...createDatabase(host.openConnection),
     appearance: { applyTheme: () => {} },
-    appState: createFakeAppState(),
+    appState,
     audioPlayer: createFakeAudioPlayer(host),
     audioRecorder: createFakeAudioRecorder(host),
     authenticator: createFakeAuthenticator(dialogs),
@@ -72,7 +73,7 @@ export function createFakeServices(host: Host): FakeServices {
     shareSheet: { shareFile: (uri) => deliverStoredFile(host, uri) },
     systemLinks: { openSettings: () => announceLink('Settings'), openUrl: announceLink },
     textRecognizer: { recognizeText: async (uri) => readRecordedLines(await fileStorage.readFile(uri)) },
-    tripActivity: createFakeTripActivity(),
+    tripActivity: createFakeTripActivity(appState),
     unlockedBusinessIds: new Set(),
     zipArchiver: createFakeZipArchiver(fileStorage),
   };

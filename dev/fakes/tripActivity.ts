@@ -1,3 +1,4 @@
+import type { AppState } from '../../src/services/appState';
 import type { TripActivity, TripActivityContent } from '../../src/services/tripActivity';
 
 export type FakeTripActivity = TripActivity & {
@@ -5,12 +6,15 @@ export type FakeTripActivity = TripActivity & {
   getContent(): TripActivityContent | null;
 };
 
-export function createFakeTripActivity(): FakeTripActivity {
+export function createFakeTripActivity(appState: AppState): FakeTripActivity {
   let currentContent: TripActivityContent | null = null;
   return {
     getContent: () => currentContent,
     hasActivity: async () => currentContent !== null,
-    startActivity: async (content) => void (currentContent = content),
+    async startActivity(content) {
+      if (appState.getStatus() === 'background') throw new Error('startActivity requires the foreground');
+      currentContent = content;
+    },
     async updateActivity(content) {
       if (currentContent !== null) currentContent = content;
     },

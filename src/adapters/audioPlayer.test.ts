@@ -1,7 +1,11 @@
 import { createAudioPlayer } from 'expo-audio';
 import { audioPlayer } from './audioPlayer';
 
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: async () => {} }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: async () => {},
+  setIsAudioActiveAsync: async () => {},
+}));
 
 function installNativePlayer() {
   const player = { addListener: jest.fn(() => ({ remove() {} })), play: jest.fn(), pause() {}, release() {} };

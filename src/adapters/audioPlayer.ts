@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import type { AudioPlayer } from '../services/audioPlayer';
 
 export const audioPlayer: AudioPlayer = {
@@ -11,6 +11,8 @@ export const audioPlayer: AudioPlayer = {
       else onStatus({ state: 'playing', positionMs: 1_000 * currentTime });
     });
     setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
+      // The recorder deactivates audio when it stops, and `play` does nothing until it is active again.
+      .then(() => setIsAudioActiveAsync(true))
       .then(() => {
         if (!isReleased) player.play();
       })

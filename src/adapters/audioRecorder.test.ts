@@ -1,12 +1,22 @@
-import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { audioRecorder } from './audioRecorder';
+
+const mockKeepAwakeTags = new Set();
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => mockKeepAwakeTags.add(tag),
+  deactivateKeepAwake: async (tag) => mockKeepAwakeTags.delete(tag),
+}));
 
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   RecordingPresets: { HIGH_QUALITY: { ios: {} } },
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
+
+beforeEach(() => mockKeepAwakeTags.clear());
 
 /** Like the native recorder, it takes a new file when it is prepared, and records only in a recording audio mode. */
 function installNativeRecorder() {
@@ -48,4 +58,22 @@ test('leaves the recording audio mode after a stop', async () => {
   await (await audioRecorder.startRecording()).stopRecording();
 
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
+});
+
+test('deactivates the audio session after a stop', async () => {
+  installNativeRecorder();
+
+  await (await audioRecorder.startRecording()).stopRecording();
+
+  expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
+});
+
+test('prevents Auto-Lock only while it records', async () => {
+  installNativeRecorder();
+
+  const recording = await audioRecorder.startRecording();
+  expect(mockKeepAwakeTags.size).toBe(1);
+
+  await recording.stopRecording();
+  expect(mockKeepAwakeTags.size).toBe(0);
 });

@@ -31,7 +31,7 @@ function SegmentedControl({ accessibilityLabel, labels, selectedIndex, onChange 
 }
 
 function SystemSymbol({ name, size, color }: SymbolProps): ReactNode {
-  return <SymbolView name={name} size={size} tintColor={color} aria-hidden />;
+  return <SymbolView name={name} size={size} tintColor={color} accessibilityElementsHidden />;
 }
 
 export const controls: Controls = { DatePicker, SegmentedControl, SystemSymbol, WindowOverlay: FullWindowOverlay };

@@ -20,6 +20,5 @@ export const filePicker: FilePicker = {
     }
   },
 
-  // Outside the sandbox the permission check tests an existing path, so the destination is the directory, not a file.
   copyIntoDirectory: async (fileUri, directoryUri) => new File(fileUri).copy(new Directory(directoryUri)),
 };

@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { NativeSupport } from '../../modules/native-support';
@@ -6,6 +7,7 @@ import type { ImageFile, ImageProcessor } from '../services/imageProcessor';
 const JPEG_QUALITY = 0.8;
 // A rotation re-encodes an image that is already compressed, possibly several times.
 const ROTATION_JPEG_QUALITY = 0.9;
+const MIN_FREE_BYTES_TO_COMPRESS = 50_000_000;
 
 async function saveAsJpeg(context: ImageManipulatorContext, quality: number): Promise<ImageFile> {
   // Both objects hold a decoded bitmap, which a batch of photos must not leave to the garbage collector.
@@ -15,10 +17,16 @@ async function saveAsJpeg(context: ImageManipulatorContext, quality: number): Pr
 
 export const imageProcessor: ImageProcessor = {
   // The compressor copies GPS metadata and raises an NSException on undecodable input, so it only sees scanner pages.
-  compressScan: (uri, bounds) =>
-    ImageCompressor.compress(uri, { compressionMethod: 'auto', quality: JPEG_QUALITY, ...bounds })
+  async compressScan(uri, bounds) {
+    // It also raises one when it cannot write its output.
+    if (Paths.availableDiskSpace < MIN_FREE_BYTES_TO_COMPRESS) return uri;
+    try {
+      return await ImageCompressor.compress(uri, { compressionMethod: 'auto', quality: JPEG_QUALITY, ...bounds });
+    } finally {
       // It begins an image context on the JavaScript thread and never ends it, which would leak one bitmap per page.
-      .finally(() => NativeSupport.endImageContext()),
+      NativeSupport.endImageContext();
+    }
+  },
 
   convertToJpeg: async (uri, bounds) => saveAsJpeg(ImageManipulator.manipulate(uri, bounds), JPEG_QUALITY),
 

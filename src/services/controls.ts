@@ -1,6 +1,13 @@
 import type { SFSymbol } from 'expo-symbols';
 import type { ComponentType, ReactNode } from 'react';
 
+// iOS 16.4, the deployment target, has SF Symbols 4.2 and draws nothing for a later symbol.
+declare module 'sf-symbols-typescript' {
+  interface Overrides {
+    SFSymbolsVersion: '4.2';
+  }
+}
+
 export type SymbolName = SFSymbol;
 
 export type SymbolProps = { name: SymbolName; size: number; color: string };
