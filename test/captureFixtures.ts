@@ -29,14 +29,21 @@ export async function insertCapture(services, ...files) {
   return listCaptureAttachments(services.database, await storeCapture(services, sources));
 }
 
-/** Returns `services` on a disk that is full after `successCount` more copies. */
+/** Returns `services` on a disk that is full after `successCount` more copied or compressed files. */
 export function simulateFullDisk(services, successCount = 0) {
-  let copyCount = 0;
-  async function copyFile(sourceUri, destinationUri) {
-    if (copyCount++ >= successCount) throw new Error('ENOSPC: no space left on device');
-    await services.fileStorage.copyFile(sourceUri, destinationUri);
+  const { fileStorage, imageProcessor } = services;
+  let fileCount = 0;
+  function failWhenFull(createFile) {
+    return async (...parameters) => {
+      if (fileCount++ >= successCount) throw new Error('ENOSPC: no space left on device');
+      return createFile(...parameters);
+    };
   }
-  return { ...services, fileStorage: { ...services.fileStorage, copyFile } };
+  return {
+    ...services,
+    fileStorage: { ...fileStorage, copyFile: failWhenFull(fileStorage.copyFile) },
+    imageProcessor: { ...imageProcessor, compressScan: failWhenFull(imageProcessor.compressScan) },
+  };
 }
 
 export function readStoredFile({ fileStorage }, relativePath) {

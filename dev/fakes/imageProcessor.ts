@@ -36,7 +36,8 @@ function rotateJpeg(bytes: Uint8Array): Uint8Array {
 /** Copies a JPEG or PNG unscaled, and rejects any other file as undecodable. It rotates only a JPEG. */
 export function createFakeImageProcessor(host: Host): ImageProcessor {
   return {
-    compressScan: async (uri) => uri,
+    compressScan: async (uri) =>
+      writeTemporaryFile(host, { name: 'compressed.jpg', bytes: await host.fileStorage.readFile(uri) }),
     async convertToJpeg(uri) {
       const bytes = await host.fileStorage.readFile(uri);
       return { ...readImageSize(bytes), uri: await writeTemporaryFile(host, { name: 'converted.jpg', bytes }) };
