@@ -70,13 +70,15 @@ export function suspendSecureDelete(database: Database, recordType: LargeIndexTy
   return setSecureDelete(database, recordType, false);
 }
 
-/** Rewrites each suspended index without its purged text. The suspension is stored, so it outlives a relaunch. */
+/** Rewrites each suspended index without its purged and replaced text. The suspension is stored, so it outlives a relaunch. */
 export async function resumeSecureDelete(database: Database): Promise<void> {
   for (const recordType of LARGE_INDEX_TYPES) {
     const { rows } = await sql`SELECT 1 FROM ${sql.table(`${recordType}_search_config`)}
       WHERE k = 'secure-delete' AND v = 0`.execute(database);
     if (rows.length === 0) continue;
     const index = sql.table(`${recordType}_search`);
+    const documents = sql.table(`${recordType}_document`);
+    await sql`DELETE FROM ${documents} WHERE replacedRecordId IS NOT NULL`.execute(database);
     await sql`INSERT INTO ${index} (${index}) VALUES ('optimize')`.execute(database);
     await setSecureDelete(database, recordType, true);
   }

@@ -4,6 +4,9 @@
 // - `text` ends in a space, so that every pair of its characters starts a trigram.
 // - `tags` holds trigrams that narrow a search inside the index: the end of each business id, and NON_ASCII_TAG.
 // A deleted record keeps its document until it is purged. database/matchQuery.ts reads these tables.
+//
+// Deleting a document securely rewrites one index page per trigram. An edit therefore only moves the old document's
+// `recordId` to `replacedRecordId`, where no search finds it, and the document is deleted with the record's history.
 
 export const IDS_PER_SORT_KEY = 10_000_000;
 
@@ -86,8 +89,12 @@ function buildDocumentInsert({ tableName, sortKey, businessIds, texts }: Documen
 }
 
 function buildDocumentUpdate(source: DocumentSource, recordId: string): string {
-  return `DELETE FROM ${source.tableName}_document WHERE recordId = ${recordId};
+  return `UPDATE ${source.tableName}_document SET recordId = NULL, replacedRecordId = recordId WHERE recordId = ${recordId};
   ${buildDocumentInsert(source, recordId)}`;
+}
+
+function buildDocumentsDelete({ tableName }: DocumentSource, recordId: string): string {
+  return `DELETE FROM ${tableName}_document WHERE recordId = ${recordId} OR replacedRecordId = ${recordId};`;
 }
 
 function buildSearchIndex(source: DocumentSource): string {
@@ -97,11 +104,13 @@ function buildSearchIndex(source: DocumentSource): string {
   return `
 CREATE TABLE ${documents} (
   id INTEGER PRIMARY KEY,
-  recordId TEXT NOT NULL UNIQUE,
+  recordId TEXT UNIQUE,
+  replacedRecordId TEXT,
   businessTags TEXT NOT NULL,
   text TEXT NOT NULL,
   tags TEXT AS (businessTags || iif(text GLOB '${NON_ASCII_PATTERN}', '${NON_ASCII_TAG}', ''))
 ) STRICT;
+CREATE INDEX ${documents}_by_replaced_record ON ${documents} (replacedRecordId) WHERE replacedRecordId IS NOT NULL;
 CREATE VIRTUAL TABLE ${index} USING fts5(
   text, tags, content = '${documents}', content_rowid = 'id', columnsize = 0, tokenize = 'trigram remove_diacritics 1'
 );
@@ -122,7 +131,11 @@ WHEN ${indexedValues.map((value) => `OLD.${value} IS NOT NEW.${value}`).join(' O
   ${buildDocumentUpdate(source, 'NEW.id')}
 END;
 CREATE TRIGGER ${documents}_after_delete AFTER DELETE ON ${tableName} BEGIN
-  DELETE FROM ${documents} WHERE recordId = OLD.id;
+  ${buildDocumentsDelete(source, 'OLD.id')}
+END;
+CREATE TRIGGER ${documents}_after_history_delete AFTER DELETE ON record_history
+WHEN OLD.recordType = '${tableName}' BEGIN
+  DELETE FROM ${documents} WHERE replacedRecordId = OLD.recordId;
 END;`;
 }
 
@@ -144,11 +157,14 @@ END;
 CREATE TRIGGER item_document_after_attachment_update AFTER UPDATE ON attachment
 WHEN (${buildIndexedCondition('OLD')} OR ${buildIndexedCondition('NEW')})
   AND (OLD.itemId, OLD.deletedAt, OLD.recognizedText) IS NOT (NEW.itemId, NEW.deletedAt, NEW.recognizedText) BEGIN
+  -- Text that leaves an item is deleted at once, because a later purge of the attachment could not find it.
+  ${buildDocumentsDelete(ITEM_SOURCE, `iif(${buildIndexedCondition('OLD')}, OLD.itemId, NULL)`)}
   ${buildDocumentUpdate(ITEM_SOURCE, 'NEW.itemId')}
   ${buildDocumentUpdate(ITEM_SOURCE, 'nullif(OLD.itemId, NEW.itemId)')}
 END;
 CREATE TRIGGER item_document_after_attachment_delete AFTER DELETE ON attachment
 WHEN ${buildIndexedCondition('OLD')} BEGIN
-  ${buildDocumentUpdate(ITEM_SOURCE, 'OLD.itemId')}
+  ${buildDocumentsDelete(ITEM_SOURCE, 'OLD.itemId')}
+  ${buildDocumentInsert(ITEM_SOURCE, 'OLD.itemId')}
 END;
 `;
