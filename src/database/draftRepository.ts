@@ -1,5 +1,6 @@
-import { redactCardNumbersDeep } from '../domain/text/cardNumbers';
+import { redactSensitiveNumbers } from '../domain/text/sensitiveNumbers';
 import type { Database } from './schema';
+import { truncateWriteAheadLog } from './writeAheadLog';
 
 /** The unsaved values of an editor. It stays on this phone and counts in no total. */
 export type Draft = {
@@ -20,11 +21,13 @@ export async function listDrafts(database: Database, visibleBusinessIds: string[
 }
 
 export async function writeDraft(database: Database, draft: Draft): Promise<void> {
-  const formValues = JSON.stringify(redactCardNumbersDeep(draft.formValues));
+  const formValues = JSON.stringify(redactSensitiveNumbers(draft.formValues));
   await database
     .replaceInto('draft')
     .values({ ...draft, businessIds: JSON.stringify(draft.businessIds), formValues })
     .execute();
+  // The drafts written while a number was being typed hold all but its last digit.
+  if (formValues !== JSON.stringify(draft.formValues)) await truncateWriteAheadLog(database);
 }
 
 export async function deleteDraft(database: Database, id: string): Promise<void> {
