@@ -2,7 +2,7 @@ import type { Kysely } from 'kysely';
 import { advanceVersionVector, type RecordFields } from '../domain/records/recordMetadata';
 import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '../domain/records/recordTypes';
 import { type AnyRecord, isAttachment, type Tombstone } from '../domain/sync/recordVersions';
-import { redactCardNumbersDeep } from '../domain/text/cardNumbers';
+import { redactSensitiveNumbers } from '../domain/text/sensitiveNumbers';
 import { insertHistory } from './historyRepository';
 import { indexEntries } from './recordIndex';
 import { decodeRow, encodeRow } from './rowCodec';
@@ -85,9 +85,9 @@ export async function updateRow<Type extends RecordType>(
 }
 
 /**
- * The only way to create, edit, delete or restore a record. It validates `fields`, reduces card numbers to their last
- * four digits, advances the version vector and keeps the replaced version as history. The record is live unless
- * `fields.deletedAt` is set.
+ * The only way to create, edit, delete or restore a record. It validates `fields`, reduces card numbers, tax IDs and
+ * account numbers to their last four digits, advances the version vector and keeps the replaced version as history. The
+ * record is live unless `fields.deletedAt` is set.
  */
 export async function writeRecord<Type extends RecordType>(
   transaction: WriteTransaction,
@@ -100,7 +100,7 @@ export async function writeRecord<Type extends RecordType>(
   const previousVector =
     previous?.versionVector ?? (await deleteTombstones(database, recordType, [fields.id]))[0] ?? {};
   const current = RECORD_SCHEMAS[recordType].parse({
-    ...redactCardNumbersDeep(fields),
+    ...redactSensitiveNumbers(fields),
     createdAt: previous?.createdAt ?? nowMs,
     updatedAt: nowMs,
     deletedAt: fields.deletedAt ?? null,

@@ -28,6 +28,11 @@ export const LAST_BACKUP_SETTING: Setting<SavedBackup | null> = { key: 'lastBack
 
 const REMINDER_DELAY_MS = 30 * MS_PER_DAY;
 
+async function assertEveryBusinessUnlocked({ database, unlockedBusinessIds }: AccessServices): Promise<void> {
+  const hiddenBusinesses = await listHiddenBusinesses(database, unlockedBusinessIds);
+  if (hiddenBusinesses.length > 0) throw new BusinessLockedError(hiddenBusinesses);
+}
+
 function createReadBackError(cause?: unknown): UserFacingError {
   return new UserFacingError(
     'The backup didn’t read back correctly, so it wasn’t kept. Try again, or choose another folder.',
@@ -61,11 +66,12 @@ async function saveVerifiedCopy(
  */
 export async function saveBackup(services: BackupServices, onProgress?: ProgressListener): Promise<SavedBackup | null> {
   const { clock, database, filePicker, fileStorage } = services;
-  const hiddenBusinesses = await listHiddenBusinesses(database, services.unlockedBusinessIds);
-  if (hiddenBusinesses.length > 0) throw new BusinessLockedError(hiddenBusinesses);
+  await assertEveryBusinessUnlocked(services);
   const lastBackup = await readSetting(database, LAST_BACKUP_SETTING);
   const directoryUri = await filePicker.pickDirectory(lastBackup?.directoryUri ?? null);
   if (directoryUri === null) return null;
+  // The app locks its businesses again if it goes to the background while the picker is open.
+  await assertEveryBusinessUnlocked(services);
 
   return runInTemporaryDirectory(services, async (temporaryUri) => {
     const zipUri = `${temporaryUri}/Receipts-and-Miles-Backup-${clock.getToday()}.zip`;

@@ -4,6 +4,7 @@ import type { Database } from '../../database/schema';
 import { resumeSecureDelete, suspendSecureDelete } from '../../database/searchRepository';
 import { deleteMergedFilesOfShards } from '../../database/shardRepository';
 import { listAttachmentIdsPurgedWithItems } from '../../database/tombstoneRepository';
+import { truncateWriteAheadLog } from '../../database/writeAheadLog';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/recordTypes';
 import { mergeVersions } from '../../domain/sync/mergeVersions';
@@ -112,6 +113,9 @@ export async function mergeEntries(services: WriteServices, entries: RecordEntry
   for (let startIndex = 0; startIndex < entries.length; startIndex += MERGE_BATCH_SIZE) {
     const batch = entries.slice(startIndex, startIndex + MERGE_BATCH_SIZE);
     merges.push(...(await runWriteTransaction(services, (transaction) => mergeBatch(transaction, batch))));
+  }
+  if (merges.some(({ versions, storedVersions }) => versions.every(isTombstone) && storedVersions.some(hasContent))) {
+    await truncateWriteAheadLog(services.database);
   }
   return {
     changedCount: merges.filter((merge) => merge.isChanged).length,
