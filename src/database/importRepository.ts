@@ -1,11 +1,11 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { DateRange } from '../domain/dates/calendarDate';
 import type { Item } from '../domain/items/item';
 import type { RecordFields } from '../domain/records/recordMetadata';
 import type { RecordOf } from '../domain/records/recordTypes';
 import { listRecordsByColumn } from './purgeRepository';
 import { decodeRow } from './rowCodec';
-import type { Database } from './schema';
+import type { Database, Schema } from './schema';
 
 type ImportedRecordType = 'item' | 'trip' | 'vehicle';
 
@@ -40,13 +40,17 @@ export async function omitLiveRecords<Fields extends { id: string }>(
   return records.filter(({ id }) => !liveIds.has(id));
 }
 
-/** Lists the live items that have a part in one of `businessIds`, newest first. */
-export async function listItemsInRange(database: Database, businessIds: string[], range: DateRange): Promise<Item[]> {
-  const itemIds = database
+type ItemIdQuery = SelectQueryBuilder<Schema, 'allocation', { itemId: string }>;
+
+function selectItemIds(database: Database, businessIds: string[], range: DateRange): ItemIdQuery {
+  return database
     .selectFrom('allocation')
     .select('itemId')
     .where('businessId', 'in', businessIds)
     .where((eb) => eb.between('date', range.startDate, range.endDate));
+}
+
+async function listNewestFirst(database: Database, itemIds: ItemIdQuery): Promise<Item[]> {
   const rows = await database
     .selectFrom('item')
     .selectAll()
@@ -55,6 +59,22 @@ export async function listItemsInRange(database: Database, businessIds: string[]
     .orderBy('id')
     .execute();
   return rows.map((row) => decodeRow('item', row));
+}
+
+/** Lists the live items that have a part in one of `businessIds`, newest first. */
+export function listItemsInRange(database: Database, businessIds: string[], range: DateRange): Promise<Item[]> {
+  return listNewestFirst(database, selectItemIds(database, businessIds, range));
+}
+
+/** Lists those of `listItemsInRange` that were recorded from a statement row. Only they share their id with a link. */
+export function listStatementItemsInRange(
+  database: Database,
+  businessIds: string[],
+  range: DateRange,
+): Promise<Item[]> {
+  const hasOwnLink = sql<boolean>`EXISTS (SELECT 1 FROM statement_link
+    WHERE statement_link.id = allocation.itemId AND statement_link.deletedAt IS NULL)`;
+  return listNewestFirst(database, selectItemIds(database, businessIds, range).where(hasOwnLink));
 }
 
 /** Lists the live links that have one of `linkIds` or one of `itemIds`. Their items may be deleted. */

@@ -44,32 +44,48 @@ function buildShortTermCondition(term: string): RawBuilder<unknown> {
 
 /** The bounds are computed in SQL because expo-sqlite binds a number as a double, which FTS5 does not seek to. */
 function buildDateCondition({ startDate, endDate }: DateRange): RawBuilder<unknown> {
-  return sql`search.rowid BETWEEN replace(${startDate}, '-', '') * ${sql.lit(IDS_PER_SORT_KEY)}
+  return sql`documentId BETWEEN replace(${startDate}, '-', '') * ${sql.lit(IDS_PER_SORT_KEY)}
     AND (replace(${endDate}, '-', '') + 1) * ${sql.lit(IDS_PER_SORT_KEY)} - 1`;
+}
+
+/** A trigram index matches no term under three characters. */
+function isShortTerm(term: string): boolean {
+  return [...term].length < TRIGRAM_LENGTH;
+}
+
+/** Builds a subquery of the documents that contain the long terms and may contain the short ones. */
+function buildCandidateDocuments({ recordType, terms, businessIds }: MatchRequest): RawBuilder<unknown> {
+  const documents = sql.table(`${recordType}_document`);
+  const businessTags = businessIds.map((businessId) => `__${businessId}`.slice(-TRIGRAM_LENGTH));
+  const termQuery = terms
+    .map((term) => (isShortTerm(term) ? buildCandidateQuery(recordType, term) : buildColumnQuery('text', [term])))
+    .filter((query) => query !== null)
+    .join(' AND ');
+  if (termQuery === '') {
+    const tagConditions = [sql`FALSE`, ...businessTags.map((tag) => sql`instr(businessTags, ${tag})`)];
+    return sql`(SELECT id AS documentId, recordId, text FROM ${documents} WHERE ${sql.join(tagConditions, sql` OR `)})`;
+  }
+
+  // Intersecting with the tags doubles the time of a search, so it is skipped when it would exclude no business.
+  const indexQuery = sql`iif(EXISTS (SELECT 1 FROM business WHERE business.id NOT IN (${sql.join(businessIds)})),
+    ${`${termQuery} AND ${buildColumnQuery('tags', businessTags)}`}, ${termQuery})`;
+  const index = sql.table(`${recordType}_search`);
+  return sql`(SELECT search.rowid AS documentId, document.recordId, document.text
+    FROM ${index} AS search CROSS JOIN ${documents} AS document ON document.id = search.rowid
+    WHERE ${index} MATCH ${indexQuery})`;
 }
 
 /**
  * Builds a subquery of the records, deleted ones included, that contain all of `terms`. Ordered by `documentId`, it
  * streams in date order. `businessIds` only narrows the candidates, so the caller must check the business itself.
  */
-export function buildMatchQuery({ recordType, terms, businessIds, range }: MatchRequest): RawBuilder<SearchMatch> {
-  // A trigram index matches no term under three characters.
-  const shortTerms = terms.filter((term) => [...term].length < TRIGRAM_LENGTH);
-  const businessTags = businessIds.map((businessId) => `__${businessId}`.slice(-TRIGRAM_LENGTH));
-  const indexQueries = [
-    ...terms.map((term) =>
-      shortTerms.includes(term) ? buildCandidateQuery(recordType, term) : buildColumnQuery('text', [term]),
-    ),
-    buildColumnQuery('tags', businessTags),
-  ].filter((query) => query !== null);
-
-  const index = sql.table(`${recordType}_search`);
+export function buildMatchQuery(request: MatchRequest): RawBuilder<SearchMatch> {
   const conditions = [
-    sql`${index} MATCH ${indexQueries.join(' AND ')}`,
-    ...(range ? [buildDateCondition(range)] : []),
-    ...shortTerms.map(buildShortTermCondition),
+    // The unary plus keeps SQLite from reading the documents in `recordId` order.
+    sql`+document.recordId IS NOT NULL`,
+    ...(request.range ? [buildDateCondition(request.range)] : []),
+    ...request.terms.filter(isShortTerm).map(buildShortTermCondition),
   ];
-  return sql`(SELECT search.rowid AS documentId, document.recordId
-    FROM ${index} AS search CROSS JOIN ${sql.table(`${recordType}_document`)} AS document ON document.id = search.rowid
+  return sql`(SELECT documentId, recordId FROM ${buildCandidateDocuments(request)} AS document
     WHERE ${sql.join(conditions, sql` AND `)})`;
 }

@@ -1,6 +1,7 @@
 import type { BusinessRange } from '../../database/checklistRepository';
 import { type AttachedFile, listAttachedFiles, listBusinessItems } from '../../database/exportRepository';
 import type { Database } from '../../database/schema';
+import { groupBy } from '../../domain/collections/groupBy';
 import { formatDate } from '../../domain/dates/calendarDate';
 import { getFiscalQuarter } from '../../domain/dates/periods';
 import { createReference, createSafeName, getReceiptDirectory, reserveUniqueName } from '../../domain/export/fileNames';
@@ -99,7 +100,7 @@ export async function loadEvidence(
   scope: EvidenceScope,
   lookups: PackageLookups,
 ): Promise<Map<string, ItemEvidence>> {
-  const filesByItemId = Map.groupBy(await listAttachedFiles(database, scope), (file) => file.itemId);
+  const filesByItemId = groupBy(await listAttachedFiles(database, scope), (file) => file.itemId);
   const usedReferences = new Set<string>();
   return new Map(
     (await listBusinessItems(database, scope)).map((item) => {

@@ -1,5 +1,5 @@
 import { listItemAttachments } from '../../database/attachmentRepository';
-import { listItemsInRange, listStatementLinks } from '../../database/importRepository';
+import { listStatementItemsInRange } from '../../database/importRepository';
 import { countDaysBetween } from '../../domain/dates/calendarDate';
 import { widenDateRange } from '../../domain/imports/dateRanges';
 import {
@@ -29,13 +29,10 @@ export async function findStatementItemForReceipt(services: AccessServices, rece
   const { database } = services;
   const visibleBusinessIds = await listVisibleBusinessIds(services);
   const range = widenDateRange({ startDate: receipt.date, endDate: receipt.date }, MATCH_WINDOW_DAYS);
-  const fittingItems = (await listItemsInRange(database, visibleBusinessIds, range))
+  const items = (await listStatementItemsInRange(database, visibleBusinessIds, range))
     .filter((item) => getItemBusinessIds(item).every((id) => visibleBusinessIds.includes(id)))
     .filter((item) => item.amountCents >= receipt.amountCents && fitsReceipt(item, receipt));
 
-  // Only an item that was recorded from a row shares its id with a link.
-  const links = await listStatementLinks(database, { linkIds: fittingItems.map(({ id }) => id) });
-  const items = fittingItems.filter((item) => links.some((link) => link.id === item.id));
   const hasTip = (item: Item): boolean => item.amountCents !== receipt.amountCents;
   const hasOtherName = (item: Item): boolean => !haveSimilarNames(item.merchant, receipt.merchant);
   const countDaysApart = (item: Item): number => Math.abs(countDaysBetween(item.date, receipt.date));

@@ -27,7 +27,8 @@ export async function buildImportPreview(
 
 /** Reads and deletes a temporary copy. A statement can hold account numbers, so it is deleted even when refused. */
 async function consumeFile({ fileStorage }: PreviewServices, uri: string): Promise<Uint8Array> {
-  const sizeBytes = await fileStorage.getSizeBytes(uri);
+  // A link can hold a URI that is not a valid path.
+  const sizeBytes = await fileStorage.getSizeBytes(uri).catch(() => null);
   if (sizeBytes === null) throw new UserFacingError(MISSING_FILE_MESSAGE);
   try {
     assertFileSize(sizeBytes);

@@ -19,6 +19,7 @@ CREATE TABLE recurring_occurrence (${RECORD_COLUMNS},
   itemId TEXT,
   ${SCHEDULE_COLUMNS}
 ) STRICT;
-CREATE INDEX recurring_occurrence_by_template ON recurring_occurrence (templateId, dueDate);
+CREATE INDEX recurring_occurrence_by_template ON recurring_occurrence
+  (templateId, dueDate, itemId, startDate, frequency, deletedAt);
 CREATE INDEX recurring_occurrence_by_item ON recurring_occurrence (itemId) WHERE itemId IS NOT NULL;
 `;
