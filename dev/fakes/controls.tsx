@@ -46,12 +46,18 @@ function SegmentedControl({ accessibilityLabel, labels, selectedIndex, onChange 
 }
 
 function SystemSymbol({ name, size, color }: SymbolProps): ReactNode {
-  return <SymbolView name={{ ios: name, web: MATERIAL_SYMBOLS[name] ?? 'circle' }} size={size} tintColor={color} />;
+  return (
+    <View style={name.startsWith('chevron') && styles.chevron}>
+      <SymbolView name={{ ios: name, web: MATERIAL_SYMBOLS[name] ?? 'circle' }} size={size} tintColor={color} />
+    </View>
+  );
 }
 
 export const fakeControls: Controls = { DatePicker, SegmentedControl, SystemSymbol, WindowOverlay: Modal };
 
 const styles = StyleSheet.create({
+  // A Material chevron fills less of its box than the SF Symbol does.
+  chevron: { transform: [{ scale: 1.4 }] },
   dateInput: { fontSize: 17, minHeight: 44 },
   segments: { borderRadius: 22, flexDirection: 'row', padding: 3 },
   segment: { borderRadius: 19, flexGrow: 1, flexBasis: 0, justifyContent: 'center', minHeight: 38 },

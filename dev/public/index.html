@@ -25,6 +25,12 @@
         display: flex;
         height: 100%;
       }
+      #root:empty::before {
+        color: #a3aab8;
+        content: 'Starting the preview…';
+        font: 17px system-ui;
+        margin: auto;
+      }
       input,
       textarea {
         outline: none;
@@ -45,11 +51,33 @@
         transform: none !important;
       }
       [class*='navigationMenuTrigger'] {
+        background: none !important;
         flex: 1;
         padding: 0 !important;
       }
       [class*='tabText'] {
-        font-size: 13px !important;
+        font-size: 11px !important;
+      }
+      /* NativeTabs draws no icons in a browser. These are code points of the Material font that expo-symbols loads. */
+      [class*='tabText']::before {
+        content: var(--icon) / '';
+        display: block;
+        font: 24px/28px MaterialSymbols_400Regular;
+      }
+      [id$='trigger-index'] {
+        --icon: '\e88a';
+      }
+      [id$='trigger-records'] {
+        --icon: '\ef6e';
+      }
+      [id$='trigger-trips'] {
+        --icon: '\e531';
+      }
+      [id$='trigger-reports'] {
+        --icon: '\e26b';
+      }
+      [id$='trigger-more'] {
+        --icon: '\ef64';
       }
       [class*='tabContent'] {
         min-height: 0;

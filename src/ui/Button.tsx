@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { SymbolName } from '../services/controls';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -64,7 +64,20 @@ export function IconButton({ symbol, label, onPress, color }: IconButtonProps): 
   );
 }
 
+/** Buttons that share one line, and wrap when their labels do not fit. */
+export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {buttons.map((button) => (
+        <Button key={button.label} {...button} style={styles.rowButton} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  rowButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   button: {
     alignItems: 'center',
     flexDirection: 'row',

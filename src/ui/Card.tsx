@@ -13,14 +13,15 @@ export type Statistic = { label: string; value: string; color?: ColorName; onPre
 
 /** Labelled figures beneath a main figure. They wrap instead of truncating. */
 export function StatisticRow({ statistics }: { statistics: Statistic[] }): ReactNode {
+  const valueVariant = statistics.length > 2 ? 'secondary' : 'body';
   return (
     <View style={styles.statistics}>
-      {statistics.map(({ label, value, color, onPress }) => {
+      {statistics.map(({ label, value, color = 'textPrimary', onPress }) => {
         const Container = onPress ? Touchable : View;
         return (
           <Container key={label} accessible aria-label={`${label} ${value}`} onPress={onPress} style={styles.statistic}>
             <Text variant="caption">{label}</Text>
-            <Text variant="heading" color={color} isNumeric>
+            <Text variant={valueVariant} color={color} isNumeric style={styles.value}>
               {value}
             </Text>
           </Container>
@@ -32,6 +33,13 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }): React
 
 const styles = StyleSheet.create({
   card: { ...CARD_CORNERS, gap: SPACING.xs, padding: SPACING.md },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  statistics: {
+    columnGap: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   statistic: { flexGrow: 1, gap: 2 },
+  value: { fontWeight: '600' },
 });

@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { type ColorName, SPACING } from './theme';
 
-type ListRowProps = {
+export type ListRowProps = {
   title: string;
   subtitle?: string;
   /** A short figure or word at the right. It is never truncated. */
@@ -49,7 +49,11 @@ export function ListRow(props: ListRowProps): ReactNode {
             {title}
           </Text>
           {value !== undefined && (
-            <Text color={props.valueColor} isNumeric>
+            <Text
+              variant={props.valueColor === 'textSecondary' ? 'secondary' : 'body'}
+              color={props.valueColor}
+              isNumeric
+            >
               {value}
             </Text>
           )}
@@ -104,7 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   titles: { flex: 1, gap: 2 },
-  titleLine: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  titleLine: { alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
   title: { flex: 1, minWidth: '45%' },
   trailing: { alignItems: 'center', flexDirection: 'row', paddingRight: SPACING.sm },
 });

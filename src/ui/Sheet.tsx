@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Text } from './Text';
 import { SPACING } from './theme';
@@ -17,9 +19,16 @@ type SheetProps = {
 /** A native page sheet for a choice that returns to its caller. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, closeLabel = 'Close', isScrollable = true, children }: SheetProps): ReactNode {
   const backgroundColor = useColors().background;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const closeSheet = useEffectEvent(onClose);
+  // A route that a link opens dismisses the native modal without an event, which would leave this mounted but invisible.
+  useEffect(() => {
+    if (!isFocused) closeSheet();
+  }, [isFocused]);
   return (
     <Modal animationType="slide" presentationStyle="pageSheet" allowSwipeDismissal onRequestClose={onClose}>
-      <View style={[styles.sheet, { backgroundColor }]}>
+      <View style={[styles.sheet, { backgroundColor, paddingBottom: isScrollable ? 0 : insets.bottom }]}>
         <View style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}

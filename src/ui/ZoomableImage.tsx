@@ -40,5 +40,5 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingBottom: 4 * SPACING.xl },
-  button: { alignSelf: 'center', bottom: SPACING.xl + SPACING.sm, position: 'absolute' },
+  button: { alignSelf: 'center', bottom: SPACING.md, position: 'absolute' },
 });

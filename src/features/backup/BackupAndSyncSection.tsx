@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatDate } from '../../domain/dates/calendarDate';
 import { describeSyncStatus, formatRelativeTime } from '../../domain/sync/describeSyncState';
 import { joinCaption } from '../../domain/text/formatting';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListSection } from '../../ui/ListSection';
 import { LAST_BACKUP_SETTING } from '../../workflows/backup/saveBackup';
 import { useServices } from '../shell/servicesContext';
@@ -18,29 +17,22 @@ export function BackupAndSyncSection(): ReactNode {
   const [lastBackup] = useSetting(LAST_BACKUP_SETTING);
   return (
     <ListSection title="Backup and sync">
-      <ListRow
+      <LinkRow
         symbol="icloud"
         title="iCloud sync"
         subtitle={joinCaption(
           describeSyncStatus(syncState),
           lastSuccessAt !== null && `Last synced ${formatRelativeTime(clock, lastSuccessAt)}`,
         )}
-        hasChevron
-        onPress={() => router.push('/sync')}
+        href="/sync"
       />
-      <ListRow
+      <LinkRow
         symbol="externaldrive"
         title="Save a backup"
         subtitle={lastBackup ? `Last backup ${formatDate(clock.getLocalDate(lastBackup.savedAt))}` : 'No backup yet'}
-        hasChevron
-        onPress={() => router.push('/backup')}
+        href="/backup"
       />
-      <ListRow
-        symbol="clock.arrow.circlepath"
-        title="Restore from a backup"
-        hasChevron
-        onPress={() => router.push('/restore')}
-      />
+      <LinkRow symbol="clock.arrow.circlepath" title="Restore a backup" href="/restore" />
     </ListSection>
   );
 }

@@ -12,7 +12,7 @@ export function useBackupAttentionRows(): AttentionRow[] {
       key: 'backup',
       symbol: 'externaldrive',
       title: 'Save a backup',
-      subtitle: 'Over 30 days of changes aren’t backed up',
+      subtitle: 'None in over 30 days',
       href: '/backup',
     },
   ];

@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { ListSection } from '../../ui/ListSection';
 import { OptionField } from '../../ui/fields/OptionField';
 import { SwitchField } from '../../ui/fields/SwitchField';
-import { TextField } from '../../ui/fields/TextField';
+import { TextField, WRAPPING_INPUT_PROPS } from '../../ui/fields/TextField';
 import { saveBusiness } from '../../workflows/businesses/saveBusiness';
 import { DeleteButton } from '../editors/DeleteButton';
 import { EditorLoader, EditorScreen } from '../editors/EditorScreen';
@@ -84,7 +84,13 @@ function BusinessEditor({ business }: { business: Business | null }): ReactNode 
             autoCapitalize="words"
             textContentType="name"
           />
-          <TextField control={control} name="lineOfBusiness" label="Line of work" placeholder="Optional" />
+          <TextField
+            control={control}
+            name="lineOfBusiness"
+            label="Line of work"
+            placeholder="Optional"
+            {...WRAPPING_INPUT_PROPS}
+          />
           <TextField control={control} name="taxIdLastFour" label="Tax ID" placeholder="Optional" inputMode="numeric" />
         </ListSection>
       ) : (

@@ -12,6 +12,8 @@ import { unlockAndRefetch } from '../lock/unlockAndRefetch';
 import { useServices } from '../shell/servicesContext';
 
 const ALL_BUSINESSES = 'All businesses';
+// A longer name does not fit on one line at the full title size.
+const MAX_FULL_SIZE_NAME_LENGTH = 14;
 
 function getScopeName(scope: BusinessScope): string {
   return scope.selectedBusiness?.name ?? ALL_BUSINESSES;
@@ -47,14 +49,15 @@ function useOpenSwitcher({ visibleBusinesses, lockedBusinesses }: BusinessScope)
 
 /** The business name as a screen title that opens the switcher. */
 export function BusinessTitle({ scope }: { scope: BusinessScope }): ReactNode {
+  const name = getScopeName(scope);
   return (
-    <Touchable
-      aria-label={`Switch business, ${getScopeName(scope)}`}
-      onPress={useOpenSwitcher(scope)}
-      style={styles.title}
-    >
-      <Text variant="title" numberOfLines={2} style={styles.name}>
-        {getScopeName(scope)}
+    <Touchable aria-label={`Switch business, ${name}`} onPress={useOpenSwitcher(scope)} style={styles.title}>
+      <Text
+        variant="title"
+        numberOfLines={2}
+        style={[styles.name, name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName]}
+      >
+        {name}
       </Text>
       <Icon name="chevron.down" size={18} />
     </Touchable>
@@ -69,7 +72,6 @@ export function BusinessChip({ scope }: { scope: BusinessScope }): ReactNode {
     <Chip
       label={getScopeName(scope)}
       accessibilityLabel={`Switch business, ${getScopeName(scope)}`}
-      isSelected={scope.selectedBusiness !== null}
       hasMenu
       onPress={openSwitcher}
     />
@@ -79,4 +81,5 @@ export function BusinessChip({ scope }: { scope: BusinessScope }): ReactNode {
 const styles = StyleSheet.create({
   title: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: SPACING.sm },
   name: { flexShrink: 1 },
+  longName: { fontSize: 22 },
 });

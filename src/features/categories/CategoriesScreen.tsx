@@ -4,7 +4,7 @@ import { UNCATEGORIZED } from '../../domain/categories/bundledCategories';
 import { groupCategories } from '../../domain/categories/groupCategories';
 import { getYear } from '../../domain/dates/calendarDate';
 import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import { useServices } from '../shell/servicesContext';
@@ -22,13 +22,12 @@ export function CategoriesScreen(): ReactNode {
       {groupCategories(categories).map((group) => (
         <ListSection key={group.title} title={group.title}>
           {group.categories.map((category) => (
-            <ListRow
+            <LinkRow
               key={category.id}
               symbol={category.symbol}
               title={category.name}
               subtitle={describeCategoryLine(category, taxYear)}
-              hasChevron
-              onPress={() => router.push({ pathname: '/category', params: { id: category.id } })}
+              href={{ pathname: '/category', params: { id: category.id } }}
             />
           ))}
         </ListSection>

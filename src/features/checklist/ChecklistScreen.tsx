@@ -4,7 +4,8 @@ import { CHECKLIST_ROW_TYPES, type ChecklistRow } from '../../domain/checklist/c
 import { formatCents } from '../../domain/money/amounts';
 import { formatCount, joinCaption } from '../../domain/text/formatting';
 import { Banner } from '../../ui/Banner';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
 import { GroupedList } from '../../ui/GroupedList';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/ListSection';
@@ -69,10 +70,17 @@ function ChecklistRows({ year, rows }: { year: number; rows: ChecklistRow[] }): 
         symbol={isOpen ? CHECKLIST_ROW_TYPES[row.type].symbol : 'checkmark.circle'}
         symbolColor={isOpen ? 'warning' : 'income'}
         title={row.title}
-        subtitle={joinCaption(row.caption, !isOpen && `“${row.reason}”`)}
-        value={row.amountCents === undefined ? undefined : formatCents(row.amountCents)}
+        subtitle={joinCaption(
+          row.amountCents !== undefined && formatCents(row.amountCents),
+          row.caption,
+          !isOpen && `“${row.reason}”`,
+        )}
         trailing={
-          <IconButton symbol="bubble.left" label={`Explain ${row.title}`} onPress={() => setSelection([row])} />
+          <Chip
+            label={isOpen ? 'Explain' : 'Edit'}
+            accessibilityLabel={`Explain ${row.title}`}
+            onPress={() => setSelection([row])}
+          />
         }
         onPress={() => router.push(row.href)}
       />

@@ -20,7 +20,7 @@ async function openRoute(url) {
 
 test('saves a contact from a scanned business card', async () => {
   await openRoute('/contacts');
-  await pressButton('Add contact');
+  await pressButton('Add a contact');
   await pressButton('Scan a business card');
   await pressButton('Business card');
 

@@ -26,7 +26,7 @@ export function ContactsScreen(): ReactNode {
     <Screen
       title="Contacts"
       isScrollable={false}
-      footer={<Button variant="filled" label="Add contact" symbol="plus" isBusy={isPending} onPress={chooseSource} />}
+      footer={<Button variant="filled" label="Add a contact" symbol="plus" isBusy={isPending} onPress={chooseSource} />}
     >
       <QueryView query={useContactsQuery()}>
         {(contacts) =>

@@ -1,21 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { formatFiscalYear } from '../../domain/dates/periods';
 import type { ItemKind } from '../../domain/items/item';
 import { getEntryKey, type LedgerEntry, type LedgerFilter } from '../../domain/items/ledger';
 import { formatCents } from '../../domain/money/amounts';
 import { joinCaption } from '../../domain/text/formatting';
-import { Button, IconButton } from '../../ui/Button';
+import { ButtonRow, IconButton } from '../../ui/Button';
 import { Card, StatisticRow } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
 import { MainFigure } from '../../ui/MainFigure';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
 import type { EventWithBusiness } from '../../workflows/events/loadEvent';
 import { deleteRecord } from '../../workflows/records/deleteRecord';
 import { SelectableLedgerRow } from '../records/SelectableLedgerRow';
@@ -23,6 +21,7 @@ import { SelectionSheet } from '../records/SelectionSheet';
 import { SelectButton, SelectionToolbar } from '../records/SelectionToolbar';
 import { useLedgerEntriesQuery, useLedgerTotalsQuery } from '../records/queries';
 import { useLedgerSelection } from '../records/useLedgerSelection';
+import { createIncomeStatistic } from '../reports/ProfitCard';
 import { QueryView } from '../shell/QueryView';
 import { navigateBack } from '../shell/navigateBack';
 import { useServices } from '../shell/servicesContext';
@@ -60,10 +59,7 @@ function TotalsCard({ filter, caption }: { filter: LedgerFilter; caption: string
       <Text variant="secondary">{joinCaption(hasIncome ? 'Net' : 'Spent', caption)}</Text>
       <MainFigure>{formatCents(hasIncome ? receivedCents - spentCents : spentCents)}</MainFigure>
       <StatisticRow
-        statistics={[
-          { label: 'Income', value: `+${formatCents(receivedCents)}`, color: 'income' },
-          { label: 'Expenses', value: formatCents(spentCents) },
-        ]}
+        statistics={[createIncomeStatistic(receivedCents), { label: 'Expenses', value: formatCents(spentCents) }]}
       />
     </Card>
   );
@@ -72,10 +68,12 @@ function TotalsCard({ filter, caption }: { filter: LedgerFilter; caption: string
 function AddItemButtons({ eventId }: { eventId: string }): ReactNode {
   const openEditor = (kind: ItemKind): void => router.push({ pathname: '/item', params: { eventId, kind } });
   return (
-    <View style={styles.buttons}>
-      <Button label="Add income" onPress={() => openEditor('income')} style={styles.button} />
-      <Button variant="filled" label="Add expense" onPress={() => openEditor('expense')} style={styles.button} />
-    </View>
+    <ButtonRow
+      buttons={[
+        { label: 'Add income', onPress: () => openEditor('income') },
+        { label: 'Add expense', variant: 'filled', onPress: () => openEditor('expense') },
+      ]}
+    />
   );
 }
 
@@ -141,8 +139,3 @@ function EventDetail({ event, business }: EventWithBusiness): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
-});

@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { SectionHeader } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
@@ -29,12 +29,11 @@ function EventRow({ event, scope }: { event: EventWithTotals; scope: BusinessSco
     formatLedgerTotals(event.totals),
   ];
   return (
-    <ListRow
+    <LinkRow
       symbol="calendar"
       title={event.name}
       subtitle={lines.join('\n').trim()}
-      hasChevron
-      onPress={() => router.push({ pathname: '/event', params: { id: event.id } })}
+      href={{ pathname: '/event', params: { id: event.id } }}
     />
   );
 }
@@ -75,7 +74,9 @@ export function EventsScreen(): ReactNode {
     <Screen
       title="Events"
       isScrollable={false}
-      footer={<Button variant="filled" symbol="plus" label="New event" onPress={() => router.push('/event-editor')} />}
+      footer={
+        <Button variant="filled" symbol="plus" label="Add an event" onPress={() => router.push('/event-editor')} />
+      }
     >
       <QueryView query={useBusinessScopeQuery()}>{(scope) => <EventList scope={scope} />}</QueryView>
     </Screen>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import type { BusinessName } from '../../domain/businesses/business';
 import { formatDateRange } from '../../domain/dates/calendarDate';
@@ -7,13 +6,12 @@ import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
-import { OptionChip } from '../../ui/OptionChip';
 import { ProgressCard } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import type { ExportRequest } from '../../workflows/export/exportYear';
 import type { YearRequest } from '../../workflows/reports/loadJournals';
-import { useYearOptions } from '../businesses/useYearOptions';
+import { YearChip } from '../businesses/YearChip';
 import { ChecklistSummaryRow } from '../checklist/ChecklistSummaryRow';
 import { useUnlockMutation } from '../lock/queries';
 import { ScopeLoader } from '../reports/ScopeLoader';
@@ -57,6 +55,7 @@ function BusinessChoices({ scope, request: { businessIds, year }, onChange }: Bu
           title={business.name}
           subtitle={formatDateRange(getYearRange(year, business.fiscalStartMonth))}
           isChecked={businessIds.includes(business.id)}
+          isMultiSelect
           onPress={() => toggleBusiness(business)}
         />
       ))}
@@ -108,12 +107,7 @@ function ExportForm({ scope, controller }: { scope: BusinessScope; controller: E
     >
       {outcome && <ExportOutcome {...outcome} />}
       <ChipRow>
-        <OptionChip
-          title="Year"
-          options={useYearOptions(scope, year)}
-          value={year}
-          onChange={(value) => router.setParams({ year: value })}
-        />
+        <YearChip scope={scope} year={year} />
       </ChipRow>
       <BusinessChoices scope={scope} request={request} onChange={setChosenBusinessIds} />
       <ListSection title="What to send">

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { FILE_PROBLEMS, type ProblemFile } from '../../domain/export/packageContent';
 import { formatCount } from '../../domain/text/formatting';
 import type { Dialogs } from '../../services/dialogs';
 import type { ExportProgress } from '../../workflows/export/exportProgress';
 import { type ExportRequest, type ExportResult, exportYear } from '../../workflows/export/exportYear';
 import { useServices } from '../shell/servicesContext';
+import { useAbortController } from '../shell/useAbortController';
 
 export type ExportController = {
   /** Null unless an export is running. */
@@ -34,8 +35,7 @@ async function confirmProblems(dialogs: Dialogs, problemFiles: ProblemFile[]): P
 export function useExport(): ExportController {
   const services = useServices();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
-  const abortControllerRef = useRef<AbortController>(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const { createSignal, abortOperation } = useAbortController();
 
   function showProgress(currentProgress: ExportProgress): Promise<void> {
     setProgress(currentProgress);
@@ -49,11 +49,9 @@ export function useExport(): ExportController {
     variables: request,
   } = useMutation({
     mutationFn(exportRequest: ExportRequest) {
-      abortControllerRef.current?.abort();
-      abortControllerRef.current = new AbortController();
       setProgress({ label: 'Starting', fraction: 0 });
       return exportYear(services, exportRequest, {
-        signal: abortControllerRef.current.signal,
+        signal: createSignal(),
         onProgress: showProgress,
         confirmProblems: (problemFiles) => confirmProblems(services.dialogs, problemFiles),
       });
@@ -65,6 +63,6 @@ export function useExport(): ExportController {
     progress,
     outcome: result && request ? { request, result } : null,
     startExport: mutate,
-    cancelExport: () => abortControllerRef.current?.abort(),
+    cancelExport: abortOperation,
   };
 }

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListSection } from '../../ui/ListSection';
 import { useBackupAttentionRows } from '../backup/useBackupAttentionRows';
 import { useDraftsQuery } from '../editors/queries';
@@ -48,8 +47,8 @@ export function AttentionSection(): ReactNode {
         )
       }
     >
-      {rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(({ key, href, ...row }) => (
-        <ListRow key={key} {...row} hasChevron onPress={() => router.push(href)} />
+      {rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(({ key, ...row }) => (
+        <LinkRow key={key} {...row} />
       ))}
     </ListSection>
   );

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { formatFiscalYear, formatQuarter } from '../../domain/dates/periods';
 import { getEntryKey } from '../../domain/items/ledger';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
+import { Icon } from '../../ui/Icon';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { SPACING } from '../../ui/theme';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import { BusinessTitle } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
@@ -27,6 +30,22 @@ export function HomeScreen(): ReactNode {
   return <ScopedTab welcomeScreen={<WelcomeScreen />}>{(scope) => <Home scope={scope} />}</ScopedTab>;
 }
 
+function YearToFileLink({ year, fiscalStartMonth }: { year: number; fiscalStartMonth: number }): ReactNode {
+  const label = `${formatFiscalYear(year, fiscalStartMonth)} totals`;
+  return (
+    <Touchable
+      aria-label={`${label} and export`}
+      onPress={() => router.navigate({ pathname: '/reports', params: { year } })}
+      style={styles.link}
+    >
+      <Text variant="secondary" color="accent">
+        {label}
+      </Text>
+      <Icon name="chevron.right" size={12} />
+    </Touchable>
+  );
+}
+
 function Home({ scope }: { scope: BusinessScope }): ReactNode {
   const { fiscalStartMonth } = scope;
   return (
@@ -45,17 +64,8 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
               periodLabel={formatQuarter(fiscalQuarter, fiscalStartMonth)}
               report={report}
               onPressFigure={(figure) => openFigure({ businessIds: scope.businessIds, ...fiscalQuarter }, { figure })}
+              link={yearToFile !== null && <YearToFileLink year={yearToFile} fiscalStartMonth={fiscalStartMonth} />}
             />
-            {yearToFile !== null && (
-              <ListSection>
-                <ListRow
-                  symbol="shippingbox"
-                  title={`${formatFiscalYear(yearToFile, fiscalStartMonth)} totals and export`}
-                  hasChevron
-                  onPress={() => router.navigate({ pathname: '/reports', params: { year: yearToFile } })}
-                />
-              </ListSection>
-            )}
             <AttentionSection />
             {recentEntries.length > 0 ? (
               <ListSection title="Recent">
@@ -78,5 +88,6 @@ function Home({ scope }: { scope: BusinessScope }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+  link: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, justifyContent: 'space-between' },
 });

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { ProgressListener } from '../../domain/imports/batches';
 import { ProgressCard } from '../../ui/ProgressBar';
+import { useAbortController } from '../shell/useAbortController';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -17,13 +18,10 @@ export type ImportTask = {
 /** Runs work that can be long. Cancel, or leaving the screen, rejects `onProgress`, which rolls a transaction back. */
 export function useImportTask(progressLabel: string, errorTitle: string): ImportTask {
   const [fraction, setFraction] = useState<number | null>(null);
-  const controller = useRef<AbortController>(null);
-  useEffect(() => () => controller.current?.abort(), []);
+  const { createSignal, abortOperation } = useAbortController();
 
   async function runOperation(operation: (onProgress: ProgressListener) => Promise<void>): Promise<void> {
-    controller.current?.abort();
-    controller.current = new AbortController();
-    const { signal } = controller.current;
+    const signal = createSignal();
     let lastReportMs = performance.now();
     try {
       await operation(async (finishedFraction) => {
@@ -46,8 +44,6 @@ export function useImportTask(progressLabel: string, errorTitle: string): Import
     runTask: mutate,
     isRunning: isPending,
     progressCard:
-      fraction === null ? null : (
-        <ProgressCard label={progressLabel} fraction={fraction} onCancel={() => controller.current?.abort()} />
-      ),
+      fraction === null ? null : <ProgressCard label={progressLabel} fraction={fraction} onCancel={abortOperation} />,
   };
 }

@@ -11,13 +11,13 @@ type ChoiceChipsProps = {
   formatLabel?(value: string): string;
 };
 
-/** One-tap alternatives to the current value of a field. */
+/** Alternatives to a field's value. A proposed value is usually right, so they wait until the owner touches it. */
 export function ChoiceChips({ name, values, formatLabel = String }: ChoiceChipsProps): ReactNode {
   const { control, setValue } = useItemForm();
-  const { markTouched } = use(ProposalContext);
+  const { isProposed, markTouched } = use(ProposalContext);
   const currentValue = useWatch({ control, name });
   const otherValues = [...new Set(values)].filter((value) => value !== currentValue);
-  if (otherValues.length === 0) return null;
+  if (isProposed(name) || otherValues.length === 0) return null;
 
   function selectValue(value: string): void {
     markTouched(name);

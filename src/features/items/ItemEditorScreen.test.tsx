@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { createTestContext, insertExpense, insertReceipt, insertRecord, insertRefund } from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
@@ -144,13 +144,24 @@ describe('suggestions', () => {
     expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Harbor');
   });
 
-  test('a runner-up amount is one tap away', async () => {
+  async function openReceiptWithRunnerUp() {
     const { services } = await createTestContext();
     const { captureId } = await insertReceipt(services, {
       proposal: { ...parseReceipt([], '2026-10-15'), totalCents: 500, otherTotalsCents: [650] },
     });
     await renderApp(services, `/item?captureId=${captureId}`);
+  }
 
+  test('a runner-up amount is hidden while the proposed amount is untouched', async () => {
+    await openReceiptWithRunnerUp();
+
+    expect(screen.queryByRole('button', { name: 'Use $6.50' })).toBeNull();
+  });
+
+  test('a runner-up amount is offered once the amount is touched', async () => {
+    await openReceiptWithRunnerUp();
+
+    await fireEvent(screen.getByLabelText('Amount'), 'focus');
     await pressButton('Use $6.50');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('6.50');

@@ -34,7 +34,7 @@ function KindControl({ kinds }: { kinds: readonly ItemKind[] }): ReactNode {
   }
   return (
     <SegmentedControl
-      label="Kind"
+      label="Type"
       options={kinds.map((value) => ({ label: ITEM_KIND_NAMES[value], value }))}
       value={kind}
       onChange={changeKind}

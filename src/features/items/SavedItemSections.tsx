@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatDate } from '../../domain/dates/calendarDate';
 import type { Item } from '../../domain/items/item';
 import { getItemFormValues } from '../../domain/items/itemForm';
 import { computeRefundableCents } from '../../domain/items/refunds';
 import { formatCents } from '../../domain/money/amounts';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { useShowToast } from '../../ui/Toast';
@@ -20,14 +20,13 @@ function RefundRows({ purchase }: { purchase: Item }): ReactNode {
   return (
     <>
       {refunds.map(({ id, date, amountCents }) => (
-        <ListRow
+        <LinkRow
           key={id}
           symbol="arrow.uturn.backward"
           title="Refund"
           subtitle={formatDate(date)}
           value={formatCents(-amountCents)}
-          hasChevron
-          onPress={() => router.push({ pathname: '/item', params: { id } })}
+          href={{ pathname: '/item', params: { id } }}
         />
       ))}
       {refundableCents < 0 && (
@@ -39,11 +38,10 @@ function RefundRows({ purchase }: { purchase: Item }): ReactNode {
         />
       )}
       {refundableCents > 0 && (
-        <ListRow
+        <LinkRow
           symbol="arrow.uturn.backward"
           title="Add refund"
-          hasChevron
-          onPress={() => router.push({ pathname: '/item', params: { purchaseId: purchase.id } })}
+          href={{ pathname: '/item', params: { purchaseId: purchase.id } }}
         />
       )}
     </>
@@ -65,11 +63,10 @@ export function SavedItemSections({ item, onDeleted }: { item: Item; onDeleted()
         <ReconciledRow itemId={item.id} />
         {item.kind === 'expense' && <RefundRows purchase={item} />}
         {item.kind !== 'refund' && (
-          <ListRow
+          <LinkRow
             symbol="repeat"
             title="Make recurring"
-            hasChevron
-            onPress={() => router.push({ pathname: '/recurring-template', params: { itemId: item.id } })}
+            href={{ pathname: '/recurring-template', params: { itemId: item.id } }}
           />
         )}
         <HistoryRow recordType="item" id={item.id} onRestore={loadVersion} />

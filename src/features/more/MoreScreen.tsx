@@ -1,23 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { SymbolName } from '../../services/controls';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import { TabTitle } from '../../ui/TabTitle';
 import { useBusinessScopeQuery } from '../businesses/queries';
-
-function LinkRow({
-  href,
-  ...props
-}: {
-  symbol: SymbolName;
-  title: string;
-  subtitle?: string;
-  href: string;
-}): ReactNode {
-  return <ListRow {...props} hasChevron onPress={() => router.push(href)} />;
-}
 
 export function MoreScreen(): ReactNode {
   const { visibleBusinesses = [], lockedBusinesses = [] } = useBusinessScopeQuery().data ?? {};
@@ -27,7 +15,7 @@ export function MoreScreen(): ReactNode {
       <ListSection>
         <LinkRow symbol="tray" title="Inbox" href="/inbox" />
         <LinkRow symbol="repeat" title="Recurring bills" href="/recurring" />
-        <LinkRow symbol="flag" title="Events" href="/events" />
+        <LinkRow symbol="calendar" title="Events" href="/events" />
         <LinkRow symbol="person.2" title="Contacts" href="/contacts" />
         <LinkRow symbol="car" title="Vehicles" href="/vehicles" />
         <LinkRow symbol="square.and.arrow.down" title="Statements and imports" href="/import" />

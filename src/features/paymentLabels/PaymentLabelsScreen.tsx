@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import { QueryView } from '../shell/QueryView';
@@ -32,14 +32,13 @@ export function PaymentLabelsScreen(): ReactNode {
           ) : (
             <ListSection footer="Only the last four digits are stored.">
               {labels.map(({ id, name, accountType, lastFour }) => (
-                <ListRow
+                <LinkRow
                   key={id}
                   symbol={accountType === 'card' ? 'creditcard' : 'building.columns'}
                   title={name}
                   value={`•••• ${lastFour}`}
                   valueColor="textSecondary"
-                  hasChevron
-                  onPress={() => router.push({ pathname: '/payment-label', params: { id } })}
+                  href={{ pathname: '/payment-label', params: { id } }}
                 />
               ))}
             </ListSection>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupThousands } from '../../domain/text/formatting';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { LedgerSelection } from './useLedgerSelection';
@@ -34,18 +34,13 @@ export function SelectionToolbar({ selection }: { selection: LedgerSelection }):
         </Text>
         <Button variant="plain" label="Select all" isBusy={selection.isEditing} onPress={selection.selectAll} />
       </View>
-      <View style={styles.row}>
-        {ACTIONS.map(({ action, label, variant }) => (
-          <Button
-            key={action}
-            variant={variant}
-            label={label}
-            isDisabled={entries.length === 0 || selection.isEditing}
-            onPress={() => selection.startAction(action, entries)}
-            style={styles.action}
-          />
-        ))}
-      </View>
+      <ButtonRow
+        buttons={ACTIONS.map(({ action, ...button }) => ({
+          ...button,
+          isDisabled: entries.length === 0 || selection.isEditing,
+          onPress: () => selection.startAction(action, entries),
+        }))}
+      />
     </View>
   );
 }
@@ -53,5 +48,4 @@ export function SelectionToolbar({ selection }: { selection: LedgerSelection }):
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   count: { flex: 1, paddingLeft: SPACING.sm },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -6,12 +6,13 @@ import { formatCents } from '../../domain/money/amounts';
 import { FREQUENCY_NAMES } from '../../domain/recurring/recurringTemplate';
 import { joinCaption } from '../../domain/text/formatting';
 import { Chip, ChipGroup } from '../../ui/Chip';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListRow } from '../../ui/ListRow';
 import { type ColorName, SPACING } from '../../ui/theme';
 import { joinBusinessNames } from '../../workflows/businesses/businessAccess';
 import type { BillSummary, DueBill, ScheduledBill } from '../../workflows/recurring/listDueBills';
 import { useBusinessScopeQuery } from '../businesses/queries';
-import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 import { describeDueDate } from './describeDueDate';
 import { useSettleMutation } from './queries';
 
@@ -29,7 +30,7 @@ function useBusinessNames({ businessIds }: BillSummary): string | null {
 
 export function DueBillRow({ bill }: { bill: DueBill }): ReactNode {
   const { templateId, title, dueDate, href } = bill;
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const businessNames = useBusinessNames(bill);
   const { mutate: settleDate } = useSettleMutation();
   const billName = `${title}, ${formatDate(dueDate)}`;
@@ -64,7 +65,7 @@ export function ScheduledBillRow({ bill }: { bill: ScheduledBill }): ReactNode {
   const { templateId, title, frequency, nextDueDate, reminderDaysBefore } = bill;
   const businessNames = useBusinessNames(bill);
   return (
-    <ListRow
+    <LinkRow
       symbol={reminderDaysBefore === null ? 'repeat' : 'bell'}
       title={title}
       subtitle={joinCaption(
@@ -73,8 +74,7 @@ export function ScheduledBillRow({ bill }: { bill: ScheduledBill }): ReactNode {
         businessNames,
       )}
       {...getAmountProps(bill)}
-      hasChevron
-      onPress={() => router.push({ pathname: '/recurring-template', params: { id: templateId } })}
+      href={{ pathname: '/recurring-template', params: { id: templateId } }}
     />
   );
 }

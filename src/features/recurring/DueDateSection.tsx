@@ -5,7 +5,7 @@ import { findNextDueDate, listOpenDueDates, type Settlement } from '../../domain
 import { buildDueDateHref, type RecurringTemplate } from '../../domain/recurring/recurringTemplate';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
-import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 
 const MAX_ROW_COUNT = 13;
 
@@ -13,7 +13,7 @@ type DueDateSectionProps = { template: RecurringTemplate; settlements: Settlemen
 
 /** The next due date, for a bill paid early, and the latest dates before it. */
 export function DueDateSection({ template, settlements }: DueDateSectionProps): ReactNode {
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const endDate = findNextDueDate(template, settlements, today) ?? today;
   const openRows = listOpenDueDates(template, settlements, { endDate }).map((dueDate) => ({
     dueDate,

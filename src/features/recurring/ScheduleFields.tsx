@@ -15,7 +15,7 @@ import { ListSection } from '../../ui/ListSection';
 import { OptionField } from '../../ui/fields/OptionField';
 import type { TemplateEditorData } from '../../workflows/recurring/loadTemplateEditor';
 import { DateField } from '../editors/DateField';
-import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 import { PermissionBanner, useRequestPermission } from './notificationPermission';
 
 type ScheduleFieldsProps = Pick<TemplateEditorData, 'settlements' | 'sourceItem'>;
@@ -44,7 +44,7 @@ function describeSchedule(schedule: Schedule, props: ScheduleFieldsProps, today:
 
 /** The frequency, end date and reminder of a template. It needs a `FormProvider`. */
 export function ScheduleFields(props: ScheduleFieldsProps): ReactNode {
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const requestPermission = useRequestPermission();
   const { control } = useFormContext<TemplateFormValues, unknown, TemplateFormOutput>();
   const [startDate, frequency, endDate, reminderDaysBefore] = useWatch({

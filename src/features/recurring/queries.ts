@@ -3,17 +3,11 @@ import type { UndoableResult } from '../../workflows/records/undoChanges';
 import { loadRecurringOverview, type RecurringOverview } from '../../workflows/recurring/listDueBills';
 import { settleDueDate, type SettleRequest } from '../../workflows/recurring/settleDueDate';
 import { useServices } from '../shell/servicesContext';
-import { useAppStatus } from '../shell/useAppStatus';
 import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
 
 export function useRecurringOverviewQuery(): UseQueryResult<RecurringOverview> {
   const services = useServices();
-  // A return to the foreground renders again, and on a later day that changes the key.
-  useAppStatus();
-  return useQuery({
-    queryKey: ['recurringOverview', services.clock.getToday()],
-    queryFn: () => loadRecurringOverview(services),
-  });
+  return useQuery({ queryKey: ['recurringOverview'], queryFn: () => loadRecurringOverview(services) });
 }
 
 /** Skips a due date or links an item to it, and offers Undo. */

@@ -1,7 +1,7 @@
 import { formatCents } from '../../domain/money/amounts';
 import { formatCount } from '../../domain/text/formatting';
 import type { AttentionRow } from '../home/attentionRow';
-import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 import { describeDueDate } from './describeDueDate';
 import { useRecurringOverviewQuery } from './queries';
 
@@ -15,7 +15,7 @@ function summarizeTitles(titles: string[]): string {
 
 /** One due bill leads straight to its editor. Several share a row that leads to the list. */
 export function useRecurringAttentionRows(): AttentionRow[] {
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const dueBills = useRecurringOverviewQuery().data?.dueBills ?? [];
   if (dueBills.length <= 1) {
     return dueBills.map(({ title, dueDate, amountCents, href }) => ({

@@ -80,6 +80,7 @@ function BusinessYearEditor({ business, year, record, previousClosingInventoryCe
           control={control}
           name="openingInventoryCents"
           label="Start of year"
+          prefix="$"
           placeholder={previousClosingInventoryCents === null ? 'Optional' : formatCents(previousClosingInventoryCents)}
           inputMode="decimal"
         />
@@ -87,6 +88,7 @@ function BusinessYearEditor({ business, year, record, previousClosingInventoryCe
           control={control}
           name="closingInventoryCents"
           label="End of year"
+          prefix="$"
           placeholder="Optional"
           inputMode="decimal"
         />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatMiles } from '../../domain/mileage/miles';
 import { formatCents } from '../../domain/money/amounts';
 import type { Figure } from '../../domain/reports/amounts';
@@ -8,8 +9,15 @@ import { Card, type Statistic, StatisticRow } from '../../ui/Card';
 import { MainFigure } from '../../ui/MainFigure';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { SPACING } from '../../ui/theme';
 
-type ProfitCardProps = { periodLabel: string; report: Report; onPressFigure?(figure: Figure): void };
+type ProfitCardProps = {
+  periodLabel: string;
+  report: Report;
+  onPressFigure(figure: Figure): void;
+  /** Shown at the right of the heading. */
+  link?: ReactNode;
+};
 
 export function createIncomeStatistic(incomeCents: number): Statistic {
   return incomeCents > 0
@@ -17,24 +25,30 @@ export function createIncomeStatistic(incomeCents: number): Statistic {
     : { label: 'Income', value: formatCents(incomeCents) };
 }
 
-export function ProfitCard({ periodLabel, report, onPressFigure }: ProfitCardProps): ReactNode {
+export function ProfitCard({ periodLabel, report, onPressFigure, link }: ProfitCardProps): ReactNode {
   const { incomeCents, expenseCents, profitCents, mileage } = report;
-  const getOnPress = (figure: Figure): Statistic['onPress'] => onPressFigure && (() => onPressFigure(figure));
   const statistics: Statistic[] = [
-    { ...createIncomeStatistic(incomeCents), onPress: getOnPress('income') },
-    { label: 'Expenses', value: formatCents(expenseCents), onPress: getOnPress('expenses') },
+    { ...createIncomeStatistic(incomeCents), onPress: () => onPressFigure('income') },
+    { label: 'Expenses', value: formatCents(expenseCents), onPress: () => onPressFigure('expenses') },
   ];
   if (mileage.valueCents > 0)
-    statistics.push({ label: 'Mileage', value: formatCents(mileage.valueCents), onPress: getOnPress('mileage') });
-  const profit = (
-    <>
-      <Text variant="secondary">{joinCaption(profitCents < 0 ? 'Loss' : 'Profit', periodLabel)}</Text>
-      <MainFigure>{formatCents(profitCents)}</MainFigure>
-    </>
-  );
+    statistics.push({
+      label: 'Mileage',
+      value: formatCents(mileage.valueCents),
+      onPress: () => onPressFigure('mileage'),
+    });
+  const heading = joinCaption(profitCents < 0 ? 'Loss' : 'Profit', periodLabel);
   return (
     <Card>
-      {onPressFigure ? <Touchable onPress={getOnPress('profit')}>{profit}</Touchable> : profit}
+      <View style={styles.headingRow}>
+        <Text variant="secondary" style={styles.heading}>
+          {heading}
+        </Text>
+        {link}
+      </View>
+      <Touchable aria-label={`${heading} ${formatCents(profitCents)}`} onPress={() => onPressFigure('profit')}>
+        <MainFigure>{formatCents(profitCents)}</MainFigure>
+      </Touchable>
       {mileage.unratedDistanceTenths > 0 && (
         <Text variant="caption">Incomplete: {formatMiles(mileage.unratedDistanceTenths)} miles need a rate</Text>
       )}
@@ -45,3 +59,16 @@ export function ProfitCard({ periodLabel, report, onPressFigure }: ProfitCardPro
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the link's 44-point target from adding height to the card.
+  headingRow: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginVertical: -12,
+  },
+  heading: { flexShrink: 1, paddingVertical: 12 },
+});

@@ -18,7 +18,7 @@ import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import type { ReportOverview } from '../../workflows/reports/loadReportOverview';
 import { BusinessChip } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
-import { useYearOptions } from '../businesses/useYearOptions';
+import { YearChip } from '../businesses/YearChip';
 import { ChecklistSummaryRow } from '../checklist/ChecklistSummaryRow';
 import { ExportStatusRows } from '../export/ExportStatusRows';
 import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
@@ -87,12 +87,7 @@ function YearReport({ scope, year }: { scope: BusinessScope; year: number }): Re
   return (
     <>
       <ChipRow>
-        <OptionChip
-          title="Year"
-          options={useYearOptions(scope, year)}
-          value={year}
-          onChange={(value) => router.setParams({ year: value })}
-        />
+        <YearChip scope={scope} year={year} />
         <BusinessChip scope={scope} />
         <OptionChip title="Periods" options={DIVISION_OPTIONS} value={division} onChange={setDivision} />
       </ChipRow>

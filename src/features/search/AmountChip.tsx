@@ -34,11 +34,19 @@ function AmountSheet({ range, onChange, onClose }: AmountChipProps & { onClose()
           control={control}
           name="minAmountCents"
           label="At least"
+          prefix="$"
           placeholder="$0.00"
           inputMode="decimal"
           autoFocus
         />
-        <TextField control={control} name="maxAmountCents" label="At most" placeholder="No limit" inputMode="decimal" />
+        <TextField
+          control={control}
+          name="maxAmountCents"
+          label="At most"
+          prefix="$"
+          placeholder="No limit"
+          inputMode="decimal"
+        />
       </ListSection>
       <Button variant="filled" label="Apply" onPress={handleSubmit(applyRange)} />
       <Button

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListSection, SectionHeader } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -25,17 +24,12 @@ export function SettingsScreen(): ReactNode {
       </View>
       <BackupAndSyncSection />
       <ListSection title="Bookkeeping">
-        <ListRow symbol="tag" title="Categories" hasChevron onPress={() => router.push('/categories')} />
-        <ListRow
-          symbol="creditcard"
-          title="Cards and accounts"
-          hasChevron
-          onPress={() => router.push('/payment-labels')}
-        />
-        <ListRow symbol="speedometer" title="Mileage rates" hasChevron onPress={() => router.push('/mileage-rates')} />
+        <LinkRow symbol="tag" title="Categories" href="/categories" />
+        <LinkRow symbol="creditcard" title="Cards and accounts" href="/payment-labels" />
+        <LinkRow symbol="speedometer" title="Mileage rates" href="/mileage-rates" />
       </ListSection>
       <ListSection>
-        <ListRow symbol="hand.raised" title="About and privacy" hasChevron onPress={() => router.push('/about')} />
+        <LinkRow symbol="hand.raised" title="About and privacy" href="/about" />
       </ListSection>
     </Screen>
   );

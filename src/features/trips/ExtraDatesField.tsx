@@ -5,13 +5,13 @@ import { formatCount } from '../../domain/text/formatting';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { PickerRow } from '../../ui/fields/PickerRow';
-import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 import { MultiDateCalendar } from './MultiDateCalendar';
 import { setFormValues, type TripForm } from './tripFormState';
 
 /** Chooses the other dates on which a new trip is logged. */
 export function ExtraDatesField({ form }: { form: TripForm }): ReactNode {
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const [mainDate, storedDates] = useWatch({ control: form.control, name: ['date', 'extraDates'] });
   const extraDates = storedDates.filter((date) => date !== mainDate);

@@ -1,22 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { formatFiscalYear, getFiscalYear } from '../../domain/dates/periods';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { ChipRow } from '../../ui/Chip';
-import { OptionChip } from '../../ui/OptionChip';
 import { Screen } from '../../ui/Screen';
 import { TabTitle } from '../../ui/TabTitle';
-import { SPACING } from '../../ui/theme';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
 import { BusinessChip } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
-import { useYearOptions } from '../businesses/useYearOptions';
+import { YearChip } from '../businesses/YearChip';
 import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { QueryView } from '../shell/QueryView';
-import { useServices } from '../shell/servicesContext';
 import { optionalYearParam, useRouteParams } from '../shell/useRouteParams';
+import { useToday } from '../shell/useToday';
 import { OdometerBanners } from '../vehicles/OdometerBanners';
 import { RunningTripBanner } from './RunningTripBanner';
 import { TripList } from './TripList';
@@ -31,9 +28,8 @@ export function TripsScreen(): ReactNode {
 }
 
 function Trips({ scope }: { scope: BusinessScope }): ReactNode {
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const { year = getFiscalYear(today, scope.fiscalStartMonth) } = useRouteParams(paramsSchema);
-  const yearOptions = useYearOptions(scope, year);
   const totalsQuery = useTripTotalsQuery(year);
   return (
     <Screen isScrollable={false} footer={<TripActions />}>
@@ -47,12 +43,7 @@ function Trips({ scope }: { scope: BusinessScope }): ReactNode {
               <Button variant="plain" label="Vehicles" onPress={() => router.push('/vehicles')} />
             </TabTitle>
             <ChipRow>
-              <OptionChip
-                title="Year"
-                options={yearOptions}
-                value={year}
-                onChange={(value) => router.setParams({ year: value })}
-              />
+              <YearChip scope={scope} year={year} />
               <BusinessChip scope={scope} />
             </ChipRow>
             <RunningTripBanner />
@@ -70,21 +61,17 @@ function TripActions(): ReactNode {
   const { startOrOpenTrip, isStarting } = useStartTrip();
   const isRunning = Boolean(useRunningTripQuery().data);
   return (
-    <View style={styles.actions}>
-      <Button label="Enter miles" onPress={() => router.push('/trip')} style={styles.action} />
-      <Button
-        variant="filled"
-        label={isRunning ? 'Show trip' : 'Start trip'}
-        symbol="location"
-        isBusy={isStarting}
-        onPress={startOrOpenTrip}
-        style={styles.action}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        { label: 'Enter miles', onPress: () => router.push('/trip') },
+        {
+          label: isRunning ? 'Show trip' : 'Start trip',
+          variant: 'filled',
+          symbol: 'location',
+          isBusy: isStarting,
+          onPress: startOrOpenTrip,
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
-});

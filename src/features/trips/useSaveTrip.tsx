@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { formatDate } from '../../domain/dates/calendarDate';
 import { formatDistance } from '../../domain/mileage/miles';
 import { joinCaption } from '../../domain/text/formatting';
 import { getTripHref, getTripTitle, type Trip } from '../../domain/trips/trip';
 import type { TripFormOutput, TripFormValues } from '../../domain/trips/tripForm';
-import { ListRow } from '../../ui/ListRow';
-import { ListSection } from '../../ui/ListSection';
 import type { TripEditorData } from '../../workflows/trips/loadTripEditor';
 import { findDuplicateTrips, saveTrip } from '../../workflows/trips/saveTrip';
+import { DuplicateWarning } from '../duplicates/DuplicateWarning';
+import { useDismissWarning } from '../duplicates/useDismissWarning';
 import type { Editor } from '../editors/useEditor';
 import { useServices } from '../shell/servicesContext';
 import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
@@ -52,12 +52,7 @@ export function useSaveTrip(
   });
   const [duplicate] = duplicates;
 
-  // The warning can name a trip of another business, so it is withdrawn before that business locks again.
-  useEffect(() => duplicate && services.appState.addListener(reset), [duplicate, reset, services]);
-  useEffect(
-    () => duplicate && form.subscribe({ formState: { values: true }, callback: reset }),
-    [duplicate, form, reset],
-  );
+  useDismissWarning(form, duplicate !== undefined, reset);
 
   function submitForm(allowsDuplicate: boolean): void {
     void form.handleSubmit((output) => mutate({ output, allowsDuplicate }))();
@@ -67,25 +62,16 @@ export function useSaveTrip(
     isSaving: isPending,
     submitForm: () => submitForm(false),
     duplicateWarning: duplicate && (
-      <ListSection>
-        <ListRow
-          symbol="exclamationmark.triangle"
-          symbolColor="warning"
-          title={duplicates.length === 1 ? 'Possible duplicate' : `${duplicates.length} possible duplicates`}
-          subtitle={joinCaption(
-            getTripTitle(duplicate),
-            formatDistance(duplicate.distanceTenths),
-            ...new Set(duplicates.map(({ date }) => formatDate(date))),
-          )}
-        />
-        <ListRow
-          symbol="arrow.up.right"
-          title="Open existing"
-          titleColor="accent"
-          onPress={() => router.push(getTripHref(duplicate.id))}
-        />
-        <ListRow symbol="checkmark" title="Save anyway" titleColor="accent" onPress={() => submitForm(true)} />
-      </ListSection>
+      <DuplicateWarning
+        title={duplicates.length === 1 ? 'Possible duplicate' : `${duplicates.length} possible duplicates`}
+        caption={joinCaption(
+          getTripTitle(duplicate),
+          formatDistance(duplicate.distanceTenths),
+          ...new Set(duplicates.map(({ date }) => formatDate(date))),
+        )}
+        onOpenExisting={() => router.push(getTripHref(duplicate.id))}
+        onSaveAnyway={() => submitForm(true)}
+      />
     ),
   };
 }

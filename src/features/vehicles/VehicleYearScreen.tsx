@@ -21,6 +21,7 @@ import { useEditor } from '../editors/useEditor';
 import { useServices } from '../shell/servicesContext';
 import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
 import { optionalTextParam, optionalYearParam, useRouteParams } from '../shell/useRouteParams';
+import { useToday } from '../shell/useToday';
 import { YesNoField } from './YesNoField';
 import { useVehicleYearQuery } from './queries';
 import { getVehicleYearHref } from './vehicleHrefs';
@@ -48,7 +49,7 @@ const PART_IV_QUESTIONS = [
 ] as const;
 
 export function VehicleYearScreen(): ReactNode {
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const { vehicleId = DEFAULT_VEHICLE.id, year = getYear(today) } = useRouteParams(paramsSchema);
   return (
     <EditorLoader key={`${vehicleId}/${year}`} query={useVehicleYearQuery(vehicleId, year)}>

@@ -4,7 +4,7 @@ import { formatDate } from '../../domain/dates/calendarDate';
 import { groupThousands, joinCaption } from '../../domain/text/formatting';
 import { METHOD_NAMES, type VehicleYearFields } from '../../domain/vehicles/vehicleYear';
 import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
 import type { VehicleOverview } from '../../workflows/vehicles/loadVehicles';
@@ -34,23 +34,21 @@ function VehicleSection({ vehicle, vehicleYears }: VehicleOverview): ReactNode {
   const { id, name, inServiceDate, isArchived } = vehicle;
   return (
     <ListSection>
-      <ListRow
+      <LinkRow
         symbol={isArchived ? 'archivebox' : 'car'}
         title={name}
         subtitle={joinCaption(
           isArchived && 'Archived',
           inServiceDate ? `In service since ${formatDate(inServiceDate)}` : 'Add its in-service date',
         )}
-        hasChevron
-        onPress={() => router.push(getVehicleHref(id))}
+        href={getVehicleHref(id)}
       />
       {vehicleYears.map((vehicleYear) => (
-        <ListRow
+        <LinkRow
           key={vehicleYear.year}
           title={String(vehicleYear.year)}
           subtitle={joinCaption(METHOD_NAMES[vehicleYear.method], describeOdometer(vehicleYear))}
-          hasChevron
-          onPress={() => router.push(getVehicleYearHref(id, vehicleYear.year))}
+          href={getVehicleYearHref(id, vehicleYear.year)}
         />
       ))}
     </ListSection>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { describeError } from '../../domain/errors/userFacingError';
 import { formatMemoDuration } from '../../domain/voiceMemos/voiceMemo';
@@ -14,6 +14,7 @@ import type { SourceFile } from '../../workflows/capture/convertFile';
 import { storeCapture } from '../../workflows/capture/storeCapture';
 import { recordVoiceMemo } from '../../workflows/voiceMemos/recordVoiceMemo';
 import { useServices } from '../shell/servicesContext';
+import { useAbortController } from '../shell/useAbortController';
 
 /** `recording` has no other copy, so a failure is retried until the owner discards it, which returns null. */
 async function storeWithRetry(services: Services, recording: SourceFile): Promise<string | null> {
@@ -34,8 +35,7 @@ async function storeWithRetry(services: Services, recording: SourceFile): Promis
 export function VoiceMemoChip({ onCapture }: { onCapture(captureId: string): void }): ReactNode {
   const services = useServices();
   const [durationMs, setDurationMs] = useState<number | null>(null);
-  const stopController = useRef<AbortController>(null);
-  useEffect(() => () => stopController.current?.abort(), []);
+  const { createSignal, abortOperation: stopRecording } = useAbortController();
 
   const { mutate, isPending } = useMutation({
     mutationFn: async (stopSignal: AbortSignal) =>
@@ -50,12 +50,7 @@ export function VoiceMemoChip({ onCapture }: { onCapture(captureId: string): voi
   function startRecording(): void {
     if (isPending) return;
     Keyboard.dismiss();
-    stopController.current = new AbortController();
-    mutate(stopController.current.signal);
-  }
-
-  function stopRecording(): void {
-    stopController.current?.abort();
+    mutate(createSignal());
   }
 
   return (

@@ -61,7 +61,7 @@ export function FieldRow({ label, errorMessage, children }: FieldProps & { child
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md },
   inlineRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  inlineLabel: { maxWidth: '55%', minWidth: 96, paddingVertical: SPACING.sm },
+  inlineLabel: { maxWidth: '55%', minWidth: '32%', paddingVertical: SPACING.sm },
   stackedLabel: { paddingTop: SPACING.sm },
   inlineControl: { flex: 1 },
   error: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },

@@ -15,10 +15,15 @@ type OptionRowProps<Value> = FieldProps & {
 /** A row that opens its options in a sheet, for a value that no form holds. */
 export function OptionRow<Value>({ options, value, onChange, ...rowProps }: OptionRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = options.find((option) => option.value === value)?.label ?? null;
+  const optionLabel = options.find((option) => option.value === value)?.label;
+  // A null option, such as "None", is drawn like a placeholder.
+  const valueProps =
+    value === null
+      ? { valueLabel: null, placeholder: optionLabel ?? rowProps.placeholder }
+      : { valueLabel: optionLabel ?? null };
   return (
     <>
-      <PickerRow {...rowProps} valueLabel={valueLabel} onPress={() => setIsOpen(true)} />
+      <PickerRow {...rowProps} {...valueProps} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet title={rowProps.label} {...{ options, value, onChange }} onClose={() => setIsOpen(false)} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Text } from '../Text';
 import { TEXT_STYLES } from '../theme';
 import { useColors } from '../uiContext';
 import { type FieldProps, FieldRow, useProposedValueProps } from './FieldRow';
@@ -11,13 +12,22 @@ export type FormBinding<Values extends FieldValues, Value> = {
   name: FieldPathByValue<Values, Value>;
 };
 
-type TextFieldProps<Values extends FieldValues> = FormBinding<Values, string> & FieldProps & TextInputProps;
+type TextFieldProps<Values extends FieldValues> = FormBinding<Values, string> &
+  FieldProps &
+  TextInputProps & {
+    /** A unit, such as "$", shown before a value that does not start with it. */
+    prefix?: string;
+  };
+
+/** Makes a one-line value wrap instead of scrolling out of view. Return still closes the keyboard. */
+export const WRAPPING_INPUT_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' } as const;
 
 export function TextField<Values extends FieldValues>({
   control,
   name,
   label,
   isProposed,
+  prefix,
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
@@ -29,24 +39,28 @@ export function TextField<Values extends FieldValues>({
   } = useController({ control, name });
   return (
     <FieldRow label={label} errorMessage={fieldState.error?.message}>
-      <TextInput
-        ref={ref}
-        aria-label={label}
-        accessibilityHint={proposed.accessibilityHint}
-        value={value}
-        onChangeText={(text) => {
-          onChange(text);
-          onChangeText?.(text);
-        }}
-        onBlur={onBlur}
-        placeholderTextColor={colors.textSecondary}
-        style={[styles.input, { color: colors.textPrimary }, proposed.style]}
-        {...inputProps}
-      />
+      <View style={styles.row}>
+        {prefix !== undefined && value !== '' && !value.startsWith(prefix) && <Text aria-hidden>{prefix}</Text>}
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          accessibilityHint={proposed.accessibilityHint}
+          value={value}
+          onChangeText={(text) => {
+            onChange(text);
+            onChangeText?.(text);
+          }}
+          onBlur={onBlur}
+          placeholderTextColor={colors.textSecondary}
+          style={[styles.input, { color: colors.textPrimary }, proposed.style]}
+          {...inputProps}
+        />
+      </View>
     </FieldRow>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { ...TEXT_STYLES.body, minHeight: 52, paddingBottom: 15, paddingTop: 15 },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  input: { ...TEXT_STYLES.body, flex: 1, minHeight: 52, minWidth: 0, paddingBottom: 15, paddingTop: 15 },
 });

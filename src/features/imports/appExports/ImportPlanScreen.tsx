@@ -33,7 +33,7 @@ type PlanRow = MappingRow | ItemFields | TripFields;
 
 function getSectionTitle(row: PlanRow): string {
   if ('control' in row) return row.sectionTitle;
-  return 'tripType' in row ? 'Trips to import' : 'Items to import';
+  return 'tripType' in row ? 'Trips to import' : 'Records to import';
 }
 
 function PlannedRecordRow({ record }: { record: ItemFields | TripFields }): ReactNode {
