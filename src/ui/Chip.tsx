@@ -27,7 +27,7 @@ export function Chip({ label, onPress, accessibilityLabel, symbol, isSelected, h
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor: colors.surfaceRaised, borderColor }]}>
+      <View style={[styles.chip, hasMenu && styles.menuChip, { backgroundColor: colors.surfaceRaised, borderColor }]}>
         {symbol && <Icon name={symbol} size={16} />}
         <Text variant="secondary" color={isSelected ? 'accent' : 'textPrimary'} numberOfLines={1} style={styles.label}>
           {label}
@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
     minHeight: 36,
     paddingHorizontal: 12,
   },
+  // A long choice must not push the chips beside it out of view.
+  menuChip: { maxWidth: 190 },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md },

@@ -40,12 +40,17 @@ export function ListRow(props: ListRowProps): ReactNode {
   const isStacked = useIsStackedLayout();
   const accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', ');
 
+  const titleLineCount = props.leading ? 2 : 3;
   const content = (
     <>
       {symbol ? <Icon name={symbol} color={props.symbolColor ?? props.titleColor} /> : props.leading}
       <View style={styles.titles}>
         <View style={!isStacked && styles.titleLine}>
-          <Text color={props.titleColor} numberOfLines={isStacked ? undefined : 3} style={!isStacked && styles.title}>
+          <Text
+            color={props.titleColor}
+            numberOfLines={isStacked ? undefined : titleLineCount}
+            style={!isStacked && styles.title}
+          >
             {title}
           </Text>
           {value !== undefined && (
@@ -53,6 +58,7 @@ export function ListRow(props: ListRowProps): ReactNode {
               variant={props.valueColor === 'textSecondary' ? 'secondary' : 'body'}
               color={props.valueColor}
               isNumeric
+              style={!isStacked && styles.value}
             >
               {value}
             </Text>
@@ -110,5 +116,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 2 },
   titleLine: { alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
   title: { flex: 1, minWidth: '45%' },
+  // A value that wraps beneath the title stays at the right.
+  value: { marginLeft: 'auto' },
   trailing: { alignItems: 'center', flexDirection: 'row', paddingRight: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { groupBy } from '../../domain/collections/groupBy';
 import { FILE_PROBLEMS, type ProblemFile } from '../../domain/export/packageContent';
 import { formatCount } from '../../domain/text/formatting';
 import type { Dialogs } from '../../services/dialogs';
@@ -19,7 +20,7 @@ export type ExportController = {
 
 /** An alert stays in view after a relock, so it gives counts and leaves the names to the screen. */
 async function confirmProblems(dialogs: Dialogs, problemFiles: ProblemFile[]): Promise<boolean> {
-  const lines = [...Map.groupBy(problemFiles, (file) => file.problem)].map(
+  const lines = [...groupBy(problemFiles, (file) => file.problem)].map(
     ([problem, files]) => `${FILE_PROBLEMS[problem]}: ${formatCount(files.length, 'file')}.`,
   );
   const shouldSend = await dialogs.showAlert({

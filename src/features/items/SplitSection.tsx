@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { ListSection } from '../../ui/ListSection';
 import { OptionField } from '../../ui/fields/OptionField';
 import { TextField } from '../../ui/fields/TextField';
+import { DECIMAL_KEYBOARD_TYPE } from '../../ui/fields/decimalKeyboard';
 import { useBusinessScopeQuery } from '../businesses/queries';
 import { CategoryField } from '../categories/CategoryField';
 import { EventField } from './EventField';
@@ -50,7 +51,7 @@ export function SplitSection(): ReactNode {
         control={control}
         name="splitShare"
         label={mode === 'percent' ? 'Percent' : 'Dollars'}
-        inputMode="decimal"
+        keyboardType={DECIMAL_KEYBOARD_TYPE}
         selectTextOnFocus
       />
       <OptionField

@@ -5,7 +5,7 @@ import { useToday } from '../shell/useToday';
 import { describeDueDate } from './describeDueDate';
 import { useRecurringOverviewQuery } from './queries';
 
-const MAX_NAMED_BILL_COUNT = 2;
+const MAX_NAMED_BILL_COUNT = 1;
 
 function summarizeTitles(titles: string[]): string {
   const distinctTitles = [...new Set(titles)];

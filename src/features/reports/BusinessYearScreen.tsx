@@ -13,6 +13,7 @@ import { formatCount, joinCaption } from '../../domain/text/formatting';
 import { ListSection } from '../../ui/ListSection';
 import { OptionField } from '../../ui/fields/OptionField';
 import { TextField } from '../../ui/fields/TextField';
+import { DECIMAL_KEYBOARD_TYPE } from '../../ui/fields/decimalKeyboard';
 import { saveRecord } from '../../workflows/records/saveRecord';
 import type { LoadedBusinessYear } from '../../workflows/reports/loadBusinessYear';
 import { EditorLoader, EditorScreen } from '../editors/EditorScreen';
@@ -82,7 +83,7 @@ function BusinessYearEditor({ business, year, record, previousClosingInventoryCe
           label="Start of year"
           prefix="$"
           placeholder={previousClosingInventoryCents === null ? 'Optional' : formatCents(previousClosingInventoryCents)}
-          inputMode="decimal"
+          keyboardType={DECIMAL_KEYBOARD_TYPE}
         />
         <TextField
           control={control}
@@ -90,7 +91,7 @@ function BusinessYearEditor({ business, year, record, previousClosingInventoryCe
           label="End of year"
           prefix="$"
           placeholder="Optional"
-          inputMode="decimal"
+          keyboardType={DECIMAL_KEYBOARD_TYPE}
         />
       </ListSection>
       {ENTITY_TYPES[business.entityType].filesScheduleC && (

@@ -8,6 +8,7 @@ import { Chip } from '../../ui/Chip';
 import { ListSection } from '../../ui/ListSection';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/fields/TextField';
+import { DECIMAL_KEYBOARD_TYPE } from '../../ui/fields/decimalKeyboard';
 
 type AmountChipProps = { range: AmountRange; onChange(range: AmountRange): void };
 
@@ -36,7 +37,7 @@ function AmountSheet({ range, onChange, onClose }: AmountChipProps & { onClose()
           label="At least"
           prefix="$"
           placeholder="$0.00"
-          inputMode="decimal"
+          keyboardType={DECIMAL_KEYBOARD_TYPE}
           autoFocus
         />
         <TextField
@@ -45,7 +46,7 @@ function AmountSheet({ range, onChange, onClose }: AmountChipProps & { onClose()
           label="At most"
           prefix="$"
           placeholder="No limit"
-          inputMode="decimal"
+          keyboardType={DECIMAL_KEYBOARD_TYPE}
         />
       </ListSection>
       <Button variant="filled" label="Apply" onPress={handleSubmit(applyRange)} />

@@ -7,6 +7,7 @@ import { SPACING, TEXT_STYLES } from '../theme';
 import { useColors } from '../uiContext';
 import { FieldError, type FieldProps, useProposedValueProps } from './FieldRow';
 import type { FormBinding } from './TextField';
+import { DECIMAL_KEYBOARD_TYPE } from './decimalKeyboard';
 
 type FigureFieldProps<Values extends FieldValues> = FormBinding<Values, string> &
   FieldProps & { prefix?: string; autoFocus?: boolean; onTouch?(): void };
@@ -51,7 +52,7 @@ export function FigureField<Values extends FieldValues>({
           onBlur={value === '' ? undefined : onBlur}
           autoFocus={autoFocus}
           allowFontScaling={false}
-          inputMode="decimal"
+          keyboardType={DECIMAL_KEYBOARD_TYPE}
           placeholder="0"
           placeholderTextColor={colors.outline}
           style={[styles.input, { color: colors.textPrimary, fontSize }, proposed.style]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
+import { useIsStackedLayout } from '../ListRow';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { SPACING } from '../theme';
@@ -25,6 +26,7 @@ export function PickerRow({
   onPress,
 }: PickerRowProps): ReactNode {
   const proposed = useProposedValueProps(isProposed);
+  const isStacked = useIsStackedLayout();
   return (
     <FieldRow label={label} errorMessage={errorMessage}>
       <Touchable
@@ -37,7 +39,11 @@ export function PickerRow({
         style={styles.control}
       >
         <View style={styles.value}>
-          <Text color={valueLabel === null ? 'textSecondary' : 'textPrimary'} style={proposed.style}>
+          <Text
+            color={valueLabel === null ? 'textSecondary' : 'textPrimary'}
+            numberOfLines={isStacked ? undefined : 2}
+            style={proposed.style}
+          >
             {valueLabel ?? placeholder}
           </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}

@@ -10,6 +10,7 @@ import { ListSection } from '../../../ui/ListSection';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/fields/TextField';
+import { DECIMAL_KEYBOARD_TYPE } from '../../../ui/fields/decimalKeyboard';
 
 type PayoutFeeSheetProps = { entry: ReviewEntry; onChange(feeCents: number): void; onClose(): void };
 
@@ -35,7 +36,7 @@ export function PayoutFeeSheet({ entry, onChange, onClose }: PayoutFeeSheetProps
           name="feeCents"
           label="Fee"
           placeholder="$0.00"
-          keyboardType="decimal-pad"
+          keyboardType={DECIMAL_KEYBOARD_TYPE}
           autoFocus
         />
       </ListSection>
