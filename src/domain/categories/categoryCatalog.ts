@@ -60,3 +60,7 @@ export function getCategoryKind(itemKind: ItemKind): Category['kind'] {
 export function getDefaultCategoryId(itemKind: ItemKind): string {
   return itemKind === 'income' ? 'sales' : UNCATEGORIZED.id;
 }
+
+export function getPersonalCategoryId(itemKind: ItemKind): string {
+  return itemKind === 'income' ? 'personalIncome' : 'personal';
+}

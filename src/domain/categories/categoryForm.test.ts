@@ -25,3 +25,9 @@ test('a changed percent is stored with its first year', () => {
 test('an expense category cannot move to an income line', () => {
   expect(listAllowedLineIds(meals)).not.toContain('grossReceipts');
 });
+
+test('a bundled category can return to its own line', () => {
+  const parking = getCategory(buildCategoryCatalog([]), 'parkingAndTolls');
+
+  expect(listAllowedLineIds({ ...parking, lineId: 'travel' })).toContain('carAndTruck');
+});

@@ -40,7 +40,8 @@ export function getCategoryFormValues(category: Category | null, currentYear: nu
 export function listAllowedLineIds(category: Category | null): LineId[] {
   if (category === null) return LINE_IDS;
   if (category.lineId === null) return [];
-  return LINE_IDS.filter((lineId) => lineId === category.lineId || getLineTreatment(lineId) === category.taxTreatment);
+  const originalLineId = (BUNDLED_CATEGORIES.find(({ id }) => id === category.id) ?? category).lineId;
+  return LINE_IDS.filter((lineId) => lineId === originalLineId || getLineTreatment(lineId) === category.taxTreatment);
 }
 
 export function hasEditablePercent(category: Category | null, lineId: LineId | null): boolean {

@@ -10,7 +10,10 @@ export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
 export const calendarDateSchema = z.iso.date();
 
 /** A form field that holds null until the owner chooses a date. */
-export const dateFieldSchema = z.string().nullable().pipe(z.iso.date('Choose a date.'));
+export const dateFieldSchema = z
+  .string()
+  .nullable()
+  .pipe(z.iso.date('Choose a date.').startsWith('20', 'Choose a year from 2000 to 2099.'));
 
 export const MONTH_NAMES = [
   'January',

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../dates/calendarDate';
-import { normalizeText } from '../text/normalization';
 import { getItemBusinessIds, type Item } from './item';
+import { getMerchantKey } from './merchantKey';
 
 export type DuplicateFields = Pick<Item, 'kind' | 'merchant' | 'date' | 'amountCents' | 'allocations'>;
 
@@ -13,6 +13,6 @@ export function arePossibleDuplicates(first: DuplicateFields, second: DuplicateF
     first.amountCents === second.amountCents &&
     Math.abs(countDaysBetween(first.date, second.date)) <= DUPLICATE_WINDOW_DAYS &&
     getItemBusinessIds(first).some((businessId) => getItemBusinessIds(second).includes(businessId)) &&
-    normalizeText(first.merchant) === normalizeText(second.merchant)
+    getMerchantKey(first.merchant) === getMerchantKey(second.merchant)
   );
 }

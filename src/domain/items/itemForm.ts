@@ -5,7 +5,7 @@ import { formatDecimalCents, parseAmount } from '../money/amounts';
 import { createLimitedTextSchema, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '../records/recordMetadata';
 import { createTextFieldSchema } from '../text/parseResult';
 import { type Allocations, ITEM_DEFAULTS, type ItemFields, itemKindSchema } from './item';
-import { parseSplitShare } from './splits';
+import { formatSplitShare, parseSplitShare } from './splits';
 
 /** The fields named `split…` describe the second part, and count only while `isSplit` is true. */
 export const itemFormSchema = z
@@ -59,34 +59,23 @@ export function createItemFormValues(values: Pick<ItemFormValues, 'kind' | 'date
   };
 }
 
+type SharedFields = Omit<ItemFields, 'id' | 'amountCents' | 'allocations' | 'linkedPurchaseId'>;
+
+/** Returns the fields that are the same in an item and in its form. */
+function pickSharedFields(fields: SharedFields): SharedFields {
+  const { kind, date, merchant, note, attendees, businessPurpose, paymentLabelId, vehicleId, contactIds } = fields;
+  return { kind, date, merchant, note, attendees, businessPurpose, paymentLabelId, vehicleId, contactIds };
+}
+
 export function getItemFormValues(item: Omit<ItemFields, 'id'>): ItemFormValues {
-  const {
-    kind,
-    date,
-    merchant,
-    note,
-    attendees,
-    businessPurpose,
-    paymentLabelId,
-    linkedPurchaseId,
-    vehicleId,
-    contactIds,
-  } = item;
+  const { kind, date, linkedPurchaseId } = item;
   const [{ businessId, categoryId, eventId }, secondPart] = item.allocations;
   const values = {
     ...createItemFormValues({ kind, date, businessId }),
-    ...{
-      merchant,
-      categoryId,
-      eventId,
-      note,
-      attendees,
-      businessPurpose,
-      paymentLabelId,
-      linkedPurchaseId,
-      vehicleId,
-      contactIds,
-    },
+    ...pickSharedFields(item),
+    categoryId,
+    eventId,
+    linkedPurchaseId,
     amountCents: formatDecimalCents(item.amountCents),
   };
   // The split of a linked refund is its purchase's, and is not edited here.
@@ -94,8 +83,7 @@ export function getItemFormValues(item: Omit<ItemFields, 'id'>): ItemFormValues 
   return {
     ...values,
     isSplit: true,
-    splitMode: 'amount',
-    splitShare: formatDecimalCents(secondPart.amountCents),
+    ...formatSplitShare(secondPart.amountCents, item.amountCents),
     splitBusinessId: secondPart.businessId,
     splitCategoryId: secondPart.categoryId,
     splitEventId: secondPart.eventId,
@@ -122,23 +110,11 @@ function buildAllocations(form: ItemFormOutput): Allocations {
 }
 
 export function buildItemFields(id: string, form: ItemFormOutput): ItemFields {
-  const { kind, amountCents, merchant, date, note, attendees, businessPurpose, paymentLabelId, vehicleId, contactIds } =
-    form;
   return {
-    ...{
-      id,
-      kind,
-      amountCents,
-      merchant,
-      date,
-      note,
-      attendees,
-      businessPurpose,
-      paymentLabelId,
-      vehicleId,
-      contactIds,
-    },
+    ...pickSharedFields(form),
+    id,
+    amountCents: form.amountCents,
     allocations: buildAllocations(form),
-    linkedPurchaseId: kind === 'refund' ? form.linkedPurchaseId : null,
+    linkedPurchaseId: form.kind === 'refund' ? form.linkedPurchaseId : null,
   };
 }

@@ -1,4 +1,4 @@
-import { formatCents, parseAmount } from '../money/amounts';
+import { formatCents, formatDecimalCents, parseAmount } from '../money/amounts';
 import type { ParseResult } from '../text/parseResult';
 
 export type SplitMode = 'percent' | 'amount';
@@ -21,4 +21,13 @@ export function parseSplitShare(mode: SplitMode, text: string, totalCents: numbe
   return share.value < totalCents
     ? share
     : { isValid: false, message: `Enter less than the total of ${formatCents(totalCents)}.` };
+}
+
+/** Prefers the whole percent that gives `shareCents` exactly, so that a changed total keeps the proportion. */
+export function formatSplitShare(shareCents: number, totalCents: number): { splitMode: SplitMode; splitShare: string } {
+  const percentText = String(Math.round((100 * shareCents) / totalCents));
+  const percentShare = parsePercentShare(percentText, totalCents);
+  return percentShare.isValid && percentShare.value === shareCents
+    ? { splitMode: 'percent', splitShare: percentText }
+    : { splitMode: 'amount', splitShare: formatDecimalCents(shareCents) };
 }

@@ -1,4 +1,4 @@
-import type { VehicleYearKey } from '../tax/vehicleUse';
+import type { VehicleYearKey } from '../vehicles/vehicleYear';
 
 export function buildVehicleYearHref({ vehicleId, year }: VehicleYearKey): string {
   return `/vehicle-year?vehicleId=${encodeURIComponent(vehicleId)}&year=${year}`;

@@ -4,9 +4,8 @@ import type { MileageRate } from '../mileage/rates';
 import type { DatedDistance } from '../mileage/valuation';
 import type { AllocationDetail } from '../tax/allocations';
 import type { Allowance } from '../tax/allowance';
-import type { VehicleYearKey } from '../tax/vehicleUse';
 import type { YearAdjustments } from '../tax/yearAdjustments';
-import type { VehicleYearFields } from '../vehicles/vehicleYear';
+import type { VehicleYearKey, VehicleYearFields } from '../vehicles/vehicleYear';
 import type { ReportCategory } from './reportCategories';
 
 export type PostedItem = Pick<AllocationDetail, 'itemId' | 'allocationIndex' | 'kind' | 'merchant' | 'date'>;

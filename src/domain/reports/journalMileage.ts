@@ -3,9 +3,9 @@ import { isInRange } from '../dates/periods';
 import { findRate } from '../mileage/rates';
 import { computeMileageTotal, computeTripValueCents, type MileageTotal } from '../mileage/valuation';
 import { sumBy } from '../money/arithmetic';
-import { getVehicleYear } from '../tax/vehicleUse';
 import type { Trip } from '../trips/trip';
-import type { DistanceSum, Journal } from './journal';
+import { usesStandardMethod } from '../vehicles/vehicleYear';
+import type { Journal } from './journal';
 
 export type ReportMileage = MileageTotal & {
   /** The part of `distanceTenths` in vehicles whose actual costs are deducted instead. */
@@ -14,13 +14,9 @@ export type ReportMileage = MileageTotal & {
   unratedYears: number[];
 };
 
-function usesStandardMethod(journal: Journal, { vehicleId, date }: Pick<DistanceSum, 'vehicleId' | 'date'>): boolean {
-  return getVehicleYear(journal.vehicleYears, { vehicleId, year: getYear(date) }).method === 'standard';
-}
-
 export function computeJournalMileage(journal: Journal, range: DateRange): ReportMileage {
   const distances = journal.distances.filter(({ date }) => isInRange(date, range));
-  const standardDistances = distances.filter((distance) => usesStandardMethod(journal, distance));
+  const standardDistances = distances.filter((distance) => usesStandardMethod(journal.vehicleYears, distance));
   const standardTotal = computeMileageTotal(journal.rateTable, standardDistances);
   const distanceTenths = sumBy(distances, (distance) => distance.distanceTenths);
   const unratedDistances = standardDistances.filter(({ date }) => findRate(journal.rateTable, date) === null);
@@ -56,7 +52,7 @@ export type ValuedTrip = {
 export type MileageLog = { trips: ValuedTrip[]; roundingCents: number; total: ReportMileage };
 
 function computeTripValue(journal: Journal, trip: Trip): ValuedTrip {
-  if (!usesStandardMethod(journal, trip)) {
+  if (!usesStandardMethod(journal.vehicleYears, trip)) {
     return { trip, millsPerMile: null, valueCents: null, missingValueReason: 'Actual costs' };
   }
   const millsPerMile = findRate(journal.rateTable, trip.date)?.millsPerMile ?? null;

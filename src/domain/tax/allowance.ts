@@ -5,7 +5,7 @@ import { type CalendarDate, getYear } from '../dates/calendarDate';
 import { getFiscalYear } from '../dates/periods';
 import { sumBy } from '../money/arithmetic';
 import { DEFAULT_VEHICLE } from '../vehicles/vehicle';
-import type { VehicleYearFields } from '../vehicles/vehicleYear';
+import type { VehicleYearFields, VehicleYearKey } from '../vehicles/vehicleYear';
 import type { AllocationSum, CappedAllocation, Purchase } from './allocations';
 import {
   createEquipmentExclusion,
@@ -15,7 +15,7 @@ import {
   EXCLUSIONS,
 } from './exclusions';
 import { getTaxLimits } from './limits';
-import { getVehicleUse, type Ratio, type VehicleFacts, type VehicleUse, type VehicleYearKey } from './vehicleUse';
+import { getVehicleUse, type Ratio, type VehicleFacts, type VehicleUse } from './vehicleUse';
 
 /** `baseCents × ratio` of an amount reaches the tax return. `exclusion` explains the rest, if there is any. */
 export type Allowance = { baseCents: number; ratio: Ratio; exclusion: Exclusion | null };

@@ -1,9 +1,6 @@
 import { sumBy } from '../money/arithmetic';
 import type { VehicleFields } from '../vehicles/vehicle';
-import { createVehicleYear, type VehicleYearFields } from '../vehicles/vehicleYear';
-
-/** `year` is a calendar year. */
-export type VehicleYearKey = { vehicleId: string; year: number };
+import { getVehicleYear, type VehicleYearFields, type VehicleYearKey } from '../vehicles/vehicleYear';
 
 /** The business miles of one business in one vehicle and calendar year. */
 export type AnnualDistance = VehicleYearKey & { businessId: string; distanceTenths: number };
@@ -25,18 +22,6 @@ export type VehicleUse = {
 };
 
 export type NamedVehicleUse = VehicleUse & { vehicle: VehicleFields };
-
-/** A missing start reading is the end reading of the previous year. */
-export function getVehicleYear(
-  vehicleYears: VehicleYearFields[],
-  { vehicleId, year }: VehicleYearKey,
-): VehicleYearFields {
-  const findYear = (storedYear: number): VehicleYearFields | undefined =>
-    vehicleYears.find((stored) => stored.year === storedYear && stored.vehicleId === vehicleId);
-  const vehicleYear = findYear(year) ?? createVehicleYear(vehicleId, year);
-  if (vehicleYear.startOdometerMiles !== null) return vehicleYear;
-  return { ...vehicleYear, startOdometerMiles: findYear(year - 1)?.endOdometerMiles ?? null };
-}
 
 function getOdometerDistanceTenths({ startOdometerMiles, endOdometerMiles }: VehicleYearFields): number | null {
   if (startOdometerMiles === null || endOdometerMiles === null || endOdometerMiles <= startOdometerMiles) return null;

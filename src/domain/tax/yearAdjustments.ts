@@ -17,6 +17,15 @@ function findBusinessYear(businessYears: BusinessYear[], businessId: string, yea
   return businessYears.find((record) => record.businessId === businessId && record.year === year);
 }
 
+/** The owner's name is optional, so only two different names show two owners. */
+function haveSameOwner(first: Business, second: Business): boolean {
+  return (
+    first.ownerName === '' ||
+    second.ownerName === '' ||
+    normalizeText(first.ownerName) === normalizeText(second.ownerName)
+  );
+}
+
 /** The businesses of one owner share the maximum area, in proportion to the areas entered. */
 function computeHomeOfficeCents(
   business: Business,
@@ -32,8 +41,7 @@ function computeHomeOfficeCents(
   if (squareFeet === 0) return 0;
 
   const { homeOfficeCentsPerSquareFoot, homeOfficeMaxSquareFeet } = getTaxLimits(year);
-  const ownerName = normalizeText(business.ownerName);
-  const ownerBusinesses = allBusinesses.filter((other) => normalizeText(other.ownerName) === ownerName);
+  const ownerBusinesses = allBusinesses.filter((other) => haveSameOwner(business, other));
   const ownerSquareFeet = sumBy(ownerBusinesses, getSquareFeet);
   const ownerCents = Math.min(ownerSquareFeet, homeOfficeMaxSquareFeet) * homeOfficeCentsPerSquareFoot;
   const monthCount = findBusinessYear(businessYears, business.id, year)?.homeOfficeMonthCount ?? 12;

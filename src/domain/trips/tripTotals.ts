@@ -2,15 +2,11 @@ import { getMonth, getYear } from '../dates/calendarDate';
 import { findRate, formatRate, type MileageRate } from '../mileage/rates';
 import { computeMileageTotal, computeTripValueCents, formatTripValue } from '../mileage/valuation';
 import { sumBy } from '../money/arithmetic';
-import { getVehicleYearId, METHOD_NAMES } from '../vehicles/vehicleYear';
+import { METHOD_NAMES, usesStandardMethod, type VehicleYearFields } from '../vehicles/vehicleYear';
 import { type Trip, TRIP_TYPE_NAMES } from './trip';
 
 /** Everything outside a trip that decides its value. */
-export type ValuationRules = {
-  rateTable: MileageRate[];
-  /** The vehicle years that deduct actual costs, in which miles have no value of their own. */
-  actualCostVehicleYearIds: string[];
-};
+export type ValuationRules = { rateTable: MileageRate[]; vehicleYears: VehicleYearFields[] };
 
 export type DailyDistances = Pick<Trip, 'businessId' | 'date' | 'vehicleId'> & { distancesTenths: number[] };
 
@@ -27,10 +23,6 @@ export type TripTotals = Subtotal & {
   unratedYear: number | null;
 };
 
-function usesActualCosts(rules: ValuationRules, { vehicleId, date }: Pick<Trip, 'vehicleId' | 'date'>): boolean {
-  return rules.actualCostVehicleYearIds.includes(getVehicleYearId(vehicleId, getYear(date)));
-}
-
 /** Returns the dollar value of `trip` or the reason why it has none: `text` for a row, `explanation` for the editor. */
 export function describeTripValue(
   rules: ValuationRules,
@@ -40,7 +32,7 @@ export function describeTripValue(
     const typeName = TRIP_TYPE_NAMES[trip.tripType];
     return { text: typeName, explanation: `${typeName} miles aren’t deducted`, isAmount: false };
   }
-  if (usesActualCosts(rules, trip)) {
+  if (!usesStandardMethod(rules.vehicleYears, trip)) {
     return { text: METHOD_NAMES.actual, explanation: 'This vehicle deducts actual costs', isAmount: false };
   }
   const rate = findRate(rules.rateTable, trip.date);
@@ -53,7 +45,7 @@ export function describeTripValue(
 /** `days` must lie within twelve consecutive months. */
 export function computeTripTotals(rules: ValuationRules, days: DailyDistances[]): TripTotals {
   const valuedDays = days.map((day) => {
-    const isStandardMethod = !usesActualCosts(rules, day);
+    const isStandardMethod = usesStandardMethod(rules.vehicleYears, day);
     const rowValuesCents = (isStandardMethod ? day.distancesTenths : []).map((distanceTenths) =>
       computeTripValueCents(rules.rateTable, { date: day.date, distanceTenths }),
     );

@@ -2,6 +2,7 @@ import { type ReactNode, use } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getCategory } from '../../domain/categories/categoryCatalog';
 import { formatPaymentLabel } from '../../domain/paymentLabels/paymentLabel';
+import { isVehicleCost } from '../../domain/tax/allowance';
 import { DEFAULT_VEHICLE } from '../../domain/vehicles/vehicle';
 import { OptionField } from '../../ui/fields/OptionField';
 import { TextField } from '../../ui/fields/TextField';
@@ -47,12 +48,9 @@ function CategoryDetailFields(): ReactNode {
   const vehicles = (useVehiclesQuery().data ?? []).filter(
     ({ id, isArchived }) => !isArchived || id === (vehicleId ?? DEFAULT_VEHICLE.id),
   );
-  const isVehicleCost = categories.some(
-    ({ taxTreatment }) => taxTreatment === 'vehicleRunningCost' || taxTreatment === 'vehicleOwnershipCost',
-  );
   return (
     <>
-      {isVehicleCost && vehicles.length > 1 && (
+      {categories.some(isVehicleCost) && vehicles.length > 1 && (
         <OptionField
           control={control}
           name="vehicleId"
@@ -77,13 +75,22 @@ function CategoryDetailFields(): ReactNode {
 
 /** Where an item is filed. A linked refund follows its purchase, and has only a payment label of its own. */
 export function FilingFields(): ReactNode {
-  const { control, setValue } = useItemForm();
+  const { control, getValues, setValue } = useItemForm();
   const { isProposed, markTouched } = use(ProposalContext);
-  const [kind, date, businessId, linkedPurchaseId] = useWatch({
+  const [kind, date, businessId, categoryId, linkedPurchaseId] = useWatch({
     control,
-    name: ['kind', 'date', 'businessId', 'linkedPurchaseId'],
+    name: ['kind', 'date', 'businessId', 'categoryId', 'linkedPurchaseId'],
   });
   if (linkedPurchaseId !== null) return <PaymentLabelField />;
+
+  /** The part of another business keeps the first part's category until it is given its own. */
+  function applyCategory(newCategoryId: string): void {
+    markTouched('categoryId');
+    const { isSplit, splitBusinessId, splitCategoryId } = getValues();
+    if (isSplit && splitBusinessId !== businessId && splitCategoryId === categoryId)
+      setValue('splitCategoryId', newCategoryId);
+  }
+
   return (
     <>
       <BusinessField
@@ -102,7 +109,7 @@ export function FilingFields(): ReactNode {
         businessId={businessId}
         date={date}
         isProposed={isProposed('categoryId')}
-        onChange={() => markTouched('categoryId')}
+        onChange={applyCategory}
       />
       <CategoryDetailFields />
       <PaymentLabelField />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { getItemBusinessIds, type Item, ITEM_KIND_NAMES, itemKindSchema } from '../../domain/items/item';
 import { getFormBusinessIds, itemFormSchema, type ItemFormValues } from '../../domain/items/itemForm';
+import { joinCaption } from '../../domain/text/formatting';
 import type { WriteLinkedRecords } from '../../workflows/items/saveItem';
 import { AttachmentChips } from '../attachments/AttachmentChips';
 import { ReceiptPreview } from '../attachments/ReceiptPreview';
@@ -14,7 +15,7 @@ import { LinkedPurchaseField } from './LinkedPurchaseField';
 import { ReceiptNotices } from './ReceiptNotices';
 import { SavedItemSections } from './SavedItemSections';
 import { ProposalContext, useProposedFields } from './proposedFields';
-import { useFilingSuggestions, useReceiptReading } from './useProposals';
+import { useFilingSuggestions, useReceiptReading, useSuggestedBusinessName } from './useProposals';
 import { useSaveItem } from './useSaveItem';
 
 /** What a caller may change about the editor's frame. */
@@ -32,6 +33,8 @@ type ItemEditorProps = ItemEditorFrame & {
   /** The derived id of a new item. */
   newItemId?: string;
   defaultValues: ItemFormValues;
+  /** The fields that the opening screen has decided. No proposal replaces their values. */
+  presetNames?: (keyof ItemFormValues)[];
   /** The route that reopens this editor. Without it, no draft is kept. */
   draftHref?: string;
   writeLinkedRecords?: WriteLinkedRecords;
@@ -44,8 +47,10 @@ export function ItemEditor({
   item,
   newItemId,
   defaultValues,
+  presetNames = [],
   draftHref,
   writeLinkedRecords,
+  saveLabel = 'Save',
   onDone,
   ...frame
 }: ItemEditorProps): ReactNode {
@@ -61,9 +66,11 @@ export function ItemEditor({
 
   // A form that opens with an amount or a draft already holds the owner's values, and gets no proposals.
   const isFilled = defaultValues.amountCents !== '' || editor.isDraftRestored;
-  const proposedFields = useProposedFields(form, isFilled ? FIELD_NAMES : []);
+  const proposedFields = useProposedFields(form, isFilled ? FIELD_NAMES : presetNames);
   const reading = useReceiptReading(form, proposedFields);
   useFilingSuggestions(form, proposedFields, reading.receipt?.cardLastFour ?? null);
+  // The keyboard can cover the business field, but never the Save button.
+  const suggestedBusinessName = useSuggestedBusinessName(form, proposedFields);
   const { isSaving, submitForm, duplicateWarning } = useSaveItem(editor, {
     isNewItem: !item,
     writeLinkedRecords,
@@ -80,6 +87,7 @@ export function ItemEditor({
         <EditorScreen
           editor={editor}
           title={ITEM_KIND_NAMES[kind]}
+          saveLabel={joinCaption(saveLabel, suggestedBusinessName)}
           isSaving={isSaving}
           onSave={submitForm}
           footer={duplicateWarning}

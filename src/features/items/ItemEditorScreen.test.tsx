@@ -1,9 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
-import { createTestContext, insertExpense, insertReceipt, insertRecord, insertRefund } from '../../../test/records';
+import {
+  createTestContext,
+  insertBusiness,
+  insertExpense,
+  insertReceipt,
+  insertRecord,
+  insertRefund,
+} from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
 import { listLiveRecords } from '../../database/recordStore';
 import { parseReceipt } from '../../domain/receipts/parseReceipt';
+import { selectBusiness } from '../../workflows/businesses/businessScope';
 
 async function openHome(overrideServices = (services) => services) {
   const context = await createTestContext();
@@ -201,6 +209,38 @@ describe('suggestions', () => {
     await fillField('Merchant', 'Corner Florist');
 
     expect(screen.getByLabelText('Category, Choose')).toBeVisible();
+  });
+
+  test('no suggestion replaces the category that the editor was opened with', async () => {
+    const { services } = await createTestContext();
+    await renderApp(services, '/item?categoryId=parkingAndTolls');
+
+    await fillField('Merchant', 'Hilton');
+
+    expect(screen.getByLabelText(/^Category, Parking/)).toBeVisible();
+  });
+
+  test('Save names a suggested business that is not the selected one', async () => {
+    const { services, business } = await createTestContext();
+    await insertExpense(services, { business: await insertBusiness(services, { name: 'Studio' }) });
+    await selectBusiness(services, business.id);
+    await renderApp(services, '/item');
+
+    await fillField('Merchant', 'Harbor Hardware');
+
+    expect(screen.getByRole('button', { name: 'Save · Studio' })).toBeVisible();
+  });
+
+  test('a receipt that is added after the amount still proposes its date', async () => {
+    const { services } = await createTestContext();
+    await renderApp(services, '/item');
+    await fillField('Amount', '42');
+    // The sample receipt prints the clock's date.
+    services.setNow('2026-09-30T12:00:00Z');
+
+    for (const name of ['Add receipt', /^Scan/, 'Harbor Hardware']) await pressButton(name);
+
+    expect(screen.getByLabelText(/^Date, Sep 30, 2026/)).toBeVisible();
   });
 
   test('the category picker lists the most used category first', async () => {

@@ -1,7 +1,7 @@
 import { type ReactNode, use, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { getCategoryKind, getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
+import { getCategoryKind, getDefaultCategoryId, getPersonalCategoryId } from '../../domain/categories/categoryCatalog';
 import { formatDate } from '../../domain/dates/calendarDate';
 import { ITEM_KIND_NAMES, type ItemKind } from '../../domain/items/item';
 import { formatDecimalCents } from '../../domain/money/amounts';
@@ -20,7 +20,7 @@ function listCandidates<Value>(best: Value | null | undefined, others: Value[] =
 }
 
 function KindControl({ kinds }: { kinds: readonly ItemKind[] }): ReactNode {
-  const { control, setValue } = useItemForm();
+  const { control, getValues, setValue } = useItemForm();
   const { markTouched } = use(ProposalContext);
   const kind = useWatch({ control, name: 'kind' });
 
@@ -30,7 +30,8 @@ function KindControl({ kinds }: { kinds: readonly ItemKind[] }): ReactNode {
     if (newKind !== 'refund') setValue('linkedPurchaseId', null);
     if (getCategoryKind(newKind) === getCategoryKind(kind)) return;
     setValue('categoryId', getDefaultCategoryId(newKind));
-    setValue('splitCategoryId', getDefaultCategoryId(newKind));
+    const isPersonal = getValues('splitCategoryId') === getPersonalCategoryId(kind);
+    setValue('splitCategoryId', isPersonal ? getPersonalCategoryId(newKind) : getDefaultCategoryId(newKind));
   }
   return (
     <SegmentedControl

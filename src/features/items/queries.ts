@@ -5,12 +5,8 @@ import {
   type PurchaseWithRefunds,
   type RefundablePurchase,
 } from '../../workflows/items/loadItem';
-import {
-  completeMerchant,
-  suggestFiling,
-  type SuggestionRequest,
-  type Suggestions,
-} from '../../workflows/items/suggestions';
+import { completeMerchant } from '../../workflows/items/merchantNames';
+import { suggestFiling, type SuggestionRequest, type Suggestions } from '../../workflows/items/suggestions';
 import { useServices } from '../shell/servicesContext';
 
 export function usePurchaseQuery(purchaseId: string | null): UseQueryResult<PurchaseWithRefunds | null> {

@@ -5,14 +5,16 @@ import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
 import { formatDecimalCents } from '../../domain/money/amounts';
 import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
 import { readCapture } from '../../workflows/capture/readCapture';
-import { applyMerchantAlias, type Suggestions } from '../../workflows/items/suggestions';
+import { applyOwnerSpelling } from '../../workflows/items/merchantNames';
+import type { Suggestions } from '../../workflows/items/suggestions';
+import { useBusinessScopeQuery } from '../businesses/queries';
 import { useServices } from '../shell/servicesContext';
 import type { ItemForm, ProposedFields } from './proposedFields';
 import { useSuggestionsQuery } from './queries';
 
 export type ReceiptReading = { isReading: boolean; receipt: ReceiptProposal | undefined; error: Error | null };
 
-/** Reads each capture that is added to `form`, and fills the untouched fields that are still empty. */
+/** Reads each capture that is added to `form`, and fills the untouched fields that still have their default value. */
 export function useReceiptReading(form: ItemForm, { proposeValue }: ProposedFields): ReceiptReading {
   const services = useServices();
   const captureIds = useWatch({ control: form.control, name: 'captureIds' });
@@ -25,15 +27,14 @@ export function useReceiptReading(form: ItemForm, { proposeValue }: ProposedFiel
   } = useMutation({
     async mutationFn(id: string) {
       const proposal = await readCapture(services, id);
-      return proposal && applyMerchantAlias(services, proposal);
+      return proposal && applyOwnerSpelling(services, proposal);
     },
     onSuccess(receipt) {
       if (receipt === null) return;
       setLastReceipt(receipt);
       const { kind, merchant, date, amountCents } = form.getValues();
       if (receipt.merchant && merchant === '') proposeValue('merchant', receipt.merchant);
-      // Until an amount is entered, the date is only the editor's default.
-      if (receipt.date && (date === null || amountCents === '')) proposeValue('date', receipt.date);
+      if (receipt.date && date === form.formState.defaultValues?.date) proposeValue('date', receipt.date);
       if (receipt.isReturn && kind === 'expense' && amountCents === '') proposeValue('kind', 'refund');
       if (receipt.totalCents && amountCents === '') proposeValue('amountCents', formatDecimalCents(receipt.totalCents));
     },
@@ -61,7 +62,7 @@ export function useFilingSuggestions(
     control: form.control,
     name: ['kind', 'merchant', 'businessId', 'linkedPurchaseId'],
   });
-  const defaultBusinessId = form.formState.defaultValues?.businessId;
+  const { businessId: defaultBusinessId, vehicleId: defaultVehicleId } = form.formState.defaultValues ?? {};
   const chosenBusinessId = isProposed('businessId') || businessId === defaultBusinessId ? null : businessId;
   const request = { kind, merchant: merchant.trim(), cardLastFour, businessId: chosenBusinessId };
   const { data: suggestions } = useSuggestionsQuery(request, linkedPurchaseId === null);
@@ -70,9 +71,18 @@ export function useFilingSuggestions(
     proposeValue('businessId', values.businessId, defaultBusinessId);
     proposeValue('categoryId', values.categoryId, getDefaultCategoryId(kind));
     proposeValue('paymentLabelId', values.paymentLabelId, null);
-    proposeValue('vehicleId', values.vehicleId, null);
+    proposeValue('vehicleId', values.vehicleId, defaultVehicleId);
   });
   useEffect(() => {
     if (suggestions) applySuggestions(suggestions);
   }, [suggestions]);
+}
+
+/** Returns the name of the suggested business while it differs from the one in the business switcher. */
+export function useSuggestedBusinessName(form: ItemForm, { isProposed }: ProposedFields): string | undefined {
+  const businessId = useWatch({ control: form.control, name: 'businessId' });
+  const scope = useBusinessScopeQuery().data;
+  if (!isProposed('businessId') || !scope?.selectedBusiness || scope.selectedBusiness.id === businessId)
+    return undefined;
+  return scope.visibleBusinesses.find(({ id }) => id === businessId)?.name;
 }

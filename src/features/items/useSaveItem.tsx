@@ -43,7 +43,8 @@ export function useSaveItem(
     meta: { errorTitle: 'Couldn’t save' },
   });
   const attachMutation = useMutation({
-    mutationFn: (itemId: string) => attachCaptures(services, form.getValues('captureIds'), itemId),
+    mutationFn: ({ output, itemId }: { output: ItemFormOutput; itemId: string }) =>
+      attachCaptures(services, output.captureIds, itemId, buildItemFields(recordId, output)),
     onSuccess: finishSave,
     meta: { errorTitle: 'Couldn’t add the receipt' },
   });
@@ -63,6 +64,10 @@ export function useSaveItem(
     void form.handleSubmit((output) => mutate({ output, allowsDuplicate }))();
   }
 
+  function attachToExisting(itemId: string): void {
+    void form.handleSubmit((output) => attachMutation.mutate({ output, itemId }))();
+  }
+
   const canAttach = isNewItem && duplicate?.reason !== 'sameFile' && form.getValues('captureIds').length > 0;
   return {
     isSaving: isPending,
@@ -70,7 +75,7 @@ export function useSaveItem(
     duplicateWarning: duplicate && (
       <DuplicateWarning
         duplicate={duplicate}
-        onAttach={canAttach ? () => attachMutation.mutate(duplicate.item.id) : undefined}
+        onAttach={canAttach ? () => attachToExisting(duplicate.item.id) : undefined}
         onOpenExisting={() => router.push({ pathname: '/item', params: { id: duplicate.item.id } })}
         onSaveAnyway={() => submitForm(true)}
       />

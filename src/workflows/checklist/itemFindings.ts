@@ -14,12 +14,12 @@ import type { ChecklistFinding, ChecklistRowType } from '../../domain/checklist/
 import { addToDate, formatDate, getYear } from '../../domain/dates/calendarDate';
 import { arePossibleDuplicates, DUPLICATE_WINDOW_DAYS } from '../../domain/items/duplicates';
 import { getItemTitle, type Item } from '../../domain/items/item';
+import { getMerchantKey } from '../../domain/items/merchantKey';
 import { sumBusinessParts } from '../../domain/reports/businessParts';
 import { buildRecordHref } from '../../domain/reports/hrefs';
 import { computeExcessCents } from '../../domain/tax/allocations';
 import { getTaxLimits } from '../../domain/tax/limits';
 import { joinCaption } from '../../domain/text/formatting';
-import { normalizeText } from '../../domain/text/normalization';
 
 const LODGING_CATEGORY_IDS = ['lodging'];
 const NON_CASH_CATEGORY_IDS = ['depreciation', 'depletion', 'energyEfficientBuildings'];
@@ -44,7 +44,7 @@ async function listDuplicateFindings(
   const startDate = addToDate(range.startDate, { days: -DUPLICATE_WINDOW_DAYS });
   const latestItems = new Map<string, Item>();
   for (const item of await listItemsWithRepeatedAmount(database, { businessId, range: { ...range, startDate } })) {
-    const key = `${item.kind}/${item.amountCents}/${normalizeText(item.merchant)}`;
+    const key = `${item.kind}/${item.amountCents}/${getMerchantKey(item.merchant)}`;
     const earlier = latestItems.get(key);
     latestItems.set(key, item);
     if (earlier && item.date >= range.startDate && arePossibleDuplicates(earlier, item)) {

@@ -33,11 +33,10 @@ export async function findDuplicate(
     (item) => item.id !== fields.id && arePossibleDuplicates(item, fields),
   );
   // A match that the stored version already had was accepted by the owner then, and does not warn again.
-  const previous = matches.length > 0 ? await findLiveRecord(database, 'item', fields.id) : null;
+  const previous = await findLiveRecord(database, 'item', fields.id);
   const item = matches.find((match) => previous === null || !arePossibleDuplicates(match, previous));
   if (item) return { reason: 'sameDetails', item };
 
-  const isNewReceipt = captureIds.length > 0 && (await findLiveRecord(database, 'item', fields.id)) === null;
-  const statementItem = isNewReceipt ? await findStatementItemForReceipt(services, fields) : null;
+  const statementItem = previous === null ? await findStatementItemForReceipt(services, fields) : null;
   return statementItem && { reason: 'fromStatement', item: statementItem };
 }

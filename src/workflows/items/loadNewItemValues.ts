@@ -4,9 +4,11 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { ITEM_DEFAULTS, type ItemKind } from '../../domain/items/item';
 import { createItemFormValues, getItemFormValues, type ItemFormValues } from '../../domain/items/itemForm';
 import type { Services } from '../../services/services';
-import type { AccessServices } from '../businesses/businessAccess';
+import { type AccessServices, BusinessLockedError } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
+import { findHiddenCaptures } from '../inbox/hiddenCaptures';
 import { loadRecord } from '../records/loadRecord';
+import { findDefaultVehicleId } from '../vehicles/loadVehicles';
 
 /** What the screen that opens the editor already knows about the new item. */
 export type NewItemRequest = {
@@ -20,11 +22,17 @@ export type NewItemRequest = {
   date?: CalendarDate;
 };
 
+async function assertCaptureVisible(services: AccessServices, captureId: string): Promise<void> {
+  const { captureIds, lockedBusinesses } = await findHiddenCaptures(services);
+  if (captureIds.includes(captureId)) throw new BusinessLockedError(lockedBusinesses);
+}
+
 export async function loadNewItemValues(
   services: AccessServices & Pick<Services, 'clock'>,
   request: NewItemRequest,
 ): Promise<ItemFormValues> {
   const { kind = 'expense', captureId, purchaseId, eventId } = request;
+  if (captureId) await assertCaptureVisible(services, captureId);
   // A scanned receipt is often months old, so its date stays empty unless OCR reads one.
   const date = request.date ?? (captureId ? null : services.clock.getToday());
 
@@ -35,6 +43,7 @@ export async function loadNewItemValues(
       ...ITEM_DEFAULTS,
       linkedPurchaseId: purchaseId,
       paymentLabelId: purchase.paymentLabelId,
+      vehicleId: purchase.vehicleId,
     };
     return { ...getItemFormValues(refund), kind: 'refund', amountCents: '', date };
   }
@@ -47,6 +56,7 @@ export async function loadNewItemValues(
     ...createItemFormValues({ kind, date, businessId }),
     ...(category?.kind === getCategoryKind(kind) && { categoryId: category.id }),
     eventId: event?.id ?? null,
+    vehicleId: await findDefaultVehicleId(services.database, businessId),
     captureIds: captureId ? [captureId] : [],
   };
 }

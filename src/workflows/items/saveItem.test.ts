@@ -5,11 +5,12 @@ import {
   insertBusiness,
   insertExpense,
   insertReceipt,
+  insertRecord,
 } from '../../../test/records';
 import { listLiveRecords } from '../../database/recordStore';
 import { BusinessLockedError } from '../businesses/businessAccess';
 import { undoChanges } from '../records/undoChanges';
-import { saveItem } from './saveItem';
+import { attachCaptures, saveItem } from './saveItem';
 
 test('two fast taps on Save store one item', async () => {
   const { services, business } = await createTestContext();
@@ -63,10 +64,66 @@ test('a save that has been edited since cannot be undone', async () => {
   await expect(undoChanges(services, changes)).rejects.toThrow('changed again');
 });
 
+test('a December date with the new year is rejected in January', async () => {
+  const { services, business } = await createTestContext({ now: '2027-01-08T12:00:00Z' });
+
+  await expect(saveItem(services, buildExpense(services, { business, date: '2027-12-28' }))).rejects.toThrow(
+    'Dec 28, 2027 is in the future',
+  );
+});
+
+test('money returned to a customer is rejected as a refund, which would raise income', async () => {
+  const { services, business } = await createTestContext();
+  const fields = buildExpense(services, { business, kind: 'refund', categoryId: 'customerRefunds' });
+
+  await expect(saveItem(services, fields)).rejects.toThrow('Choose Expense');
+});
+
+describe('adding a receipt to an existing item', () => {
+  async function attachDuplicate({ services, business }, existingFields, duplicateFields) {
+    const { id } = await insertExpense(services, { business, ...existingFields });
+    await attachCaptures(services, [], id, buildExpense(services, { business, ...duplicateFields }));
+    return (await listLiveRecords(services.database, 'item'))[0];
+  }
+
+  test.each([
+    [{ note: 'Old' }, { note: 'New' }, { note: 'Old\nNew' }],
+    [{}, { attendees: 'Pat' }, { attendees: 'Pat' }],
+    [{ categoryId: 'uncategorized' }, { categoryId: 'meals' }, { allocations: [{ categoryId: 'meals' }] }],
+    [{ categoryId: 'travel' }, { categoryId: 'meals' }, { allocations: [{ categoryId: 'travel' }] }],
+    [{ amountCents: 9_600 }, { amountCents: 8_000 }, { amountCents: 9_600 }],
+  ])('with %j from a form with %j gives %j', async (existingFields, duplicateFields, expectedFields) => {
+    expect(await attachDuplicate(await createTestContext(), existingFields, duplicateFields)).toMatchObject(
+      expectedFields,
+    );
+  });
+
+  test('keeps a split that was entered with the receipt', async () => {
+    const { services, business } = await createTestContext();
+    const split = buildSplit(
+      { business, amountCents: 3_000 },
+      { business, amountCents: 1_200, categoryId: 'personal' },
+    );
+
+    expect(await attachDuplicate({ services, business }, {}, split)).toMatchObject(split);
+  });
+});
+
 describe('duplicates', () => {
+  test('a typed item warns of the same charge from a statement', async () => {
+    const { services, business } = await createTestContext();
+    const { id } = await insertExpense(services, { business, merchant: 'Hrbr Hdw', date: '2026-03-06' });
+    await insertRecord(services, 'statement_link', { id, itemId: id, paymentLabelId: 'visa', formatId: 'csv' });
+
+    expect(await saveItem(services, buildExpense(services, { business }))).toMatchObject({
+      duplicate: { reason: 'fromStatement' },
+    });
+  });
+
   test.each([
     [{ date: '2026-03-02' }, 'duplicate'],
     [{ merchant: ' HARBOR  hardware' }, 'duplicate'],
+    [{ merchant: 'The Harbor-Hardware' }, 'duplicate'],
     [{ date: '2026-03-05' }, 'saved'],
     [{ amountCents: 4_201 }, 'saved'],
     [{ merchant: 'Harbor Foods' }, 'saved'],

@@ -1,15 +1,24 @@
 import { listCaptureAttachments } from '../../database/attachmentRepository';
+import { loadCategoryCatalog } from '../../database/categoryRepository';
 import { findLiveRecord, writeRecord } from '../../database/recordStore';
+import type { Database } from '../../database/schema';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
+import { getCategory } from '../../domain/categories/categoryCatalog';
+import { assertDateNotInFuture } from '../../domain/dates/futureDates';
+import { UserFacingError } from '../../domain/errors/userFacingError';
 import { getItemBusinessIds, getItemTitle, type Item, type ItemFields } from '../../domain/items/item';
-import { getMerchantAliasId } from '../../domain/items/merchantAlias';
-import type { AccessServices } from '../businesses/businessAccess';
+import { mergeDuplicate } from '../../domain/items/mergeDuplicate';
+import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
 import { describeDestination } from '../records/describeDestination';
 import { loadRecord } from '../records/loadRecord';
 import { assertChangesUnlocked } from '../records/saveRecord';
 import type { UndoableResult } from '../records/undoChanges';
 import { type Duplicate, findDuplicate } from './findDuplicate';
+import { rememberMerchantCorrection } from './merchantNames';
 import { writeItem } from './writeItem';
+
+/** A recurring bill can be recorded before its due date. */
+const MAX_DAYS_AHEAD = 31;
 
 type SaveItemOptions = {
   /** The captures that move from the Inbox to the item. */
@@ -22,16 +31,14 @@ export type WriteLinkedRecords = SaveItemOptions['writeLinkedRecords'];
 
 type SaveItemResult = ({ status: 'saved' } & UndoableResult) | { status: 'duplicate'; duplicate: Duplicate };
 
-async function rememberMerchantCorrection(
-  transaction: WriteTransaction,
-  recognizedName: string,
-  item: Item,
-): Promise<void> {
-  const { businessId } = item.allocations[0];
-  const id = getMerchantAliasId(businessId, recognizedName);
-  const alias = await findLiveRecord(transaction.database, 'merchant_alias', id);
-  if (item.merchant !== '' && item.merchant !== (alias?.merchant ?? recognizedName)) {
-    await writeRecord(transaction, 'merchant_alias', { id, businessId, merchant: item.merchant });
+/** A refund is money received, so one that is filed as a refund to a customer would raise income. */
+async function assertNotCustomerRefund(database: Database, fields: ItemFields): Promise<void> {
+  if (fields.kind !== 'refund' || fields.linkedPurchaseId !== null) return;
+  const catalog = await loadCategoryCatalog(database);
+  if (fields.allocations.some(({ categoryId }) => getCategory(catalog, categoryId).taxTreatment === 'customerRefund')) {
+    throw new UserFacingError(
+      'Refund is for money that you got back. Choose Expense for money that you gave back to a customer.',
+    );
   }
 }
 
@@ -60,10 +67,13 @@ export async function saveItem(
 
   return runWriteTransaction(services, async (transaction) => {
     const { database, changes } = transaction;
+    const previous = await findLiveRecord(database, 'item', fields.id);
+    if (fields.date !== previous?.date) assertDateNotInFuture(fields.date, services.clock.getToday(), MAX_DAYS_AHEAD);
+    await assertNotCustomerRefund(database, fields);
     const item = await writeItem(transaction, fields);
-    const isNewItem = changes[0]?.previous?.deletedAt !== null;
     const recognizedName = await moveCapturesToItem(transaction, captureIds, item.id);
-    if (isNewItem && recognizedName) await rememberMerchantCorrection(transaction, recognizedName, item);
+    if (previous === null && recognizedName)
+      await rememberMerchantCorrection(transaction, services, recognizedName, item);
     await writeLinkedRecords?.(transaction, item);
     await assertChangesUnlocked(transaction, services.unlockedBusinessIds);
     const destination = await describeDestination(database, getItemBusinessIds(item), item.date);
@@ -71,17 +81,19 @@ export async function saveItem(
   });
 }
 
-/** Files captures under an item that is already recorded. */
+/** Files captures under a recorded item, with the details of the unsaved `duplicate` that they were entered with. */
 export function attachCaptures(
   services: WriteServices & AccessServices,
   captureIds: string[],
   itemId: string,
+  duplicate?: ItemFields,
 ): Promise<UndoableResult> {
   return runWriteTransaction(services, async (transaction) => {
     const item = await loadRecord({ ...services, database: transaction.database }, 'item', itemId);
     // Adding a receipt is an edit of the item, so that both outlast a concurrent purge on another phone.
-    await writeRecord(transaction, 'item', item);
+    await writeItem(transaction, duplicate ? mergeDuplicate(item, duplicate) : item);
     await moveCapturesToItem(transaction, captureIds, itemId);
+    await assertChangesUnlocked(transaction, services.unlockedBusinessIds);
     return { message: `Receipt added to ${getItemTitle(item)}`, changes: transaction.changes };
   });
 }

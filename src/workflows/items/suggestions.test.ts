@@ -1,5 +1,5 @@
 import { createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
-import { completeMerchant, suggestFiling } from './suggestions';
+import { suggestFiling } from './suggestions';
 
 const REQUEST = { kind: 'expense', merchant: 'harbor hardware', cardLastFour: null, businessId: null };
 
@@ -35,18 +35,17 @@ test('suggests a category for a well-known chain without history', async () => {
   expect((await suggestFiling(services, { ...REQUEST, merchant: 'Chevron' })).categoryId).toBe('fuel');
 });
 
-test('completes each matching merchant once', async () => {
+test('does not suggest a vehicle that has been archived since', async () => {
   const { services, business } = await createTestContext();
-  for (const merchant of ['Harbor Hardware', 'Harbor Hardware', 'Harbor Foods', 'Juniper Cafe'])
-    await insertExpense(services, { business, merchant });
+  const van = await insertRecord(services, 'vehicle', { name: 'Van', inServiceDate: null, isArchived: true });
+  await insertExpense(services, { business, categoryId: 'fuel', vehicleId: van.id });
 
-  expect(await completeMerchant(services, 'har')).toEqual(['Harbor Foods', 'Harbor Hardware']);
+  expect((await suggestFiling(services, REQUEST)).vehicleId).toBeUndefined();
 });
 
-test('the history of a locked business gives no suggestion and no completion', async () => {
+test('the history of a locked business gives no suggestion', async () => {
   const { services } = await createTestContext();
   await insertExpense(services, { business: await insertBusiness(services, { isLocked: true }) });
 
   expect(await suggestFiling(services, REQUEST)).toEqual({});
-  expect(await completeMerchant(services, 'har')).toEqual([]);
 });

@@ -1,19 +1,17 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
-import { listLatestMerchantItems, listMerchantsWithPrefix } from '../../database/itemRepository';
-import { findLiveRecord, listLiveRecords } from '../../database/recordStore';
+import { listLatestMerchantItems } from '../../database/itemRepository';
+import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
+import { listVehicles } from '../../database/vehicleRepository';
 import { UNCATEGORIZED } from '../../domain/categories/bundledCategories';
 import { getCategoryKind } from '../../domain/categories/categoryCatalog';
 import type { ItemKind } from '../../domain/items/item';
 import type { ItemFormValues } from '../../domain/items/itemForm';
-import { getMerchantAliasId } from '../../domain/items/merchantAlias';
 import { findKnownMerchant } from '../../domain/merchants/knownMerchants';
-import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
-import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
+import { type AccessServices } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
 
 const HISTORY_ITEM_COUNT = 20;
-const COMPLETION_COUNT = 3;
 
 export type SuggestionRequest = {
   kind: ItemKind;
@@ -74,6 +72,10 @@ async function suggestPaymentLabelId(
     ?.id;
 }
 
+async function suggestVehicleId(database: Database, history: Suggestions): Promise<string | undefined> {
+  return (await listVehicles(database)).find(({ id, isArchived }) => id === history.vehicleId && !isArchived)?.id;
+}
+
 /** Suggests how to file an item, from the owner's history, the receipt's card digits and the list of known chains. */
 export async function suggestFiling(services: AccessServices, request: SuggestionRequest): Promise<Suggestions> {
   const history = await suggestFromHistory(services, request);
@@ -81,25 +83,6 @@ export async function suggestFiling(services: AccessServices, request: Suggestio
     businessId: history.businessId,
     categoryId: await suggestCategoryId(services.database, request, history),
     paymentLabelId: await suggestPaymentLabelId(services.database, request, history),
-    vehicleId: history.vehicleId ?? undefined,
+    vehicleId: await suggestVehicleId(services.database, history),
   };
-}
-
-export async function completeMerchant(services: AccessServices, prefix: string): Promise<string[]> {
-  if (prefix === '') return [];
-  return listMerchantsWithPrefix(services.database, await listVisibleBusinessIds(services), prefix, COMPLETION_COUNT);
-}
-
-/** Replaces the proposed merchant by the owner's earlier correction of it. The name as read becomes a runner-up. */
-export async function applyMerchantAlias(
-  services: AccessServices,
-  proposal: ReceiptProposal,
-): Promise<ReceiptProposal> {
-  const { merchant, otherMerchants } = proposal;
-  if (merchant === null) return proposal;
-  for (const businessId of await listVisibleBusinessIds(services)) {
-    const alias = await findLiveRecord(services.database, 'merchant_alias', getMerchantAliasId(businessId, merchant));
-    if (alias) return { ...proposal, merchant: alias.merchant, otherMerchants: [merchant, ...otherMerchants] };
-  }
-  return proposal;
 }

@@ -1,7 +1,7 @@
 import { findLinkedTemplateId, listSettlements } from '../../database/recurringRepository';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import type { Item } from '../../domain/items/item';
-import { createItemFormValues, getItemFormValues } from '../../domain/items/itemForm';
+import { getItemFormValues } from '../../domain/items/itemForm';
 import type { Settlement } from '../../domain/recurring/dueDates';
 import type { RecurringTemplate } from '../../domain/recurring/recurringTemplate';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../domain/recurring/templateForm';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
-import { loadBusinessScope } from '../businesses/businessScope';
+import { loadNewItemValues } from '../items/loadNewItemValues';
 import { loadRecord } from '../records/loadRecord';
 
 /** `id` edits a template, and `itemId` makes one from an item. */
@@ -44,7 +44,6 @@ export async function loadTemplateEditor(
     return { template: null, sourceItem, settlements: [], defaultValues: createTemplateFormValues(itemValues) };
   }
 
-  const businessId = (await loadBusinessScope(services)).defaultBusinessId ?? '';
-  const itemValues = createItemFormValues({ kind: 'expense', date: services.clock.getToday(), businessId });
+  const itemValues = await loadNewItemValues(services, {});
   return { template: null, sourceItem: null, settlements: [], defaultValues: createTemplateFormValues(itemValues) };
 }

@@ -122,13 +122,19 @@ describe('a home office', () => {
     expect(await loadScheduleCLines(services, business)).toMatchObject({ 30: expectedCents });
   });
 
-  test('shares the 300 square feet between two businesses of one owner', async () => {
-    await insertIncome(services, { business, amountCents: 9_000_00 });
-    await insertBusinessYear(services, { business, homeOfficeSquareFeet: 200 });
-    await insertBusinessYear(services, { business: await insertBusiness(services), homeOfficeSquareFeet: 200 });
+  test.each(['', 'Maria Lopez'])(
+    'without an owner name shares the 300 square feet with a business of %j',
+    async (ownerName) => {
+      await insertIncome(services, { business, amountCents: 9_000_00 });
+      await insertBusinessYear(services, { business, homeOfficeSquareFeet: 200 });
+      await insertBusinessYear(services, {
+        business: await insertBusiness(services, { ownerName }),
+        homeOfficeSquareFeet: 200,
+      });
 
-    expect(await loadScheduleCLines(services, business)).toMatchObject({ 30: 750_00 });
-  });
+      expect(await loadScheduleCLines(services, business)).toMatchObject({ 30: 750_00 });
+    },
+  );
 });
 
 describe('several businesses', () => {

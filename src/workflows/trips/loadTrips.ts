@@ -14,11 +14,7 @@ const PAGE_SIZE = 100;
 export type TripPage = { trips: Trip[]; nextOffset: number | null };
 
 export async function loadValuationRules(database: Database): Promise<ValuationRules> {
-  const vehicleYears = await listLiveRecords(database, 'vehicle_year');
-  return {
-    rateTable: await loadRateTable(database),
-    actualCostVehicleYearIds: vehicleYears.filter(({ method }) => method === 'actual').map(({ id }) => id),
-  };
+  return { rateTable: await loadRateTable(database), vehicleYears: await listLiveRecords(database, 'vehicle_year') };
 }
 
 /** Totals the reviewed business trips of the selected businesses in the fiscal `year`. */

@@ -25,6 +25,10 @@ describe('saveTrip', () => {
     expect(message).toBe('Saved 3 trips to Bakery');
   });
 
+  test('rejects a trip that has not been driven yet', async () => {
+    await expect(saveTrip(services, fields, ['2026-10-16'])).rejects.toThrow('Oct 16, 2026 is in the future');
+  });
+
   test('is idempotent', async () => {
     await saveTrip(services, fields, ['2026-03-10']);
     await saveTrip(services, fields, ['2026-03-10']);

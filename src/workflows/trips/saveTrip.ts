@@ -2,6 +2,7 @@ import { findLiveRecord, writeRecord } from '../../database/recordStore';
 import { listTripsOnDates } from '../../database/tripRepository';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
+import { assertDateNotInFuture } from '../../domain/dates/futureDates';
 import { deriveId } from '../../domain/records/deriveId';
 import { formatCount } from '../../domain/text/formatting';
 import { isSameRoute } from '../../domain/trips/routes';
@@ -24,7 +25,11 @@ export function saveTrip(
 
   return runWriteTransaction(services, async (transaction) => {
     const { database, changes } = transaction;
-    for (const trip of [fields, ...copies]) await writeRecord(transaction, 'trip', trip);
+    const previous = await findLiveRecord(database, 'trip', fields.id);
+    for (const trip of [fields, ...copies]) {
+      if (trip.date !== previous?.date) assertDateNotInFuture(trip.date, services.clock.getToday());
+      await writeRecord(transaction, 'trip', trip);
+    }
     await assertChangesUnlocked(transaction, services.unlockedBusinessIds);
 
     const destination = await describeDestination(database, [fields.businessId], fields.date);

@@ -1,12 +1,12 @@
 import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
 import { listRecentTrips, listVehicleYearDistances } from '../../database/tripRepository';
-import { listVehicles, loadVehicleYear } from '../../database/vehicleRepository';
+import { listVehicles } from '../../database/vehicleRepository';
 import { getYear } from '../../domain/dates/calendarDate';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { getClosingYear } from '../../domain/vehicles/odometer';
 import { DEFAULT_VEHICLE, type VehicleFields } from '../../domain/vehicles/vehicle';
-import type { VehicleYearFields } from '../../domain/vehicles/vehicleYear';
+import { getVehicleYear, type VehicleYearFields } from '../../domain/vehicles/vehicleYear';
 import type { Services } from '../../services/services';
 import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
 
@@ -37,22 +37,21 @@ export async function findDefaultVehicleId(database: Database, businessId: strin
 export async function listVehicleOverviews(services: VehicleServices): Promise<VehicleOverview[]> {
   const { clock, database } = services;
   const currentYear = getYear(clock.getToday());
+  const storedYears = await listLiveRecords(database, 'vehicle_year');
   const usedYears = [
     ...(await listVehicleYearDistances(database, await listVisibleBusinessIds(services))),
-    ...(await listLiveRecords(database, 'vehicle_year')),
+    ...storedYears,
   ];
 
-  async function loadOverview(vehicle: VehicleFields): Promise<VehicleOverview> {
+  function buildOverview(vehicle: VehicleFields): VehicleOverview {
     const years = new Set(vehicle.isArchived ? [] : [currentYear, currentYear - 1]);
     for (const { vehicleId, year } of usedYears) if (vehicleId === vehicle.id) years.add(year);
     const sortedYears = [...years].sort((first, second) => second - first);
-    const vehicleYears = await Promise.all(sortedYears.map((year) => loadVehicleYear(database, vehicle.id, year)));
+    const vehicleYears = sortedYears.map((year) => getVehicleYear(storedYears, { vehicleId: vehicle.id, year }));
     return { vehicle, vehicleYears };
   }
   const vehicles = await listVehicles(database);
-  return Promise.all(
-    vehicles.sort((first, second) => Number(first.isArchived) - Number(second.isArchived)).map(loadOverview),
-  );
+  return vehicles.sort((first, second) => Number(first.isArchived) - Number(second.isArchived)).map(buildOverview);
 }
 
 export async function loadVehicleYearDetails(
@@ -64,7 +63,7 @@ export async function loadVehicleYearDetails(
   const distances = await listVehicleYearDistances(database, await listVisibleBusinessIds(services));
   return {
     vehicle: await loadVehicle(database, vehicleId),
-    vehicleYear: await loadVehicleYear(database, vehicleId, year),
+    vehicleYear: getVehicleYear(await listLiveRecords(database, 'vehicle_year'), { vehicleId, year }),
     loggedDistanceTenths:
       distances.find((row) => row.vehicleId === vehicleId && row.year === year)?.distanceTenths ?? 0,
   };
@@ -78,14 +77,15 @@ export async function listOdometerRequests(services: VehicleServices): Promise<O
   const newYear = oldYear + 1;
   const distances = await listVehicleYearDistances(database, await listVisibleBusinessIds(services));
 
+  const storedYears = await listLiveRecords(database, 'vehicle_year');
   const requests: OdometerRequest[] = [];
   for (const vehicle of (await listVehicles(database)).filter(({ isArchived }) => !isArchived)) {
     const drivenYears = distances.filter(({ vehicleId }) => vehicleId === vehicle.id).map(({ year }) => year);
     if (drivenYears.includes(oldYear)) {
-      const { endOdometerMiles } = await loadVehicleYear(database, vehicle.id, oldYear);
+      const { endOdometerMiles } = getVehicleYear(storedYears, { vehicleId: vehicle.id, year: oldYear });
       if (endOdometerMiles === null) requests.push({ vehicle, year: oldYear, reading: 'end' });
     } else if (drivenYears.includes(newYear)) {
-      const { startOdometerMiles } = await loadVehicleYear(database, vehicle.id, newYear);
+      const { startOdometerMiles } = getVehicleYear(storedYears, { vehicleId: vehicle.id, year: newYear });
       if (startOdometerMiles === null) requests.push({ vehicle, year: newYear, reading: 'start' });
     }
   }

@@ -1,7 +1,10 @@
 import { createTestContext, insertBusiness, insertTrip } from '../../../test/records';
-import { loadVehicleYear } from '../../database/vehicleRepository';
+import { buildBusinessReport } from '../../../test/reportRecords';
 import { DEFAULT_VEHICLE } from '../../domain/vehicles/vehicle';
 import { createVehicleYear } from '../../domain/vehicles/vehicleYear';
+import { loadNewItemValues } from '../items/loadNewItemValues';
+import { loadTemplateEditor } from '../recurring/loadTemplateEditor';
+import { loadTripTotals } from '../trips/loadTrips';
 import {
   findDefaultVehicleId,
   listOdometerRequests,
@@ -22,7 +25,7 @@ function saveReadings(year, readings) {
 }
 
 async function loadStartReading(year) {
-  return (await loadVehicleYear(services.database, DEFAULT_VEHICLE.id, year)).startOdometerMiles;
+  return (await loadVehicleYearDetails(services, DEFAULT_VEHICLE.id, year)).vehicleYear.startOdometerMiles;
 }
 
 describe('the vehicle of a new trip', () => {
@@ -119,4 +122,38 @@ test('the logged distance of a vehicle leaves out a locked business', async () =
   await insertTrip(services, { business: await insertBusiness(services, { isLocked: true }), distanceTenths: 70 });
 
   expect((await loadVehicleYearDetails(services, DEFAULT_VEHICLE.id, 2026)).loggedDistanceTenths).toBe(100);
+});
+
+describe('a cost belongs to the vehicle that the business drives', () => {
+  beforeEach(async () => {
+    await saveVehicle(services, VAN);
+    await insertTrip(services, { business, vehicleId: VAN.id });
+  });
+
+  test('in a new item', async () => {
+    expect((await loadNewItemValues(services, {})).vehicleId).toBe(VAN.id);
+  });
+
+  test('in a new recurring bill', async () => {
+    expect((await loadTemplateEditor(services, {})).defaultValues.vehicleId).toBe(VAN.id);
+  });
+});
+
+describe('the actual method continues into a year without a choice', () => {
+  beforeEach(async () => {
+    await saveReadings(2024, { method: 'actual' });
+    await insertTrip(services, { business, date: '2026-03-03', distanceTenths: 100 });
+  });
+
+  test('in the report', async () => {
+    expect((await buildBusinessReport(services, business)).mileage.actualMethodDistanceTenths).toBe(100);
+  });
+
+  test('in the totals of the trips', async () => {
+    expect((await loadTripTotals(services, 2026)).actualCostDistanceTenths).toBe(100);
+  });
+
+  test('in the form of that year', async () => {
+    expect((await loadVehicleYearDetails(services, DEFAULT_VEHICLE.id, 2026)).vehicleYear.method).toBe('actual');
+  });
 });
