@@ -42,17 +42,20 @@ export function getMonth(date: CalendarDate): number {
   return Number(date.slice(5, 7));
 }
 
-/** Adding months or years clamps the day to the end of a shorter month. Too slow for a per-row loop on the phone. */
+export const MS_PER_DAY = 86_400_000;
+
+/** Adding months or years clamps the day to the end of a shorter month, and is too slow for a per-row loop on the phone. */
 export function addToDate(
   date: CalendarDate,
-  duration: { years?: number; months?: number; days?: number },
+  { years = 0, months = 0, days = 0 }: { years?: number; months?: number; days?: number },
 ): CalendarDate {
-  const result = DateTime.fromISO(date, { zone: 'utc' }).plus(duration).toISODate();
-  if (result === null) throw new RangeError(`date must be a valid YYYY-MM-DD date, got ${date}`);
-  return result;
+  const epochMs =
+    years === 0 && months === 0
+      ? Date.parse(date)
+      : DateTime.fromISO(date, { zone: 'utc' }).plus({ years, months }).toMillis();
+  if (Number.isNaN(epochMs)) throw new RangeError(`date must be a valid YYYY-MM-DD date, got ${date}`);
+  return new Date(epochMs + days * MS_PER_DAY).toISOString().slice(0, 10);
 }
-
-export const MS_PER_DAY = 86_400_000;
 
 /** Negative when `endDate` is the earlier one. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {

@@ -1,4 +1,5 @@
 import { ENTITY_TYPES } from '../businesses/business';
+import { groupBy } from '../collections/groupBy';
 import type { DateRange } from '../dates/calendarDate';
 import { isInRange } from '../dates/periods';
 import { EXCLUSIONS } from '../tax/exclusions';
@@ -41,7 +42,7 @@ export type Report = {
 
 function listCategoryTotals(subtotals: Subtotal[], section: Section): CategoryTotal[] {
   const sectionSubtotals = subtotals.filter(({ category }) => getSection(category) === section);
-  const totals = [...Map.groupBy(sectionSubtotals, ({ category }) => category)].map(([category, parts]) => ({
+  const totals = [...groupBy(sectionSubtotals, ({ category }) => category)].map(([category, parts]) => ({
     categoryId: category.id,
     category,
     ...sumAmounts(parts),

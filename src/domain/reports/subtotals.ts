@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import type { DateRange } from '../dates/calendarDate';
 import { getYearRange, isInRange } from '../dates/periods';
 import { formatMiles } from '../mileage/miles';
@@ -33,7 +34,7 @@ function getRoundingKey({ category, amountCents, allowance: { ratio, exclusion }
 
 function listPostingSubtotals(allPostings: Posting[]): Subtotal[] {
   const subtotals: Subtotal[] = [];
-  for (const postings of Map.groupBy(allPostings, getRoundingKey).values()) {
+  for (const postings of groupBy(allPostings, getRoundingKey).values()) {
     const [first] = postings;
     if (!first) continue;
     const { category, allowance } = first;

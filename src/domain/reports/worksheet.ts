@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import { getLineName, getLineNumber } from '../tax/scheduleC';
 import { compareText } from '../text/compareText';
 import { type Amounts, createFullAmounts, negateAmounts, sumAmounts } from './amounts';
@@ -58,7 +59,7 @@ function listCategoryRows(report: Report, totals: CategoryTotal[], type: 'line' 
 }
 
 function listLineRows(report: Report, totals: CategoryTotal[]): WorksheetRow[] {
-  return [...Map.groupBy(totals, ({ category }) => getReportLineNumber(report, category))]
+  return [...groupBy(totals, ({ category }) => getReportLineNumber(report, category))]
     .sort(([first], [second]) => parseInt(first, 10) - parseInt(second, 10) || compareText(first, second))
     .flatMap(([lineNumber, signedTotals]) => {
       const lineTotals = SUBTRACTED_LINE_NUMBERS.includes(lineNumber)
@@ -129,7 +130,8 @@ function buildScheduleCParts(report: Report): WorksheetPart[] {
       ],
     },
     {
-      title: 'Part III. Cost of goods sold', isSupplement: true,
+      title: 'Part III. Cost of goods sold',
+      isSupplement: true,
       rows: appendTotal(
         [
           ...appendTotal(listRows(35, 39), createTotalRow('40', 'Goods available', sumLines(35, 39))),
@@ -139,14 +141,16 @@ function buildScheduleCParts(report: Report): WorksheetPart[] {
       ),
     },
     {
-      title: 'Part V. Other expenses', isSupplement: true,
+      title: 'Part V. Other expenses',
+      isSupplement: true,
       rows: appendTotal(
         listCategoryRows(report, otherExpenses, 'detail'),
         createTotalRow('48', 'Total other expenses', sumAmounts(otherExpenses).deductibleCents),
       ),
     },
     {
-      title: 'Not on Schedule C', isSupplement: true,
+      title: 'Not on Schedule C',
+      isSupplement: true,
       rows: listCategoryRows(
         report,
         totals.filter(({ category }) => category.lineId === null),

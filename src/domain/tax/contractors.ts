@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import { compareText } from '../text/compareText';
 import { normalizeText } from '../text/normalization';
 import { getTaxLimits } from './limits';
@@ -20,7 +21,7 @@ export type ContractorTotal = { payee: string; directCents: number; cardCents: n
 /** A payment without a contact goes to the one contact that its merchant's other payments name, if there is only one. */
 function mapPayeesByMerchant(payments: ContractorPayment[]): Map<string, string> {
   const payees = new Map<string, string>();
-  for (const [merchant, merchantPayments] of Map.groupBy(payments, (payment) => normalizeText(payment.merchant))) {
+  for (const [merchant, merchantPayments] of groupBy(payments, (payment) => normalizeText(payment.merchant))) {
     const [contactName, ...otherNames] = new Set(merchantPayments.flatMap((payment) => payment.contactName ?? []));
     if (merchant !== '' && contactName && otherNames.length === 0) payees.set(merchant, contactName);
   }

@@ -1,4 +1,5 @@
 import type { Business } from '../businesses/business';
+import { groupBy } from '../collections/groupBy';
 import { getFiscalYear } from '../dates/periods';
 import { multiplyByRatio, sumBy } from '../money/arithmetic';
 import { compareText } from '../text/compareText';
@@ -53,7 +54,7 @@ export function mapCentsWithinGiftCap(
 ): Map<CappedAllocation, number> {
   const centsWithinCap = new Map<CappedAllocation, number>();
   const sortedGifts = [...gifts].sort(compareGifts);
-  const giftsByYear = Map.groupBy(sortedGifts, (gift) => getFiscalYear(gift.purchase.date, fiscalStartMonth));
+  const giftsByYear = groupBy(sortedGifts, (gift) => getFiscalYear(gift.purchase.date, fiscalStartMonth));
   for (const [taxYear, yearGifts] of giftsByYear) {
     const { giftCapCents } = getTaxLimits(taxYear);
     const yearTotals = new Map<string, number>();

@@ -1,5 +1,6 @@
 import { sumLedgerEntriesByEvent } from '../../database/ledgerRepository';
 import { listLiveRecords } from '../../database/recordStore';
+import { groupBy } from '../../domain/collections/groupBy';
 import type { BusinessEvent } from '../../domain/events/event';
 import { EMPTY_LEDGER_TOTALS, type LedgerTotals } from '../../domain/items/ledger';
 import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
@@ -15,7 +16,7 @@ export async function listEvents(services: AccessServices): Promise<BusinessEven
 export type EventWithTotals = BusinessEvent & { totals: LedgerTotals };
 
 export async function listEventsWithTotals(services: AccessServices): Promise<EventWithTotals[]> {
-  const sumsByEventId = Map.groupBy(await sumLedgerEntriesByEvent(services.database), (sum) => sum.eventId);
+  const sumsByEventId = groupBy(await sumLedgerEntriesByEvent(services.database), (sum) => sum.eventId);
   return (await listEvents(services)).map((event) => ({
     ...event,
     totals: sumsByEventId.get(event.id)?.find((sum) => sum.businessId === event.businessId) ?? EMPTY_LEDGER_TOTALS,

@@ -6,6 +6,7 @@ import { buildCategoryCatalog } from '../../domain/categories/categoryCatalog';
 import { buildExportedItems, buildImportedItem, proposeCategoryIds } from '../../domain/imports/appExports/itemImport';
 import { buildExportedTrips, planTripImport } from '../../domain/imports/appExports/tripImport';
 import { suggestCategory } from '../../domain/imports/suggestCategory';
+import { DEFAULT_VEHICLE } from '../../domain/vehicles/vehicle';
 import { BusinessLockedError } from '../businesses/businessAccess';
 import { deleteRecord } from '../records/deleteRecord';
 import { undoChanges } from '../records/undoChanges';
@@ -47,11 +48,13 @@ async function listByDate(recordType) {
 }
 
 describe('items', () => {
-  test('stores exactly the plan', async () => {
+  test('stores the plan, under the vehicle that the business drives', async () => {
     const { plan } = await planItems(ITEM_FILES.Expensify);
     await commitImportPlan(services, plan);
 
-    expect(await listByDate('item')).toMatchObject(plan.items);
+    expect(await listByDate('item')).toMatchObject(
+      plan.items.map((item) => ({ ...item, vehicleId: DEFAULT_VEHICLE.id })),
+    );
   });
 
   test.each([

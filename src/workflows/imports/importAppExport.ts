@@ -13,6 +13,7 @@ import { type AccessServices, assertBusinessesUnlocked, listVisibleBusinessIds }
 import { writeItem } from '../items/writeItem';
 import { assertChangesUnlocked } from '../records/saveRecord';
 import type { UndoableResult } from '../records/undoChanges';
+import { findDefaultVehicleId } from '../vehicles/loadVehicles';
 import { getDefaultBusinessId } from './suggestRowFilings';
 
 /** How the rows of another app's export relate to the stored records. */
@@ -87,10 +88,12 @@ export function commitImportPlan(
     const trips = await omitLiveRecords(database, 'trip', plan.trips);
     const items = await omitLiveRecords(database, 'item', plan.items);
 
+    // An export names no vehicle for its fuel and repairs. All its items go to one business.
+    const vehicleId = await findDefaultVehicleId(database, items[0]?.allocations[0].businessId ?? '');
     const writes: (() => Promise<unknown>)[] = [
       ...vehicles.map((vehicle) => () => writeRecord(transaction, 'vehicle', vehicle)),
       ...trips.map((trip) => () => writeRecord(transaction, 'trip', trip)),
-      ...items.map((item) => () => writeItem(transaction, item)),
+      ...items.map((item) => () => writeItem(transaction, { ...item, vehicleId })),
     ];
     await mapInBatches(writes, (runWrite) => runWrite(), onProgress);
     await assertChangesUnlocked(transaction, services.unlockedBusinessIds);

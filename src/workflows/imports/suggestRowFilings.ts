@@ -10,6 +10,7 @@ import { createNameKey } from '../../domain/merchants/merchantIndex';
 import { type AccessServices, BusinessLockedError } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
 import { suggestFiling } from '../items/suggestions';
+import { findDefaultVehicleId } from '../vehicles/loadVehicles';
 
 type FiledRow = Pick<StatementRow, 'kind' | 'merchant' | 'amountCents' | 'bankCategory'>;
 
@@ -50,6 +51,7 @@ export async function suggestRowFilings<Row extends FiledRow>(
   rows: Row[],
 ): Promise<(RowFiling & { row: Row })[]> {
   const defaultBusinessId = await getDefaultBusinessId(services);
+  const defaultVehicleId = await findDefaultVehicleId(services.database, defaultBusinessId);
   const catalog = await loadCategoryCatalog(services.database);
   const recordedMerchants = await listAllMerchants(services.database);
   const spellingsByNameKey = new Map(recordedMerchants.map((name) => [createNameKey(name) || name, name]));
@@ -63,7 +65,7 @@ export async function suggestRowFilings<Row extends FiledRow>(
       merchant: spelling && history.businessId ? spelling : row.merchant,
       businessId: history.businessId ?? defaultBusinessId,
       categoryId: history.categoryId ?? suggestCategoryWithoutHistory(row, catalog),
-      vehicleId: history.vehicleId ?? null,
+      vehicleId: history.vehicleId ?? defaultVehicleId,
     };
   }
 

@@ -8,6 +8,7 @@ import {
   operationArbitrary,
 } from '../../../test/itemOperations';
 import { insertBusiness, insertRecord } from '../../../test/records';
+import { groupBy } from '../../domain/collections/groupBy';
 import { sumBy } from '../../domain/money/arithmetic';
 import { listEventsWithTotals } from '../events/listEvents';
 import { buildReport } from '../reports/buildReport';
@@ -30,7 +31,7 @@ async function takeSnapshot(services) {
 }
 
 async function runSequence(operations) {
-  const services = createTestServices();
+  const services = createTestServices({ now: '2027-01-08T12:00:00Z' });
   for (const id of BUSINESS_IDS) {
     await insertBusiness(services, { id });
     await insertRecord(services, 'event', { id: getEventId(id), businessId: id, name: 'Fair', year: 2026 });

@@ -8,6 +8,7 @@ import { getMerchantAliasId } from '../../domain/items/merchantAlias';
 import { getMerchantKey } from '../../domain/items/merchantKey';
 import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
 import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
+import { loadBusinessScope } from '../businesses/businessScope';
 
 const COMPLETION_COUNT = 3;
 

@@ -8,7 +8,7 @@ import { assertDateNotInFuture } from '../../domain/dates/futureDates';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { getItemBusinessIds, getItemTitle, type Item, type ItemFields } from '../../domain/items/item';
 import { mergeDuplicate } from '../../domain/items/mergeDuplicate';
-import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
+import type { AccessServices } from '../businesses/businessAccess';
 import { describeDestination } from '../records/describeDestination';
 import { loadRecord } from '../records/loadRecord';
 import { assertChangesUnlocked } from '../records/saveRecord';

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections/groupBy';
 import { type CalendarDate, formatDate } from '../../dates/calendarDate';
 import { formatMiles } from '../../mileage/miles';
 import { formatRate } from '../../mileage/rates';
@@ -20,7 +21,8 @@ import {
 import { describeTripSource } from '../tripSource';
 import {
   buildTableViews,
-  type Cell, type Column,
+  type Cell,
+  type Column,
   createMoneyCell,
   createOptionalMoneyCell,
   type RowInput,
@@ -78,7 +80,7 @@ function createFilesCell(content: BusinessContent, { category, evidence }: Ledge
 
 /** Builds one table of records per line of the worksheet, in the worksheet's order. */
 export function buildRecordTables(content: BusinessContent, problems: FileProblems): TableView[] {
-  const rowsByGroup = Map.groupBy(content.ledger, ({ category }) => getGroupKey(content.report, category));
+  const rowsByGroup = groupBy(content.ledger, ({ category }) => getGroupKey(content.report, category));
   const lines = buildWorksheet(content.report).flatMap(({ rows }) => rows.filter(({ type }) => type === 'line'));
   return lines.flatMap(({ groupKey, lineNumber, label }) => {
     const rows = rowsByGroup.get(groupKey ?? '') ?? [];

@@ -1,4 +1,5 @@
 import { CHECKLIST_ROW_TYPES } from '../../checklist/checklist';
+import { groupBy } from '../../collections/groupBy';
 import { getMonthName } from '../../dates/calendarDate';
 import { sumBy } from '../../money/arithmetic';
 import { sumAmounts } from '../../reports/amounts';
@@ -8,7 +9,14 @@ import { formatLimit } from '../../tax/exclusions';
 import { getTaxLimits } from '../../tax/limits';
 import type { BusinessContent, Payment } from '../packageContent';
 import { AMOUNT_COLUMNS, createAmountCells, createDateCell, getSectionId } from './recordTables';
-import { buildTableViews, type Column, createMoneyCell, createOptionalMoneyCell, type RowInput, type TableView } from './tableView';
+import {
+  buildTableViews,
+  type Column,
+  createMoneyCell,
+  createOptionalMoneyCell,
+  type RowInput,
+  type TableView,
+} from './tableView';
 import { buildRatePeriodTables, buildVehicleTables } from './vehicleTables';
 
 /** Links to the records of the first category that `isMatch` accepts, if the year has any. */
@@ -65,7 +73,7 @@ function buildExclusionTables(content: BusinessContent): TableView[] {
 }
 
 function buildChecklistTables(content: BusinessContent): TableView[] {
-  const rows = [...Map.groupBy(content.checklist, ({ type }) => type)].flatMap(([type, typeRows]): RowInput[] => [
+  const rows = [...groupBy(content.checklist, ({ type }) => type)].flatMap(([type, typeRows]): RowInput[] => [
     { rowStyle: 'part', cells: [CHECKLIST_ROW_TYPES[type].title] },
     ...typeRows.map(({ title, caption, reason, amountCents }) => ({
       cells: [
