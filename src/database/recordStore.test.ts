@@ -1,5 +1,5 @@
-import { createTestContext, insertExpense, insertRecord } from '../../test/records';
-import { findRecord, purgeRecords, writeRecord } from './recordStore';
+import { buildExpense, createTestContext, insertExpense, insertRecord } from '../../test/records';
+import { findRecord, purgeRecords, writeRecord, writeRecords } from './recordStore';
 import { runWriteTransaction } from './writeTransaction';
 
 test('reads back the record that was written', async () => {
@@ -50,6 +50,19 @@ test('a record created again continues the version vector of its tombstone', asy
   const recreated = await insertRecord(services, 'business', business);
 
   expect(Object.values(recreated.versionVector)).toEqual([3]);
+});
+
+test('a batch continues the own version vector of each new, stored and purged record', async () => {
+  const { services, business } = await createTestContext();
+  const stored = await insertExpense(services, { business });
+  const purged = await insertExpense(services, { business });
+  await runWriteTransaction(services, (transaction) => purgeRecords(transaction, 'item', [purged]));
+  const batch = [buildExpense(services, { business }), stored, purged];
+
+  await runWriteTransaction(services, (transaction) => writeRecords(transaction, 'item', batch));
+
+  const records = await Promise.all(batch.map(({ id }) => findRecord(services.database, 'item', id)));
+  expect(records.flatMap(({ versionVector }) => Object.values(versionVector))).toEqual([1, 2, 3]);
 });
 
 test('a failed transaction stores nothing and notifies no listener', async () => {

@@ -22,18 +22,27 @@ export function asGenericTables(database: Database): Kysely<Record<string, Metad
   return database as unknown as Kysely<Record<string, MetadataColumns>>;
 }
 
+async function mapRecordsById<Type extends RecordType>(
+  database: Database,
+  recordType: Type,
+  ids: string[],
+): Promise<Map<string, RecordOf<Type>>> {
+  const rows: unknown[] = await asGenericTables(database)
+    .selectFrom<string>(recordType)
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
+  const records = rows.map((row) => decodeRow(recordType, row as RowOf<Type>));
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 /** Finds a record whether it is live or deleted. */
 export async function findRecord<Type extends RecordType>(
   database: Database,
   recordType: Type,
   id: string,
 ): Promise<RecordOf<Type> | null> {
-  const row: unknown = await asGenericTables(database)
-    .selectFrom<string>(recordType)
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row ? decodeRow(recordType, row as RowOf<Type>) : null;
+  return (await mapRecordsById(database, recordType, [id])).get(id) ?? null;
 }
 
 export async function findLiveRecord<Type extends RecordType>(
@@ -64,7 +73,7 @@ function encodeGenericRow<Type extends RecordType>(recordType: Type, record: Rec
   return encodeRow(recordType, record) as unknown as MetadataColumns;
 }
 
-/** Stores `records` as they are. Only `writeRecord` and the merge may call it. */
+/** Stores `records` as they are. Only `writeRecords` and the merge may call it. */
 export async function insertRows<Type extends RecordType>(
   database: Database,
   recordType: Type,
@@ -74,7 +83,7 @@ export async function insertRows<Type extends RecordType>(
   if (rows.length > 0) await asGenericTables(database).insertInto<string>(recordType).values(rows).execute();
 }
 
-/** Stores `record` as it is. Only `writeRecord` and the merge may call it. */
+/** Stores `record` as it is. Only `writeRecords` and the merge may call it. */
 export async function updateRow<Type extends RecordType>(
   database: Database,
   recordType: Type,
@@ -85,36 +94,63 @@ export async function updateRow<Type extends RecordType>(
 }
 
 /**
- * The only way to create, edit, delete or restore a record. It validates `fields`, reduces card numbers, tax IDs and
- * account numbers to their last four digits, advances the version vector and keeps the replaced version as history. The
- * record is live unless `fields.deletedAt` is set.
+ * The only way to create, edit, delete or restore records. It validates the fields, reduces card numbers, tax IDs and
+ * account numbers to their last four digits, advances the version vectors and keeps the replaced versions as history. A
+ * record is live unless its `deletedAt` is set. `batch` holds distinct ids, and few enough for one statement.
  */
+export async function writeRecords<Type extends RecordType>(
+  transaction: WriteTransaction,
+  recordType: Type,
+  batch: WritableFields<Type>[],
+): Promise<RecordOf<Type>[]> {
+  const { database, nowMs, installationId } = transaction;
+  const ids = batch.map(({ id }) => id);
+  const previousById = await mapRecordsById(database, recordType, ids);
+  // A record that is created again continues the vector of its tombstone, and so supersedes its own purge.
+  const purgedVectorsById = await deleteTombstones(
+    database,
+    recordType,
+    ids.filter((id) => !previousById.has(id)),
+  );
+  const changes = batch.map((fields) => {
+    const previous = previousById.get(fields.id) ?? null;
+    const previousVector = previous?.versionVector ?? purgedVectorsById.get(fields.id) ?? {};
+    const current = RECORD_SCHEMAS[recordType].parse({
+      ...redactSensitiveNumbers(fields),
+      createdAt: previous?.createdAt ?? nowMs,
+      updatedAt: nowMs,
+      deletedAt: fields.deletedAt ?? null,
+      versionVector: advanceVersionVector(previousVector, installationId),
+    }) as RecordOf<Type>;
+    return { recordType, previous, current };
+  });
+
+  await insertRows(
+    database,
+    recordType,
+    changes.flatMap(({ previous, current }) => (previous ? [] : [current])),
+  );
+  for (const { previous, current } of changes) {
+    if (previous === null) continue;
+    await updateRow(database, recordType, current);
+    await insertHistory(transaction, recordType, previous);
+  }
+  await indexEntries(
+    transaction,
+    changes.map(({ current }) => ({ recordType, id: current.id, versions: [current] })),
+  );
+  transaction.changes.push(...changes);
+  return changes.map(({ current }) => current);
+}
+
+/** Writes one record with `writeRecords`. */
 export async function writeRecord<Type extends RecordType>(
   transaction: WriteTransaction,
   recordType: Type,
   fields: WritableFields<Type>,
 ): Promise<RecordOf<Type>> {
-  const { database, nowMs, installationId } = transaction;
-  const previous = await findRecord(database, recordType, fields.id);
-  // A record that is created again continues the vector of its tombstone, and so supersedes its own purge.
-  const previousVector =
-    previous?.versionVector ?? (await deleteTombstones(database, recordType, [fields.id]))[0] ?? {};
-  const current = RECORD_SCHEMAS[recordType].parse({
-    ...redactSensitiveNumbers(fields),
-    createdAt: previous?.createdAt ?? nowMs,
-    updatedAt: nowMs,
-    deletedAt: fields.deletedAt ?? null,
-    versionVector: advanceVersionVector(previousVector, installationId),
-  }) as RecordOf<Type>;
-  if (previous === null) {
-    await insertRows(database, recordType, [current]);
-  } else {
-    await updateRow(database, recordType, current);
-    await insertHistory(transaction, recordType, previous);
-  }
-  await indexEntries(transaction, [{ recordType, id: current.id, versions: [current] }]);
-  transaction.changes.push({ recordType, previous, current });
-  return current;
+  const [record] = await writeRecords(transaction, recordType, [fields]);
+  return record as RecordOf<Type>;
 }
 
 /** Moves `record` to Recently Deleted. */

@@ -62,17 +62,18 @@ export async function storeTombstones(
     .execute();
 }
 
-/** Returns the version vectors of the deleted tombstones. */
+/** Returns the version vectors of the deleted tombstones, by record id. */
 export async function deleteTombstones(
   database: Database,
   recordType: RecordType,
   ids: string[],
-): Promise<VersionVector[]> {
+): Promise<Map<string, VersionVector>> {
+  if (ids.length === 0) return new Map();
   const rows = await database
     .deleteFrom('tombstone')
     .where('recordType', '=', recordType)
     .where('recordId', 'in', ids)
-    .returning('versionVector')
+    .returning(['recordId', 'versionVector'])
     .execute();
-  return rows.map((row) => JSON.parse(row.versionVector) as VersionVector);
+  return new Map(rows.map((row) => [row.recordId, JSON.parse(row.versionVector)]));
 }

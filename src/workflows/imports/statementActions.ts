@@ -1,7 +1,7 @@
 import { omitLiveRecords } from '../../database/importRepository';
-import { findLiveRecord, markRecordDeleted, writeRecord } from '../../database/recordStore';
+import { findLiveRecord, markRecordDeleted, type WritableFields, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
-import { mapInBatches, type ProgressListener } from '../../domain/imports/batches';
+import type { ProgressListener } from '../../domain/imports/batches';
 import type { Match } from '../../domain/imports/statements/matching';
 import { addTipToItem, buildRowItems, type RowEntry } from '../../domain/imports/statements/rowItems';
 import type { Statement, StatementRow } from '../../domain/imports/statements/statement';
@@ -12,17 +12,26 @@ import { writeItem } from '../items/writeItem';
 import { getLiveRecord } from '../records/loadRecord';
 import { assertChangesUnlocked } from '../records/saveRecord';
 import type { UndoableResult } from '../records/undoChanges';
+import { createBatchWrites, runBatchWrites } from './batchWrites';
 import { assertPaymentLabelUnlocked } from './loadReconciliation';
 
 type StatementServices = WriteServices & AccessServices;
 type StatementSource = Pick<Statement, 'paymentLabelId' | 'formatId'>;
 
+function buildLink(
+  { paymentLabelId, formatId }: StatementSource,
+  rowId: string,
+  itemId: string,
+): WritableFields<'statement_link'> {
+  return { id: rowId, itemId, paymentLabelId, formatId };
+}
+
 export async function writeStatementLink(
   transaction: WriteTransaction,
-  { paymentLabelId, formatId }: StatementSource,
+  source: StatementSource,
   { rowId, itemId }: { rowId: string; itemId: string },
 ): Promise<void> {
-  await writeRecord(transaction, 'statement_link', { id: rowId, itemId, paymentLabelId, formatId });
+  await writeRecord(transaction, 'statement_link', buildLink(source, rowId, itemId));
 }
 
 /** Runs `operation` in one transaction under the business lock. It returns the confirmation for the owner. */
@@ -48,9 +57,8 @@ export function confirmMatches(
   onProgress?: ProgressListener,
 ): Promise<UndoableResult> {
   return runStatementAction(services, source, async (transaction) => {
-    const writeLink = ({ row, item }: Match): Promise<void> =>
-      writeStatementLink(transaction, source, { rowId: row.id, itemId: item.id });
-    await mapInBatches(matches, writeLink, onProgress);
+    const links = matches.map(({ row, item }) => buildLink(source, row.id, item.id));
+    await runBatchWrites(createBatchWrites(transaction, 'statement_link', links), onProgress);
     return `${formatCount(matches.length, 'item')} reconciled`;
   });
 }
@@ -88,13 +96,10 @@ export function recordRows(
   return runStatementAction(services, source, async (transaction) => {
     const items = entries.flatMap((entry) => buildRowItems(entry, source.paymentLabelId));
     // An item that was undone and then restored is live without its link. It keeps its edits and regains the link.
-    const newItems = new Set(await omitLiveRecords(transaction.database, 'item', items));
-    await mapInBatches(
-      items,
-      async (item) => {
-        if (newItems.has(item)) await writeItem(transaction, item);
-        await writeStatementLink(transaction, source, { rowId: item.id, itemId: item.id });
-      },
+    const newItems = await omitLiveRecords(transaction.database, 'item', items);
+    const links = items.map(({ id }) => buildLink(source, id, id));
+    await runBatchWrites(
+      [...createBatchWrites(transaction, 'item', newItems), ...createBatchWrites(transaction, 'statement_link', links)],
       onProgress,
     );
     return `${formatCount(items.length, 'item')} recorded`;
