@@ -31,14 +31,16 @@ const MIGRATIONS: string[][] = [
   ],
 ];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
 /** Applies the pending migrations in one transaction. After a failure, closing `connection` rolls it back. */
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
   const [row] = await connection.executeQuery('PRAGMA user_version', []);
-  const schemaVersion = Number(row?.user_version);
-  if (schemaVersion === MIGRATIONS.length) return;
-  if (schemaVersion > MIGRATIONS.length) {
-    throw new NewerSchemaError(`user_version must be at most ${MIGRATIONS.length}, got ${schemaVersion}`);
+  const storedVersion = Number(row?.user_version);
+  if (storedVersion === SCHEMA_VERSION) return;
+  if (storedVersion > SCHEMA_VERSION) {
+    throw new NewerSchemaError(`user_version must be at most ${SCHEMA_VERSION}, got ${storedVersion}`);
   }
-  const scripts = MIGRATIONS.slice(schemaVersion).flat().join('\n');
-  await connection.executeScript(`BEGIN IMMEDIATE; ${scripts} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);
+  const scripts = MIGRATIONS.slice(storedVersion).flat().join('\n');
+  await connection.executeScript(`BEGIN IMMEDIATE; ${scripts} PRAGMA user_version = ${SCHEMA_VERSION}; COMMIT;`);
 }

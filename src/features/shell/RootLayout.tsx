@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SHEET_GROUP } from '../../ui/Screen';
 import { ToastProvider } from '../../ui/Toast';
 import { PrivacyCover } from '../lock/PrivacyCover';
+import { ScreenErrorBoundary } from '../recovery/ScreenErrorBoundary';
 import { AppEffects } from './AppEffects';
 import { LaunchGate } from './LaunchGate';
 import { QueryProvider } from './QueryProvider';
@@ -22,6 +23,7 @@ export function RootLayout(): ReactNode {
             <ToastProvider>
               <LaunchGate>
                 <Stack
+                  unstable_screenErrorBoundary={ScreenErrorBoundary}
                   screenOptions={({ route }) => ({
                     title: '',
                     headerBackButtonDisplayMode: 'minimal',

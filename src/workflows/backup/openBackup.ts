@@ -1,4 +1,5 @@
 import { type BackupContents, createBackupContents, addBackupEntries } from '../../domain/backup/backupContents';
+import type { RecordEntry } from '../../domain/sync/recordVersions';
 import type { Services } from '../../services/services';
 import { type ProgressListener, scaleProgress } from './backupProgress';
 import { type DeletedRecord, listDeletedSince } from './listDeletedSince';
@@ -17,28 +18,33 @@ export function closeBackup(
   return fileStorage.deletePath(directoryUri).catch(console.warn);
 }
 
+/** Counts the contents of a verified backup, and lists those that this phone has deleted since. */
+export async function compareBackup(
+  { database, fileStorage }: Pick<Services, 'database' | 'fileStorage'>,
+  extracted: ExtractedBackup,
+  onProgress: ProgressListener,
+): Promise<OpenedBackup> {
+  const backup: OpenedBackup = { ...extracted, contents: createBackupContents(), deletedSince: [] };
+  async function compareShard(entries: RecordEntry[]): Promise<void> {
+    addBackupEntries(backup.contents, entries);
+    backup.deletedSince.push(...(await listDeletedSince(database, entries)));
+  }
+  await forEachBackupShard(fileStorage, extracted, compareShard, onProgress);
+  return backup;
+}
+
 /** Verifies the backup at `zipUri` and compares it with this phone, changing nothing. The caller calls `closeBackup`. */
 export async function openBackup(
   services: OpenServices,
   zipUri: string,
   onProgress?: ProgressListener,
 ): Promise<OpenedBackup> {
-  const { database, fileStorage, idGenerator } = services;
+  const { fileStorage, idGenerator } = services;
   const directoryUri = `${fileStorage.temporaryDirectoryUri}/${idGenerator.generateId()}`;
   try {
     await fileStorage.createDirectory(directoryUri);
     const extracted = await verifyBackup(services, zipUri, directoryUri, scaleProgress(onProgress, 0, 0.7));
-    const backup: OpenedBackup = { ...extracted, contents: createBackupContents(), deletedSince: [] };
-    await forEachBackupShard(
-      fileStorage,
-      extracted,
-      async (entries) => {
-        addBackupEntries(backup.contents, entries);
-        backup.deletedSince.push(...(await listDeletedSince(database, entries)));
-      },
-      scaleProgress(onProgress, 0.7, 1),
-    );
-    return backup;
+    return await compareBackup(services, extracted, scaleProgress(onProgress, 0.7, 1));
   } catch (error) {
     await closeBackup(services, { directoryUri });
     throw error;

@@ -1,15 +1,15 @@
+import { type AttachmentFile, insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import { findLiveRecord, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { ATTACHMENTS_DIRECTORY } from '../../domain/attachments/attachment';
-import { isRecordsPath } from '../../domain/backup/backupManifest';
-import { listStoredPaths, type RecordEntry } from '../../domain/sync/recordVersions';
-import type { FileStorage } from '../../services/fileStorage';
+import { isAttachment, type RecordEntry } from '../../domain/sync/recordVersions';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
+import { runFileTransaction } from '../files/pendingFiles';
 import { getStoredFileUri } from '../files/storedFiles';
 import { reapportionRefunds } from '../items/refundRules';
 import { MERGE_BATCH_SIZE, mergeEntries, runBulkMerge } from '../sync/mergeEntries';
-import { type ProgressListener, scaleProgress } from './backupProgress';
+import type { ProgressListener } from './backupProgress';
 import { type DeletedRecord, listDeletedSince } from './listDeletedSince';
 import type { OpenedBackup } from './openBackup';
 import { filterUnguardedRecords } from './summarizeBackup';
@@ -23,21 +23,28 @@ type RestoreOptions = {
   onProgress?: ProgressListener;
 };
 
-/** Moves each file into the documents directory unless an identical one is there, which also repairs a damaged file. */
+/** Stores each file of `entries` unless an identical one is there, which also repairs a damaged file. */
 async function restoreFiles(
-  fileStorage: FileStorage,
-  { directoryUri, manifest }: OpenedBackup,
-  onProgress: ProgressListener,
+  { database, fileStorage }: RestoreServices,
+  entries: RecordEntry[],
+  directoryUri: string,
+  hashesByPath: Map<string, string>,
 ): Promise<void> {
-  await fileStorage.createDirectory(getStoredFileUri(fileStorage, ATTACHMENTS_DIRECTORY));
-  const files = manifest.files.filter(({ path }) => !isRecordsPath(path));
-  for (const [index, { path, sha256 }] of files.entries()) {
-    const storedUri = getStoredFileUri(fileStorage, path);
+  const attachments = entries.flatMap(({ versions }) => versions.find(isAttachment) ?? []);
+  const filesToCopy: AttachmentFile[] = [];
+  for (const file of attachments.flatMap(listAttachmentFiles).filter(({ path }) => hashesByPath.has(path))) {
+    const storedUri = getStoredFileUri(fileStorage, file.path);
     const isStored = (await fileStorage.getSizeBytes(storedUri)) !== null;
-    if (!isStored || (await fileStorage.computeSha256(storedUri)) !== sha256) {
-      await fileStorage.moveFile(`${directoryUri}/${path}`, storedUri);
-    }
-    onProgress((index + 1) / files.length);
+    const isIntact = isStored && (await fileStorage.computeSha256(storedUri)) === hashesByPath.get(file.path);
+    if (!isIntact) filesToCopy.push(file);
+  }
+
+  await insertPendingFiles(database, filesToCopy);
+  // The extracted file stays for a retry, and a partial copy never reaches its stored path.
+  const stagingUri = `${directoryUri}/staged-file`;
+  for (const { path } of filesToCopy) {
+    await fileStorage.copyFile(`${directoryUri}/${path}`, stagingUri);
+    await fileStorage.moveFile(stagingUri, getStoredFileUri(fileStorage, path));
   }
 }
 
@@ -71,26 +78,23 @@ export async function restoreBackup(
   // The owner's choice covers the businesses that were unlocked when it was made.
   const access = { database, unlockedBusinessIds: new Set(services.unlockedBusinessIds) };
   services.unlockedBusinessIds.clear();
-  await restoreFiles(fileStorage, backup, scaleProgress(onProgress, 0, 0.2));
+  const hashesByPath = new Map(backup.manifest.files.map(({ path, sha256 }) => [path, sha256]));
 
   let changedCount = 0;
-  const releasedPaths = new Set<string>();
   const deletedSince: DeletedRecord[] = [];
   async function mergeShard(entries: RecordEntry[]): Promise<void> {
-    const result = await mergeEntries(services, entries);
-    changedCount += result.changedCount;
-    for (const path of result.releasedPaths) releasedPaths.add(path);
+    await restoreFiles(services, entries, backup.directoryUri, hashesByPath);
+    changedCount += (await mergeEntries(services, entries)).changedCount;
     if (includesDeleted) deletedSince.push(...(await listDeletedSince(database, entries)));
   }
 
-  changedCount += (await mergeEntries(services, backup.contents.businessEntries)).changedCount;
-  await runBulkMerge(database, () =>
-    forEachBackupShard(fileStorage, backup, mergeShard, scaleProgress(onProgress, 0.2, 1)),
-  );
+  return runFileTransaction(services, async () => {
+    await fileStorage.createDirectory(getStoredFileUri(fileStorage, ATTACHMENTS_DIRECTORY));
+    changedCount += (await mergeEntries(services, backup.contents.businessEntries)).changedCount;
+    await runBulkMerge(database, () => forEachBackupShard(fileStorage, backup, mergeShard, onProgress));
 
-  const deletedRecords = await filterUnguardedRecords(access, backup, deletedSince);
-  await restoreDeletedRecords(services, deletedRecords);
-  for (const path of listStoredPaths(deletedRecords.map(({ record }) => record))) releasedPaths.delete(path);
-  for (const path of releasedPaths) await fileStorage.deletePath(getStoredFileUri(fileStorage, path));
-  return changedCount + deletedRecords.length;
+    const deletedRecords = await filterUnguardedRecords(access, backup, deletedSince);
+    await restoreDeletedRecords(services, deletedRecords);
+    return changedCount + deletedRecords.length;
+  });
 }

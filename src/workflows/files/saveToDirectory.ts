@@ -1,3 +1,4 @@
+import { isDiskFullError } from '../../domain/errors/userFacingError';
 import { getFileName } from '../../domain/files/uris';
 import type { Services } from '../../services/services';
 
@@ -19,6 +20,13 @@ export async function saveToDirectory(
     sourceUri = fileUri.replace(/(\.\w+)?$/, `-${suffix}$1`);
   }
   if (sourceUri !== fileUri) await fileStorage.moveFile(fileUri, sourceUri);
-  await filePicker.copyIntoDirectory(sourceUri, directoryUri);
-  return `${directoryUri}/${encodeURIComponent(getFileName(sourceUri))}`;
+  const savedUri = `${directoryUri}/${encodeURIComponent(getFileName(sourceUri))}`;
+  try {
+    await filePicker.copyIntoDirectory(sourceUri, directoryUri);
+  } catch (error) {
+    // A partial copy would pass for a backup. After any other error, `savedUri` may be a file of the owner's.
+    if (isDiskFullError(error)) await fileStorage.deletePath(savedUri).catch(console.warn);
+    throw error;
+  }
+  return savedUri;
 }

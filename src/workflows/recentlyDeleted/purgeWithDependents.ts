@@ -1,3 +1,4 @@
+import { listLatestMerchantItems } from '../../database/itemRepository';
 import { insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import {
   deleteBusinessDraftsAndHistory,
@@ -9,6 +10,7 @@ import { purgeRecords, writeRecord } from '../../database/recordStore';
 import { suspendSecureDelete } from '../../database/searchRepository';
 import type { WriteTransaction } from '../../database/writeTransaction';
 import type { Business } from '../../domain/businesses/business';
+import { groupBy } from '../../domain/collections/groupBy';
 import {
   anonymizePooledCost,
   type BusinessPurge,
@@ -67,11 +69,10 @@ async function purgeBusinessParts(
 ): Promise<void> {
   for (const batchIds of splitIntoBatches(ids)) {
     const records = await listRecordsByColumn(transaction.database, recordType, 'id', batchIds);
-    const {
-      split = [],
-      pooled = [],
-      exclusive = [],
-    } = Object.groupBy(records, (record) => getOwnership(purge, record));
+    const recordsByOwnership = groupBy(records, (record) => getOwnership(purge, record));
+    const split = recordsByOwnership.get('split') ?? [];
+    const pooled = recordsByOwnership.get('pooled') ?? [];
+    const exclusive = recordsByOwnership.get('exclusive') ?? [];
     await purgeWithDependents(transaction, recordType, exclusive);
     await purgeDependents(
       transaction,
@@ -111,6 +112,16 @@ async function purgeDeletedRefunds(transaction: WriteTransaction, purchaseIds: s
   await purgeWithDependents(transaction, 'item', deletedRefunds);
 }
 
+/** An alias holds the name that the owner typed, so it does not outlive the last item with that name. */
+async function purgeUnusedAliases(transaction: WriteTransaction, items: RecordOf<RecordType>[]): Promise<void> {
+  const { database } = transaction;
+  const merchants = items.flatMap((item) => ('merchant' in item ? item.merchant : []));
+  for (const alias of await listRecordsByColumn(database, 'merchant_alias', 'merchant', merchants)) {
+    const liveItems = await listLatestMerchantItems(database, [alias.businessId], alias.merchant, 1);
+    if (liveItems.length === 0) await purgeRecords(transaction, 'merchant_alias', [alias]);
+  }
+}
+
 /** Purges `records` and their dependents, whatever the business lock. Call `finishPurge` after the commit. */
 export async function purgeWithDependents(
   transaction: WriteTransaction,
@@ -128,7 +139,10 @@ export async function purgeWithDependents(
     await insertPendingFiles(database, attachments.flatMap(listAttachmentFiles));
 
     await purgeDependents(transaction, recordType, ids);
-    if (recordType === 'item') await purgeDeletedRefunds(transaction, ids);
+    if (recordType === 'item') {
+      await purgeDeletedRefunds(transaction, ids);
+      await purgeUnusedAliases(transaction, batch);
+    }
     for (const record of batch) if ('isLocked' in record) await purgeBusinessContent(transaction, record);
   }
 }

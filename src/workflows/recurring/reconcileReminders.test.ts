@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { createTestContext, insertBusiness } from '../../../test/records';
 import { insertTemplate, recordDueDate } from '../../../test/recurringRecords';
+import { runForegroundTasks } from '../launch/launchTasks';
 import { deleteRecord } from '../records/deleteRecord';
 import { reconcileReminders, watchReminders } from './reconcileReminders';
 
@@ -129,17 +130,15 @@ describe('a delivered reminder', () => {
   });
 });
 
-describe('watchReminders', () => {
+describe('the app', () => {
   test('schedules on a return from Settings with the permission granted', async () => {
     const { services } = await createReminderContext();
     services.notifications.setPermission('denied');
-    watchReminders(services);
-    await setImmediate();
+    await runForegroundTasks(services);
     expect(services.notifications.pendingById.size).toBe(0);
 
     services.notifications.setPermission('granted');
-    services.appState.setStatus('active');
-    await setImmediate();
+    await runForegroundTasks(services);
 
     expect(services.notifications.pendingById.size).toBe(1);
   });

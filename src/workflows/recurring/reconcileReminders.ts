@@ -2,6 +2,7 @@ import { listLockedBusinesses } from '../../database/businessRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import { mapSettlements } from '../../database/recurringRepository';
 import type { Database } from '../../database/schema';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { addToDate, type CalendarDate } from '../../domain/dates/calendarDate';
 import { getItemBusinessIds } from '../../domain/items/item';
 import {
@@ -40,11 +41,7 @@ function listStaleIds(notificationIds: string[], expectedReminders: Reminder[]):
   return notificationIds.filter((id) => id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id));
 }
 
-/**
- * Makes the pending reminders equal to those that the records call for. It also removes a delivered reminder that is out
- * of date, such as one that names a bill of a business locked since.
- */
-export async function reconcileReminders({ clock, database, notifications }: ReminderServices): Promise<void> {
+async function applyReminders({ clock, database, notifications }: ReminderServices): Promise<void> {
   const today = clock.getToday();
   const yearAgo = addToDate(today, { years: -1 });
   const bills = await listRemindedBills(database, yearAgo);
@@ -64,31 +61,26 @@ export async function reconcileReminders({ clock, database, notifications }: Rem
   }
 }
 
-/** Reconciles now, on each return to the foreground and after each relevant commit. Returns a function that stops it. */
-export function watchReminders(
-  services: ReminderServices & Pick<Services, 'appState' | 'databaseChanges'>,
-): () => void {
-  let lastRun = Promise.resolve();
+/**
+ * Makes the pending reminders equal to those that the records call for. It also removes a delivered reminder that is out
+ * of date, such as one that names a bill of a business locked since.
+ *
+ * Calls are serialized, so one that read older records cannot finish last.
+ */
+export function reconcileReminders(services: ReminderServices): Promise<void> {
+  return runExclusively(services.notifications, () => applyReminders(services));
+}
+
+/** Reconciles after each relevant commit. Returns a function that unsubscribes. */
+export function watchReminders(services: ReminderServices & Pick<Services, 'databaseChanges'>): () => void {
+  // The commits of a sync or an import that arrive during one run share the next.
   let isRunQueued = false;
-
-  // Runs never overlap, so one that read older records cannot finish last. A failed run is repeated by the next event.
-  function queueRun(): void {
-    if (isRunQueued) return;
+  return services.databaseChanges.addListener((tableNames) => {
+    if (isRunQueued || !tableNames.some((tableName) => SOURCE_TABLE_NAMES.includes(tableName))) return;
     isRunQueued = true;
-    lastRun = lastRun.then(() => {
+    runExclusively(services.notifications, () => {
       isRunQueued = false;
-      return reconcileReminders(services).catch(console.warn);
-    });
-  }
-
-  queueRun();
-  const removeListeners = [
-    services.appState.addListener((status) => {
-      if (status === 'active') queueRun();
-    }),
-    services.databaseChanges.addListener((tableNames) => {
-      if (tableNames.some((tableName) => SOURCE_TABLE_NAMES.includes(tableName))) queueRun();
-    }),
-  ];
-  return () => removeListeners.forEach((removeListener) => removeListener());
+      return applyReminders(services);
+    }).catch(console.warn);
+  });
 }

@@ -1,10 +1,11 @@
 import { readSetting, writeSetting } from '../../database/settingRepository';
 import { readSyncState, resetSyncProgress } from '../../database/shardRepository';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { ATTACHMENT_NAME_PREFIX, SHARD_NAME_PREFIX } from '../../domain/sync/containerPaths';
 import { isPaused, PAUSE_MESSAGES, type SyncState } from '../../domain/sync/syncState';
 import type { Services } from '../../services/services';
-import { runExclusively, runSync } from './runSync';
+import { runSync } from './runSync';
 import type { SyncServices } from './syncPass';
 import { SYNC_ACCOUNT_SETTING, SYNC_ENABLED_SETTING } from './syncSetting';
 

@@ -10,7 +10,7 @@ import {
 import { formatShardPath, type ShardPath } from '../../domain/sync/containerPaths';
 import { parseShard, serializeShard } from '../../domain/sync/shardFormat';
 import type { ContainerFile } from '../../services/cloudContainer';
-import { getStoredFileUri } from '../files/storedFiles';
+import { runFileTransaction } from '../files/pendingFiles';
 import { mergeEntries, type MergeResult, runBulkMerge } from './mergeEntries';
 import { downloadVerifiedFile, reportUnreadableFile, type SyncPass, uploadFile } from './syncPass';
 
@@ -23,9 +23,8 @@ async function mergeShardFile(pass: SyncPass, file: ShardFile): Promise<MergeRes
   const { fileStorage } = pass.services;
   if (!(await downloadVerifiedFile(pass, file))) return null;
   try {
-    const result = await mergeEntries(pass.services, parseShard(await fileStorage.readFile(pass.transferUri)));
-    for (const path of result.releasedPaths) await fileStorage.deletePath(getStoredFileUri(fileStorage, path));
-    return result;
+    const entries = parseShard(await fileStorage.readFile(pass.transferUri));
+    return await runFileTransaction(pass.services, () => mergeEntries(pass.services, entries));
   } catch (error) {
     reportUnreadableFile(pass, error);
     return null;

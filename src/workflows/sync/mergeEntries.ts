@@ -1,4 +1,5 @@
 import { type EntryChange, loadVersionsById, storeEntries } from '../../database/entryRepository';
+import { type AttachmentFile, insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import { findRecord, writeRecord } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
 import { resumeSecureDelete, suspendSecureDelete } from '../../database/searchRepository';
@@ -13,7 +14,6 @@ import {
   isAttachment,
   isLive,
   isTombstone,
-  listStoredPaths,
   type RecordEntry,
   type Version,
 } from '../../domain/sync/recordVersions';
@@ -25,8 +25,6 @@ export const MERGE_BATCH_SIZE = 400;
 export type MergeResult = {
   /** The number of records that were added or changed. */
   changedCount: number;
-  /** The stored files that no version references any more. The caller deletes them. */
-  releasedPaths: string[];
   /** Whether the input held the content of a record that is purged. */
   hasPurgedContent: boolean;
 };
@@ -86,6 +84,12 @@ async function requestReceiptsOfReturnedItems({ database }: WriteTransaction, me
   await deleteMergedFilesOfShards(database, attachmentIds.map(getShardIndex));
 }
 
+/** Lists the files of an attachment that the merge leaves purged. */
+function listReleasedFiles({ versions, storedVersions, incomingVersions }: Merge): AttachmentFile[] {
+  if (versions.some(hasContent)) return [];
+  return [...storedVersions, ...incomingVersions].filter(isAttachment).flatMap(listAttachmentFiles);
+}
+
 async function mergeBatch(transaction: WriteTransaction, entries: RecordEntry[]): Promise<Merge[]> {
   const merges: Merge[] = [];
   for (const recordType of RECORD_TYPES) {
@@ -99,15 +103,14 @@ async function mergeBatch(transaction: WriteTransaction, entries: RecordEntry[])
   for (const merge of merges) {
     finalMerges.push(merge.versions.some(hasContent) ? merge : await restoreReceiptOfSurvivingItem(transaction, merge));
   }
+  await insertPendingFiles(transaction.database, finalMerges.flatMap(listReleasedFiles));
   return finalMerges;
 }
 
-function listReleasedPaths({ versions, storedVersions, incomingVersions }: Merge): string[] {
-  const referencedPaths = listStoredPaths(versions);
-  return listStoredPaths([...storedVersions, ...incomingVersions]).filter((path) => !referencedPaths.includes(path));
-}
-
-/** Merges the entries of one shard, from the container or a backup. Merging the same entries again changes nothing. */
+/**
+ * Merges the entries of one shard, from the container or a backup. Merging the same entries again changes nothing.
+ * Call it within `runFileTransaction`, which deletes the files of purged attachments.
+ */
 export async function mergeEntries(services: WriteServices, entries: RecordEntry[]): Promise<MergeResult> {
   const merges: Merge[] = [];
   for (let startIndex = 0; startIndex < entries.length; startIndex += MERGE_BATCH_SIZE) {
@@ -119,7 +122,6 @@ export async function mergeEntries(services: WriteServices, entries: RecordEntry
   }
   return {
     changedCount: merges.filter((merge) => merge.isChanged).length,
-    releasedPaths: merges.filter((merge) => merge.recordType === 'attachment').flatMap(listReleasedPaths),
     hasPurgedContent: merges.some(
       (merge) => merge.versions.every(isTombstone) && merge.incomingVersions.some(hasContent),
     ),

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/schema';
 import { readSetting, writeSetting } from '../../database/settingRepository';
 import { readSyncState, writeSyncState } from '../../database/shardRepository';
 import { runWriteTransaction } from '../../database/writeTransaction';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { isDiskFullError } from '../../domain/errors/userFacingError';
 import { isNewerFormatPath, parseShardPath, SHARD_NAME_PREFIX } from '../../domain/sync/containerPaths';
 import type { PauseReason, SyncState } from '../../domain/sync/syncState';
@@ -89,15 +89,6 @@ async function attemptPassAndStoreState(services: SyncServices): Promise<SyncOut
     await writeSyncState(database, { status, lastSuccessAt, unreadableFileCount });
   }
   return { status, report };
-}
-
-const lastOperations = new WeakMap<Database, Promise<unknown>>();
-
-/** Runs `operation` after the container operations that are already queued for `database`. */
-export function runExclusively<Result>(database: Database, operation: () => Promise<Result>): Promise<Result> {
-  const result = (lastOperations.get(database) ?? Promise.resolve()).then(operation, operation);
-  lastOperations.set(database, result);
-  return result;
 }
 
 /**

@@ -9,6 +9,7 @@ import {
   stopRunningTrip,
   TEN_MILE_DRIVE,
 } from '../../../test/tripFixtures';
+import { runForegroundTasks, runLaunchTasks } from '../launch/launchTasks';
 import { loadRunningTrip } from './loadRunningTrip';
 import { reconcileTracking, watchRunningTrip } from './reconcileTracking';
 import { postponeStopPrompt, startTrip } from './trackTrip';
@@ -23,12 +24,12 @@ function listNotificationDelays(services) {
 
 async function startWatching(services) {
   watchRunningTrip(services);
-  await flushPromises();
+  await runLaunchTasks(services);
 }
 
 async function returnToForeground(services) {
   services.appState.setStatus('active');
-  await flushPromises();
+  await runForegroundTasks(services);
 }
 
 describe('location updates', () => {

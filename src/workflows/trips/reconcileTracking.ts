@@ -1,8 +1,8 @@
 import { findRecord } from '../../database/recordStore';
 import { findRunningTrip, updateRunningTrip } from '../../database/runningTripRepository';
+import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { formatDistance } from '../../domain/mileage/miles';
 import { getStopHref, getTripProgress, type RunningTrip } from '../../domain/trips/runningTrip';
-import type { LocationTracker } from '../../services/locationTracker';
 import type { Services } from '../../services/services';
 import type { TripActivityContent } from '../../services/tripActivity';
 
@@ -66,8 +66,6 @@ async function disableTracking({ locationTracker, notifications, tripActivity }:
   await notifications.cancelNotification(STOP_PROMPT_NOTIFICATION_ID).catch(console.warn);
 }
 
-const lastReconciliations = new WeakMap<LocationTracker, Promise<void>>();
-
 /**
  * Makes the location updates, the Live Activity and the notification match the `running_trip` table. It rejects if the
  * updates cannot start, and only logs the failure of another device call.
@@ -75,32 +73,15 @@ const lastReconciliations = new WeakMap<LocationTracker, Promise<void>>();
  * Calls are serialized. Otherwise one that found no trip could stop the updates that a later one has just started.
  */
 export function reconcileTracking(services: TrackingServices): Promise<void> {
-  async function applyStoredState(): Promise<void> {
+  return runExclusively(services.locationTracker, async () => {
     const trip = await findRunningTrip(services.database);
     await (trip ? enableTracking(services, trip) : disableTracking(services));
-  }
-  const previous = lastReconciliations.get(services.locationTracker) ?? Promise.resolve();
-  const current = previous.then(applyStoredState, applyStoredState);
-  lastReconciliations.set(services.locationTracker, current);
-  return current;
+  });
 }
 
-/**
- * Reconciles now, on each return to the foreground, and when a business changes, because it may have gained a lock.
- * Returns a function that unsubscribes.
- */
+/** Reconciles when a business changes, because it may have gained a lock. Returns a function that unsubscribes. */
 export function watchRunningTrip(services: TrackingServices & Pick<Services, 'databaseChanges'>): () => void {
-  function requestReconciliation(): void {
-    reconcileTracking(services).catch(console.warn);
-  }
-  requestReconciliation();
-  const removeListeners = [
-    services.appState.addListener((status) => {
-      if (status === 'active') requestReconciliation();
-    }),
-    services.databaseChanges.addListener((tableNames) => {
-      if (tableNames.includes('business')) requestReconciliation();
-    }),
-  ];
-  return () => removeListeners.forEach((removeListener) => removeListener());
+  return services.databaseChanges.addListener((tableNames) => {
+    if (tableNames.includes('business')) reconcileTracking(services).catch(console.warn);
+  });
 }

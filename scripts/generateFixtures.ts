@@ -1,10 +1,13 @@
-// Saves a backup of sample records in the current format as a test fixture. Never run it again for a format version that
-// has been released. Usage: npm run generate:backup-fixture
+// Saves sample records as test fixtures: a database of the current schema and a backup of the current format. Never
+// commit a changed fixture of a version that has been released. Usage: npm run generate:fixtures
 import { copyFileSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
 import { drawReceiptImage } from '../dev/fakes/receiptImage';
 import { createNodeHost } from '../dev/node/createNodeHost';
+import { SCHEMA_VERSION } from '../src/database/migrations/migrations';
+import { DATABASE_FILE_NAME } from '../src/domain/files/databaseLocation';
 import { ITEM_DEFAULTS, type ItemFields, type ItemKind } from '../src/domain/items/item';
 import { FORMAT_VERSION } from '../src/domain/sync/shardFormat';
 import { TRIP_DEFAULTS } from '../src/domain/trips/trip';
@@ -35,7 +38,7 @@ async function saveReceipt(services: FakeServices, id: string, itemId: string | 
   await saveRecord(services, 'attachment', { ...fields, itemId });
 }
 
-/** src/workflows/backup/backupFixture.test.ts states the totals of these records. */
+/** backupFixture.test.ts and migrations.test.ts state the totals of these records. */
 async function saveSampleRecords(services: FakeServices): Promise<void> {
   await saveRecord(services, 'business', buildBusiness(BUSINESS_ID));
   await saveRecord(services, 'item', buildItem('sale', 'income', 'sales', 50_000));
@@ -68,4 +71,5 @@ runScript(async (scratchDirectory) => {
     `test/fixtures/backup-v${FORMAT_VERSION}.zip`,
   );
   await services.database.destroy();
+  copyFileSync(join(scratchDirectory, DATABASE_FILE_NAME), `test/fixtures/database-v${SCHEMA_VERSION}.sqlite`);
 });

@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { isCorruptionError } from '../../domain/errors/databaseErrors';
+import { useServices } from '../shell/servicesContext';
+
+/**
+ * SQLite notices a corrupt page only when a statement reads it, which can be long after launch. The other records may
+ * still be readable, so this asks, once per mount, before it calls `onRecover`.
+ */
+export function CorruptionAlert({ onRecover }: { onRecover(error: Error): void }): null {
+  const { dialogs } = useServices();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    let hasAsked = false;
+    async function handleError(error: Error | null | undefined): Promise<void> {
+      if (hasAsked || !error || !isCorruptionError(error)) return;
+      hasAsked = true;
+      const isConfirmed = await dialogs.showAlert({
+        title: 'Some records can’t be read',
+        message: 'Their file is damaged. Don’t delete the app: you can share the file or restore a backup.',
+        actions: [{ label: 'See options', value: true }],
+        cancelLabel: 'Not now',
+      });
+      if (isConfirmed) onRecover(error);
+    }
+    const removeListeners = [
+      queryClient.getQueryCache().subscribe(({ query }) => void handleError(query.state.error)),
+      queryClient.getMutationCache().subscribe(({ mutation }) => void handleError(mutation?.state.error)),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [dialogs, onRecover, queryClient]);
+  return null;
+}
