@@ -20,6 +20,9 @@ import { seedTripDetails } from './seedTripDetails';
 
 type DemoServices = Omit<Services, 'controls'>;
 
+/** The card that the sample receipts print. */
+const DEMO_CARD = { id: 'demo-card', name: 'Business Visa', accountType: 'card', lastFour: '4242' } as const;
+
 /** Lists every `intervalDays`-th date, from `offsetDays` before today back to October of the year before last. */
 function listDates(today: CalendarDate, offsetDays: number, intervalDays: number): CalendarDate[] {
   const firstDate = createDate(getYear(today) - 2, 10, 1);
@@ -60,10 +63,7 @@ async function seedItems(services: DemoServices, { id: businessId, itemPatterns 
           ...ITEM_DEFAULTS,
           id: services.idGenerator.generateId(),
           kind: categoryId === 'sales' ? 'income' : 'expense',
-          merchant,
-          date,
-          amountCents,
-          allocations: [{ businessId, categoryId, eventId: null, amountCents }],
+          merchant, date, amountCents, paymentLabelId: product ? DEMO_CARD.id : null, allocations: [{ businessId, categoryId, eventId: null, amountCents }],
         },
         { captureIds },
       );
@@ -85,7 +85,8 @@ async function seedTrips(services: DemoServices, { id: businessId, tripPatterns 
 /** Fills an empty installation with two businesses and more than a year of records, dated from today. */
 export async function seedDemoData(services: DemoServices): Promise<void> {
   if ((await listLiveRecords(services.database, 'business')).length > 0) return;
-  for (const business of DEMO_BUSINESSES) {
+  await runWriteTransaction(services, (transaction) => writeRecord(transaction, 'payment_label', DEMO_CARD));
+for (const business of DEMO_BUSINESSES) {
     const fields = { ...business, fiscalStartMonth: 1, taxIdLastFour: null, isLocked: false };
     await runWriteTransaction(services, (transaction) => writeRecord(transaction, 'business', fields));
     await seedItems(services, business);
