@@ -100,6 +100,24 @@ export async function listIncompleteTrips(database: Database, { businessId, rang
   return rows.map((row) => decodeRow('trip', row));
 }
 
+/** Lists, oldest first, the business trips that have the date and the distance of another one. */
+export async function listTripsWithRepeatedDistance(
+  database: Database,
+  { businessId, range }: BusinessRange,
+): Promise<Trip[]> {
+  const { rows } = await sql<RowOf<'trip'>>`
+    WITH counted AS (
+      SELECT id, count(*) OVER (PARTITION BY date, distanceTenths) AS tripCount FROM trip
+      WHERE businessId = ${businessId} AND ${matchRange('date', range)}
+        AND deletedAt IS NULL AND status = 'saved' AND tripType = 'business'
+    )
+    SELECT trip.* FROM counted CROSS JOIN trip ON trip.id = counted.id
+    WHERE tripCount > 1
+    ORDER BY trip.date, trip.createdAt, trip.id
+  `.execute(database);
+  return rows.map((row) => decodeRow('trip', row));
+}
+
 /** Returns one attachment id per receipt in the Inbox, oldest first. */
 export async function listUnfiledAttachmentIds(database: Database): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`

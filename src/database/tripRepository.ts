@@ -98,8 +98,12 @@ export async function listDailyDistances(
 export function listVehicleYearDistances(
   database: Database,
   visibleBusinessIds: string[],
+  range?: DateRange,
 ): Promise<VehicleYearDistance[]> {
-  return selectTrips(database, visibleBusinessIds, 'saved')
+  const query = range
+    ? selectSavedTripsInRange(database, visibleBusinessIds, range)
+    : selectTrips(database, visibleBusinessIds, 'saved');
+  return query
     .select((eb) => [
       'vehicleId',
       sql<number>`CAST(substr(date, 1, 4) AS INTEGER)`.as('year'),

@@ -50,6 +50,6 @@ export const categoryRecordSchema = recordMetadataSchema.extend({
 });
 export type CategoryRecord = z.infer<typeof categoryRecordSchema>;
 
-export function getDeductiblePercent(category: Category, taxYear: number): number {
-  return category.percentChanges.findLast(({ fromYear }) => fromYear <= taxYear)?.percent ?? 100;
+export function getDeductiblePercent(category: Category, calendarYear: number): number {
+  return category.percentChanges.findLast(({ fromYear }) => fromYear <= calendarYear)?.percent ?? 100;
 }

@@ -1,5 +1,11 @@
 import { buildCategoryCatalog, getCategory } from './categoryCatalog';
-import { buildCategoryRecord, categoryFormSchema, getCategoryFormValues, listAllowedLineIds } from './categoryForm';
+import {
+  buildCategoryRecord,
+  categoryFormSchema,
+  getCategoryFormValues,
+  getLinePercent,
+  listAllowedLineIds,
+} from './categoryForm';
 
 const meals = getCategory(buildCategoryCatalog([]), 'meals');
 
@@ -30,4 +36,11 @@ test('a bundled category can return to its own line', () => {
   const parking = getCategory(buildCategoryCatalog([]), 'parkingAndTolls');
 
   expect(listAllowedLineIds({ ...parking, lineId: 'travel' })).toContain('carAndTruck');
+});
+
+test.each([
+  ['meals', 50],
+  ['supplies', 100],
+])('a new category on the %s line starts at %i percent', (lineId, expectedPercent) => {
+  expect(getLinePercent(lineId, 2027)).toBe(expectedPercent);
 });

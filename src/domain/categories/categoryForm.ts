@@ -3,7 +3,7 @@ import { createLimitedTextSchema, MAX_NAME_LENGTH, type RecordFields } from '../
 import { LINE_IDS, type LineId, lineIdSchema } from '../tax/scheduleC';
 import { BUNDLED_CATEGORIES } from './bundledCategories';
 import { type Category, type CategoryRecord, getDeductiblePercent } from './category';
-import { getLineTreatment } from './categoryCatalog';
+import { buildCategoryCatalog, getCategory, getLineTreatment } from './categoryCatalog';
 
 export const categoryFormSchema = z.object({
   name: createLimitedTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.'),
@@ -34,6 +34,11 @@ export function getCategoryFormValues(category: Category | null, currentYear: nu
     fromYear: String(currentYear),
     isArchived: category?.isArchived ?? false,
   };
+}
+
+/** Returns the percent that a new category on `lineId` starts with. */
+export function getLinePercent(lineId: LineId, year: number): number {
+  return lineId === 'meals' ? getDeductiblePercent(getCategory(buildCategoryCatalog([]), 'meals'), year) : 100;
 }
 
 /** A category in use can only move to a line with the same treatment, so that no past total changes. */

@@ -71,6 +71,14 @@ export function isInRange(date: CalendarDate, { startDate, endDate }: DateRange)
   return startDate <= date && date <= endDate;
 }
 
+/** The result ends before it starts when the ranges do not overlap. */
+export function intersectRanges(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
 export function listCalendarYears({ startDate, endDate }: DateRange): number[] {
   const firstYear = getYear(startDate);
   return Array.from({ length: getYear(endDate) - firstYear + 1 }, (_, index) => firstYear + index);

@@ -1,7 +1,7 @@
 import type { Attachment } from '../attachments/attachment';
 import type { Business } from '../businesses/business';
 import type { ChecklistRow } from '../checklist/checklist';
-import type { CalendarDate } from '../dates/calendarDate';
+import type { CalendarDate, DateRange } from '../dates/calendarDate';
 import type { MileageLog, ValuedTrip } from '../reports/journalMileage';
 import type { Report } from '../reports/report';
 import type { ReportRow } from '../reports/reportRows';
@@ -47,10 +47,13 @@ export type LedgerRow = ReportRow & { evidence: ItemEvidence | null };
 export type LoggedTrip = ValuedTrip & { vehicleName: string; entryDate: CalendarDate };
 
 export type VehicleSummary = NamedVehicleUse & {
+  /** The part of the vehicle's calendar year that lies in the tax year. The fields below cover only it. */
+  range: DateRange;
+  claimedDistanceTenths: number;
   commutingDistanceTenths: number;
-  /** The calendar year's business miles at the standard rate, whatever the method. Null while a rate is missing. */
+  /** `claimedDistanceTenths` at the standard rate, whatever the method. Null while a rate is missing. */
   standardValueCents: number | null;
-  /** The vehicle's running costs in the calendar year, net of refunds. Null when a locked business paid any. */
+  /** The vehicle's running costs, net of refunds. Null when a locked business paid any. */
   runningCostCents: number | null;
 };
 

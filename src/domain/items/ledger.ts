@@ -1,4 +1,5 @@
 import type { DateRange } from '../dates/calendarDate';
+import { intersectRanges } from '../dates/periods';
 import { formatCents } from '../money/amounts';
 import { joinCaption } from '../text/formatting';
 import type { Allocation, Item, ItemKind } from './item';
@@ -41,14 +42,7 @@ export function hasItemOnlyFilter(filter: LedgerFilter): boolean {
 
 /** Returns the filter for the entries of `filter` that also lie in `range`. */
 export function narrowFilterRange(filter: LedgerFilter, range: DateRange): LedgerFilter {
-  const { startDate, endDate } = filter.range ?? range;
-  return {
-    ...filter,
-    range: {
-      startDate: startDate > range.startDate ? startDate : range.startDate,
-      endDate: endDate < range.endDate ? endDate : range.endDate,
-    },
-  };
+  return { ...filter, range: intersectRanges(filter.range ?? range, range) };
 }
 
 export function selectBusinessIds(visibleBusinessIds: string[], { businessId }: LedgerFilter): string[] {

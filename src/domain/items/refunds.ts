@@ -1,10 +1,10 @@
 import { multiplyByRatio, sumBy } from '../money/arithmetic';
 import type { Allocations, Item } from './item';
 
-type Amounted = Pick<Item, 'amountCents'>;
+type ItemAmount = Pick<Item, 'amountCents'>;
 
 /** Negative when refunds made on two phones exceed their purchase. */
-export function computeRefundableCents(purchase: Amounted, refunds: Amounted[]): number {
+export function computeRefundableCents(purchase: ItemAmount, refunds: ItemAmount[]): number {
   return purchase.amountCents - sumBy(refunds, (refund) => refund.amountCents);
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type CalendarDate, calendarDateSchema, getYear } from '../dates/calendarDate';
 import { recordMetadataSchema } from '../records/recordMetadata';
+import { compareText } from '../text/compareText';
 
 /** A mill is a tenth of a cent. A rate applies from `effectiveFrom` until the next rate or December 31. */
 export type MileageRate = { effectiveFrom: CalendarDate; millsPerMile: number };
@@ -30,7 +31,7 @@ export function buildRateTable(ownerRates: MileageRate[]): MileageRate[] {
   const millsByDate = new Map([...BUNDLED_RATES, ...ownerRates].map((rate) => [rate.effectiveFrom, rate.millsPerMile]));
   return [...millsByDate]
     .map(([effectiveFrom, millsPerMile]) => ({ effectiveFrom, millsPerMile }))
-    .sort((first, second) => (first.effectiveFrom < second.effectiveFrom ? -1 : 1));
+    .sort((first, second) => compareText(first.effectiveFrom, second.effectiveFrom));
 }
 
 export function findRate(rateTable: MileageRate[], date: CalendarDate): MileageRate | null {

@@ -8,6 +8,7 @@ import {
   categoryFormSchema,
   type EditedCategory,
   getCategoryFormValues,
+  getLinePercent,
   hasEditablePercent,
   listAllowedLineIds,
 } from '../../domain/categories/categoryForm';
@@ -44,7 +45,7 @@ function CategoryEditor({ edited }: { edited: EditedCategory }): ReactNode {
     defaultValues: getCategoryFormValues(category, currentYear),
     recordId: category?.id,
   });
-  const { control, handleSubmit } = editor.form;
+  const { control, handleSubmit, setValue } = editor.form;
   const lineId = useWatch({ control, name: 'lineId' });
   const lineOptions = listAllowedLineIds(category).map((value) => ({ label: formatLine(value, currentYear), value }));
   const confirmWithUndo = useConfirmWithUndo();
@@ -68,7 +69,15 @@ function CategoryEditor({ edited }: { edited: EditedCategory }): ReactNode {
       <ListSection>
         <TextField control={control} name="name" label="Name" autoFocus={category === null} />
         {lineOptions.length > 1 ? (
-          <OptionField control={control} name="lineId" label="Schedule C" options={lineOptions} />
+          <OptionField
+            control={control}
+            name="lineId"
+            label="Schedule C"
+            options={lineOptions}
+            onChange={(newLineId) => {
+              if (category === null) setValue('percent', String(getLinePercent(newLineId, currentYear)));
+            }}
+          />
         ) : (
           <ListRow title={formatLine(lineId, currentYear)} titleColor="textSecondary" />
         )}

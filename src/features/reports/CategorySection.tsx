@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCents } from '../../domain/money/amounts';
 import type { CategoryTotal } from '../../domain/reports/report';
 import { formatLine } from '../../domain/tax/scheduleC';
+import { joinCaption } from '../../domain/text/formatting';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -27,14 +28,19 @@ export function CategorySection({ section, overview: { request, report } }: Cate
   const isIncome = section === 'income';
   return (
     <ListSection title={isIncome ? 'Income' : 'Expenses'}>
-      {totals.map(({ categoryId, category, netCents }) => {
+      {totals.map(({ categoryId, category, netCents, deductibleCents }) => {
         const income = isIncome ? createIncomeStatistic(netCents) : null;
         return (
           <View key={categoryId}>
             <ListRow
               symbol={category.symbol}
               title={category.name}
-              subtitle={report.hasScheduleCLines ? formatLine(category.lineId, report.taxYear) : undefined}
+              subtitle={
+                joinCaption(
+                  report.hasScheduleCLines && formatLine(category.lineId, report.taxYear),
+                  deductibleCents !== netCents && `${formatCents(deductibleCents)} deducted`,
+                ) || undefined
+              }
               value={income?.value ?? formatCents(netCents)}
               valueColor={income?.color}
               onPress={() => openFigure(request, { categoryId })}

@@ -85,6 +85,18 @@ test('two items with the same file give one duplicate row', async () => {
   expect(await loadRows('possibleDuplicate')).toHaveLength(1);
 });
 
+test.each([
+  [{ source: 'import' }, 1],
+  [{ source: 'gps' }, 0],
+  [{ endLabel: 'Bank' }, 0],
+  [{ date: '2026-03-04' }, 0],
+])('a GPS trip and its copy with %j give %d duplicate rows', async (differences, expectedCount) => {
+  await insertTrip(services, { business, source: 'gps' });
+  await insertTrip(services, { business, ...differences });
+
+  expect(await loadRows('possibleDuplicate')).toHaveLength(expectedCount);
+});
+
 test('a refund beyond its purchase is listed with the excess', async () => {
   const purchase = await insertExpense(services, { business, amountCents: 40_00 });
   await insertRecord(services, 'item', buildRefund(services, { purchase, amountCents: 55_00 }));

@@ -1,6 +1,11 @@
-import { listIncompleteTrips } from '../../database/checklistRepository';
+import {
+  type BusinessRange,
+  listIncompleteTrips,
+  listTripsWithRepeatedDistance,
+} from '../../database/checklistRepository';
 import type { Database } from '../../database/schema';
 import type { ChecklistFinding } from '../../domain/checklist/checklist';
+import { groupBy } from '../../domain/collections/groupBy';
 import { type DateRange, formatDate } from '../../domain/dates/calendarDate';
 import { formatDistance } from '../../domain/mileage/miles';
 import { buildMileageRatesHref, buildRecordHref, buildVehicleYearHref } from '../../domain/reports/hrefs';
@@ -8,6 +13,7 @@ import type { Journal } from '../../domain/reports/journal';
 import { computeJournalMileage } from '../../domain/reports/journalMileage';
 import { listMissingOdometers } from '../../domain/reports/report';
 import { joinCaption } from '../../domain/text/formatting';
+import { isSameRoute } from '../../domain/trips/routes';
 import { getTripTitle, type Trip } from '../../domain/trips/trip';
 import { getVehicleYearId } from '../../domain/vehicles/vehicleYear';
 import { listVehicleUses } from '../reports/listVehicleUses';
@@ -27,6 +33,22 @@ function createTripFinding(trip: Trip): ChecklistFinding {
     ),
     href: buildRecordHref('trip', trip.id),
   };
+}
+
+/** Of two trips that look like one, the later is listed. Two trips that GPS measured were both driven. */
+async function listDuplicateTripFindings(database: Database, scope: BusinessRange): Promise<ChecklistFinding[]> {
+  const trips = await listTripsWithRepeatedDistance(database, scope);
+  const isRepeat = (trip: Trip, index: number, group: Trip[]): boolean =>
+    group
+      .slice(0, index)
+      .some((earlier) => isSameRoute(earlier, trip) && (earlier.source !== 'gps' || trip.source !== 'gps'));
+  return [...groupBy(trips, ({ date, distanceTenths }) => `${date}/${distanceTenths}`).values()]
+    .flatMap((group) => group.filter(isRepeat))
+    .map((trip) => ({
+      ...createTripFinding(trip),
+      type: 'possibleDuplicate',
+      caption: joinCaption(formatDate(trip.date), 'Same route and miles as another trip that day'),
+    }));
 }
 
 function createRateFinding(year: number): ChecklistFinding {
@@ -68,8 +90,10 @@ export async function listMileageFindings(
   journal: Journal,
   range: DateRange,
 ): Promise<ChecklistFinding[]> {
+  const scope = { businessId: journal.business.id, range };
   return [
-    ...(await listIncompleteTrips(database, { businessId: journal.business.id, range })).map(createTripFinding),
+    ...(await listIncompleteTrips(database, scope)).map(createTripFinding),
+    ...(await listDuplicateTripFindings(database, scope)),
     ...computeJournalMileage(journal, range).unratedYears.map(createRateFinding),
     ...(await listOdometerFindings(database, journal, range)),
   ];

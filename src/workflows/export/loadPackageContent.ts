@@ -1,7 +1,7 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
 import { listAllPaymentLabels } from '../../database/exportRepository';
 import { listSavedTrips } from '../../database/tripRepository';
-import { getMonthsRange, getYearRange, listCalendarYears } from '../../domain/dates/periods';
+import { getYearRange, listCalendarYears } from '../../domain/dates/periods';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { createSafeName, reserveUniqueName } from '../../domain/export/fileNames';
 import type { BusinessContent, PackageContent } from '../../domain/export/packageContent';
@@ -30,8 +30,7 @@ async function loadBusinessContent(
   const categories = [...(await loadCategoryCatalog(database)).values()];
   const evidence = await loadEvidence(database, { businessId, range, safeName, fiscalStartMonth }, lookups);
 
-  const calendarRange = getMonthsRange(journal.year, 1, 12 * calendarYears.length);
-  const savedTrips = (await listSavedTrips(database, [businessId], calendarRange)).reverse();
+  const savedTrips = (await listSavedTrips(database, [businessId], range)).reverse();
   const mileageLog = buildMileageLog(journal, range, savedTrips);
   const trips = mileageLog.trips.map((valuedTrip) => ({
     vehicleName: lookups.names.get(valuedTrip.trip.vehicleId) ?? '',

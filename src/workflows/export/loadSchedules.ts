@@ -4,7 +4,7 @@ import { listPooledDetails } from '../../database/reportRepository';
 import type { Database } from '../../database/schema';
 import type { Category } from '../../domain/categories/category';
 import { type DateRange, getYear } from '../../domain/dates/calendarDate';
-import { getMonthsRange, getYearRange, isInRange } from '../../domain/dates/periods';
+import { getMonthsRange, getYearRange, intersectRanges, isInRange } from '../../domain/dates/periods';
 import type { Payment, VehicleSummary } from '../../domain/export/packageContent';
 import { computeMileageTotal } from '../../domain/mileage/valuation';
 import { sumBy } from '../../domain/money/arithmetic';
@@ -18,7 +18,11 @@ import { listVehicleUses } from '../reports/listVehicleUses';
 import type { PackageLookups } from './loadEvidence';
 
 /** Lists the payments of every business in `range`, oldest first, and their refunds with a negative `amountCents`. */
-async function listPooledPayments(database: Database, range: DateRange, categoryIds: string[]): Promise<CappedAllocation[]> {
+async function listPooledPayments(
+  database: Database,
+  range: DateRange,
+  categoryIds: string[],
+): Promise<CappedAllocation[]> {
   return (await listPooledDetails(database, categoryIds, range))
     .flatMap((detail) => capRefund(detail) ?? [])
     .filter(({ purchase, categoryId }) => isInRange(purchase.date, range) && categoryIds.includes(categoryId))
@@ -26,7 +30,11 @@ async function listPooledPayments(database: Database, range: DateRange, category
     .sort((first, second) => compareText(first.date, second.date));
 }
 
-async function listBusinessPayments(database: Database, scope: BusinessRange, categoryIds: string[]): Promise<CappedAllocation[]> {
+async function listBusinessPayments(
+  database: Database,
+  scope: BusinessRange,
+  categoryIds: string[],
+): Promise<CappedAllocation[]> {
   const payments = await listPooledPayments(database, scope.range, categoryIds);
   return payments.filter(({ businessId }) => businessId === scope.businessId);
 }
@@ -62,7 +70,7 @@ export async function loadEstimatedTaxPayments(database: Database, { business, y
   return payments.map(({ date, merchant, amountCents }) => ({ date, payee: merchant, amountCents }));
 }
 
-/** `savedTrips` holds the business's trips of every calendar year that its fiscal year touches. */
+/** `savedTrips` holds the business's trips of the fiscal year. */
 export async function loadVehicleSummaries(
   database: Database,
   journal: Journal,
@@ -78,17 +86,20 @@ export async function loadVehicleSummaries(
     const { vehicleId, year } = use.vehicleYear;
     // The refund of an earlier year's cost refers to that year.
     if (year < journal.year) continue;
+    const range = intersectRanges(getYearRange(year, 1), getYearRange(journal.year, journal.business.fiscalStartMonth));
     const trips = savedTrips.filter((trip) => trip.vehicleId === vehicleId && getYear(trip.date) === year);
     const mileage = computeMileageTotal(
       journal.rateTable,
       trips.filter(({ tripType }) => tripType === 'business'),
     );
-    const costs = (await listPooledPayments(database, getYearRange(year, 1), categoryIds)).filter(
+    const costs = (await listPooledPayments(database, range, categoryIds)).filter(
       ({ purchase }) => getVehicleYearKey(purchase).vehicleId === vehicleId,
     );
     const hasLockedCost = costs.some(({ businessId }) => lockedBusinessIds.includes(businessId));
     summaries.push({
       ...use,
+      range,
+      claimedDistanceTenths: mileage.distanceTenths,
       commutingDistanceTenths: sumBy(trips, (trip) => (trip.tripType === 'commuting' ? trip.distanceTenths : 0)),
       standardValueCents: mileage.unratedDistanceTenths > 0 ? null : mileage.valueCents,
       runningCostCents: hasLockedCost ? null : sumBy(costs, (cost) => cost.amountCents),

@@ -8,7 +8,6 @@ import {
   operationArbitrary,
 } from '../../../test/itemOperations';
 import { insertBusiness, insertRecord } from '../../../test/records';
-import { groupBy } from '../../domain/collections/groupBy';
 import { sumBy } from '../../domain/money/arithmetic';
 import { listEventsWithTotals } from '../events/listEvents';
 import { buildReport } from '../reports/buildReport';
@@ -63,8 +62,12 @@ function sumCents(rows) {
 }
 
 function sumRows(rows) {
-  const { income = [], expense = [], refund = [] } = Object.groupBy(rows, (row) => row.kind);
-  return { entryCount: rows.length, receivedCents: sumCents(income), spentCents: sumCents(expense) - sumCents(refund) };
+  const sumKind = (kind) => sumCents(rows.filter((row) => row.kind === kind));
+  return {
+    entryCount: rows.length,
+    receivedCents: sumKind('income'),
+    spentCents: sumKind('expense') - sumKind('refund'),
+  };
 }
 
 test('the parts of an item sum to its amount', () =>

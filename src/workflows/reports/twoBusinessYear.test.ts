@@ -1,5 +1,6 @@
 import { loadScheduleCLines } from '../../../test/reportRecords';
 import { createTwoBusinessYear } from '../../../test/twoBusinessYear';
+import { loadPackageContent } from '../export/loadPackageContent';
 
 // Every expected value is derived from docs/tax-rules.md, not from the output of the code.
 
@@ -48,4 +49,12 @@ test('the July business has the expected Schedule C for the year that begins in 
     30: 46_000, // Limited to line 29
     31: 0,
   });
+});
+
+test('Part IV of the July business has the business miles of its own tax year', async () => {
+  const { services, studio } = await createTwoBusinessYear();
+
+  const { businesses } = await loadPackageContent(services, { businessIds: [studio.id], year: 2026 });
+
+  expect(businesses[0].vehicles.map((vehicle) => vehicle.claimedDistanceTenths)).toEqual([6_000, 500]);
 });

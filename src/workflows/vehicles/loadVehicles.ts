@@ -3,6 +3,7 @@ import type { Database } from '../../database/schema';
 import { listRecentTrips, listVehicleYearDistances } from '../../database/tripRepository';
 import { listVehicles } from '../../database/vehicleRepository';
 import { getYear } from '../../domain/dates/calendarDate';
+import { getMonthsRange, getYearRange } from '../../domain/dates/periods';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { getClosingYear } from '../../domain/vehicles/odometer';
 import { DEFAULT_VEHICLE, type VehicleFields } from '../../domain/vehicles/vehicle';
@@ -60,7 +61,11 @@ export async function loadVehicleYearDetails(
   year: number,
 ): Promise<VehicleYearDetails> {
   const { database } = services;
-  const distances = await listVehicleYearDistances(database, await listVisibleBusinessIds(services));
+  const distances = await listVehicleYearDistances(
+    database,
+    await listVisibleBusinessIds(services),
+    getYearRange(year, 1),
+  );
   return {
     vehicle: await loadVehicle(database, vehicleId),
     vehicleYear: getVehicleYear(await listLiveRecords(database, 'vehicle_year'), { vehicleId, year }),
@@ -75,7 +80,8 @@ export async function listOdometerRequests(services: VehicleServices): Promise<O
   const oldYear = getClosingYear(clock.getToday());
   if (oldYear === null) return [];
   const newYear = oldYear + 1;
-  const distances = await listVehicleYearDistances(database, await listVisibleBusinessIds(services));
+  const range = getMonthsRange(oldYear, 1, 24);
+  const distances = await listVehicleYearDistances(database, await listVisibleBusinessIds(services), range);
 
   const storedYears = await listLiveRecords(database, 'vehicle_year');
   const requests: OdometerRequest[] = [];

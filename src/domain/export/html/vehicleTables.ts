@@ -1,4 +1,4 @@
-import { formatDate } from '../../dates/calendarDate';
+import { formatDate, formatDateRange, getMonth } from '../../dates/calendarDate';
 import { formatMiles } from '../../mileage/miles';
 import { formatRate } from '../../mileage/rates';
 import { formatCents } from '../../money/amounts';
@@ -26,35 +26,42 @@ function formatActualCosts({ share, runningCostCents }: VehicleSummary): string 
   return formatCents(multiplyByRatio(runningCostCents, share.numerator, share.denominator));
 }
 
+function coversCalendarYear({ range }: VehicleSummary): boolean {
+  return getMonth(range.startDate) === 1 && getMonth(range.endDate) === 12;
+}
+
+function formatOtherMiles(summary: VehicleSummary): string {
+  const { odometerDistanceTenths, claimedDistanceTenths, commutingDistanceTenths } = summary;
+  if (!coversCalendarYear(summary)) return 'No readings for these dates';
+  if (odometerDistanceTenths === null) return NEEDS_ODOMETER;
+  return formatMiles(Math.max(odometerDistanceTenths - claimedDistanceTenths - commutingDistanceTenths, 0));
+}
+
 function listVehicleFacts(summary: VehicleSummary): [lineNumber: string, label: string, value: string][] {
-  const { vehicle, vehicleYear, share, businessDistanceTenths, commutingDistanceTenths, odometerDistanceTenths } =
-    summary;
-  const { standardValueCents } = summary;
-  const otherMiles =
-    odometerDistanceTenths === null
-      ? NEEDS_ODOMETER
-      : formatMiles(Math.max(odometerDistanceTenths - businessDistanceTenths - commutingDistanceTenths, 0));
+  const { vehicle, vehicleYear, share, claimedDistanceTenths, commutingDistanceTenths, standardValueCents } = summary;
+  const { year } = vehicleYear;
   return [
     ['43', 'Placed in service', vehicle.inServiceDate ? formatDate(vehicle.inServiceDate) : NOT_ENTERED],
-    ['44a', 'Business miles', formatMiles(businessDistanceTenths)],
+    ['44a', 'Business miles', formatMiles(claimedDistanceTenths)],
     ['44b', 'Commuting miles, as logged', formatMiles(commutingDistanceTenths)],
-    ['44c', 'Other miles', otherMiles],
+    ['44c', 'Other miles', formatOtherMiles(summary)],
     ['45', 'Available for personal use off duty', formatAnswer(vehicleYear.isAvailableOffDuty)],
     ['46', 'Another vehicle for personal use', formatAnswer(vehicleYear.hasOtherPersonalVehicle)],
     ['47a', 'Evidence supports the deduction', formatAnswer(vehicleYear.hasEvidence)],
     ['47b', 'The evidence is written', formatAnswer(vehicleYear.isEvidenceWritten)],
-    ['', 'Odometer at the start of the year', formatReading(vehicleYear.startOdometerMiles)],
-    ['', 'Odometer at the end of the year', formatReading(vehicleYear.endOdometerMiles)],
-    ['', 'Business use', share ? `${((100 * share.numerator) / share.denominator).toFixed(1)}%` : NEEDS_ODOMETER],
+    ['', `Odometer at the start of ${year}`, formatReading(vehicleYear.startOdometerMiles)],
+    ['', `Odometer at the end of ${year}`, formatReading(vehicleYear.endOdometerMiles)],
+    [
+      '',
+      `Business use in all of ${year}`,
+      share ? `${((100 * share.numerator) / share.denominator).toFixed(1)}%` : NEEDS_ODOMETER,
+    ],
     [
       '',
       'Standard method: business miles at the rate',
       standardValueCents === null ? 'Rate needed' : formatCents(standardValueCents),
     ],
-    [
-      '',
-      'Actual method: share of running costs, before depreciation', formatActualCosts(summary)
-    ],
+    ['', 'Actual method: share of running costs, before depreciation', formatActualCosts(summary)],
   ];
 }
 
@@ -62,9 +69,10 @@ export function buildVehicleTables(content: BusinessContent): TableView[] {
   const { hasScheduleCLines } = content.report;
   return content.vehicles.flatMap((summary, index) => {
     const { method, year } = summary.vehicleYear;
+    const period = coversCalendarYear(summary) ? year : formatDateRange(summary.range);
     return buildTableViews({
       id: getSectionId(content, `vehicle-${index + 1}`),
-      title: `${hasScheduleCLines ? 'Part IV. ' : ''}${summary.vehicle.name}, ${year}`,
+      title: `${hasScheduleCLines ? 'Part IV. ' : ''}${summary.vehicle.name}, ${period}`,
       note:
         method === 'standard'
           ? 'The worksheet uses the standard mileage rate for this vehicle and calendar year.'
