@@ -7,6 +7,7 @@ import { listRecordsByColumn } from './purgeRepository';
 import { indexEntries } from './recordIndex';
 import { insertRows, updateRow } from './recordStore';
 import type { Database } from './schema';
+import { selectValues } from './selectValues';
 import { deleteTombstones, listTombstones, storeTombstones } from './tombstoneRepository';
 import type { WriteTransaction } from './writeTransaction';
 
@@ -19,9 +20,9 @@ export async function loadVersionsById(
   const indexRows = await database
     .selectFrom('record_index')
     .select(['recordId', 'concurrentVersions'])
-    .where('shardIndex', 'in', [...new Set(ids.map(getShardIndex))])
+    .where('shardIndex', 'in', selectValues(ids.map(getShardIndex)))
     .where('recordType', '=', recordType)
-    .where('recordId', 'in', ids)
+    .where('recordId', 'in', selectValues(ids))
     .where('concurrentVersions', 'is not', null)
     .execute();
   const resolvedVersions = [

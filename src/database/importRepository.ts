@@ -1,4 +1,4 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { DateRange } from '../domain/dates/calendarDate';
 import type { Item } from '../domain/items/item';
 import type { RecordFields } from '../domain/records/recordMetadata';
@@ -6,13 +6,9 @@ import type { RecordOf } from '../domain/records/recordTypes';
 import { listRecordsByColumn } from './purgeRepository';
 import { decodeRow } from './rowCodec';
 import type { Database, Schema } from './schema';
+import { selectValues } from './selectValues';
 
 type ImportedRecordType = 'item' | 'trip' | 'vehicle';
-
-/** Binds any number of values as one parameter. SQLite allows 32,766 parameters, and a file has up to 50,000 rows. */
-function selectValues(values: string[]): RawBuilder<string> {
-  return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
-}
 
 export async function listPurgedIds(
   database: Database,

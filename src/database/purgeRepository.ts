@@ -3,6 +3,7 @@ import type { RecordOf, RecordType } from '../domain/records/recordTypes';
 import { asGenericTables } from './recordStore';
 import { decodeRow } from './rowCodec';
 import type { Database, RowOf } from './schema';
+import { selectValues } from './selectValues';
 
 /** Lists the records, live or deleted, whose `column` holds one of `values`. */
 export async function listRecordsByColumn<Type extends RecordType>(
@@ -12,7 +13,7 @@ export async function listRecordsByColumn<Type extends RecordType>(
   values: string[],
 ): Promise<RecordOf<Type>[]> {
   const { rows } = await sql<RowOf<Type>>`SELECT * FROM ${sql.table(recordType)}
-    WHERE ${sql.ref(column)} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`.execute(database);
+    WHERE ${sql.ref(column)} IN ${selectValues(values)}`.execute(database);
   return rows.map((row) => decodeRow(recordType, row));
 }
 

@@ -133,13 +133,14 @@ export async function sumDistances(
   rateChangeDates: CalendarDate[],
 ): Promise<DistanceSum[]> {
   const groups = [
-    sql`substr(date, 1, 7), businessId, vehicleId`,
+    sql`businessId, vehicleId, substr(date, 1, 7)`,
     ...rateChangeDates.map((date) => sql`date >= ${date}`),
   ];
   const { rows } = await sql<DistanceSum>`
     SELECT businessId, vehicleId, min(date) AS date, sum(distanceTenths) AS distanceTenths
     FROM ${BUSINESS_TRIPS} AND ${matchIndexedRange('date', range)} AND ${matchAny('businessId', businessIds)}
     GROUP BY ${sql.join(groups)}
+    ORDER BY min(date), businessId, vehicleId
   `.execute(database);
   return rows;
 }

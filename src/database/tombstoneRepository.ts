@@ -4,6 +4,7 @@ import type { RecordType } from '../domain/records/recordTypes';
 import type { Tombstone } from '../domain/sync/recordVersions';
 import { getShardIndex } from '../domain/sync/shardFormat';
 import type { Database } from './schema';
+import { selectValues } from './selectValues';
 
 export async function listTombstones(database: Database, recordType: RecordType, ids: string[]): Promise<Tombstone[]> {
   if (ids.length === 0) return [];
@@ -11,7 +12,7 @@ export async function listTombstones(database: Database, recordType: RecordType,
     .selectFrom('tombstone')
     .selectAll()
     .where('recordType', '=', recordType)
-    .where('recordId', 'in', ids)
+    .where('recordId', 'in', selectValues(ids))
     .execute();
   return rows.map(({ recordId, purgedAt, versionVector, itemTombstone }) => ({
     id: recordId,
@@ -27,7 +28,7 @@ export async function listAttachmentIdsPurgedWithItems(database: Database, itemI
     .selectFrom('tombstone')
     .select('recordId')
     .where('itemTombstone', 'is not', null)
-    .where(sql<string>`itemTombstone ->> 'id'`, 'in', itemIds)
+    .where(sql<string>`itemTombstone ->> 'id'`, 'in', selectValues(itemIds))
     .execute();
   return rows.map((row) => row.recordId);
 }
@@ -40,12 +41,12 @@ export async function storeTombstones(
 ): Promise<void> {
   if (tombstones.length === 0) return;
   const ids = tombstones.map(({ id }) => id);
-  await database.deleteFrom(recordType).where('id', 'in', ids).execute();
-  await database.deleteFrom('draft').where('id', 'in', ids).execute();
+  await database.deleteFrom(recordType).where('id', 'in', selectValues(ids)).execute();
+  await database.deleteFrom('draft').where('id', 'in', selectValues(ids)).execute();
   await database
     .deleteFrom('record_history')
     .where('recordType', '=', recordType)
-    .where('recordId', 'in', ids)
+    .where('recordId', 'in', selectValues(ids))
     .execute();
   const rows = tombstones.map(({ id, purgedAt, versionVector, itemTombstone }) => ({
     recordType,
@@ -58,7 +59,7 @@ export async function storeTombstones(
   await database
     .updateTable('merged_file')
     .set({ isObsolete: 1 })
-    .where('shardIndex', 'in', ids.map(getShardIndex))
+    .where('shardIndex', 'in', selectValues(ids.map(getShardIndex)))
     .execute();
 }
 
@@ -72,7 +73,7 @@ export async function deleteTombstones(
   const rows = await database
     .deleteFrom('tombstone')
     .where('recordType', '=', recordType)
-    .where('recordId', 'in', ids)
+    .where('recordId', 'in', selectValues(ids))
     .returning(['recordId', 'versionVector'])
     .execute();
   return new Map(rows.map((row) => [row.recordId, JSON.parse(row.versionVector)]));

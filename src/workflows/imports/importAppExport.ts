@@ -1,19 +1,18 @@
 import { listItemsInRange, listPurgedIds, omitLiveRecords } from '../../database/importRepository';
 import { listRecordsByColumn } from '../../database/purgeRepository';
-import { writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { describeImportPlan, type ImportPlan } from '../../domain/imports/appExports/importPlan';
 import type { ExportedItem } from '../../domain/imports/appExports/itemImport';
-import { mapInBatches, type ProgressListener } from '../../domain/imports/batches';
+import type { ProgressListener } from '../../domain/imports/batches';
 import { getDateRange } from '../../domain/imports/dateRanges';
 import { getSignedCents, haveSimilarNames } from '../../domain/imports/statements/matching';
 import { getItemBusinessIds } from '../../domain/items/item';
 import { getRecordBusinessIds } from '../../domain/records/recordBusinessIds';
 import { type AccessServices, assertBusinessesUnlocked, listVisibleBusinessIds } from '../businesses/businessAccess';
-import { writeItem } from '../items/writeItem';
 import { assertChangesUnlocked } from '../records/saveRecord';
 import type { UndoableResult } from '../records/undoChanges';
 import { findDefaultVehicleId } from '../vehicles/loadVehicles';
+import { createBatchWrites, runBatchWrites } from './batchWrites';
 import { getDefaultBusinessId } from './suggestRowFilings';
 
 /** How the rows of another app's export relate to the stored records. */
@@ -90,12 +89,13 @@ export function commitImportPlan(
 
     // An export names no vehicle for its fuel and repairs. All its items go to one business.
     const vehicleId = await findDefaultVehicleId(database, items[0]?.allocations[0].businessId ?? '');
-    const writes: (() => Promise<unknown>)[] = [
-      ...vehicles.map((vehicle) => () => writeRecord(transaction, 'vehicle', vehicle)),
-      ...trips.map((trip) => () => writeRecord(transaction, 'trip', trip)),
-      ...items.map((item) => () => writeItem(transaction, { ...item, vehicleId })),
+    const itemsWithVehicle = items.map((item) => ({ ...item, vehicleId }));
+    const writes = [
+      ...createBatchWrites(transaction, 'vehicle', vehicles),
+      ...createBatchWrites(transaction, 'trip', trips),
+      ...createBatchWrites(transaction, 'item', itemsWithVehicle),
     ];
-    await mapInBatches(writes, (runWrite) => runWrite(), onProgress);
+    await runBatchWrites(writes, onProgress);
     await assertChangesUnlocked(transaction, services.unlockedBusinessIds);
     return { message: `${describeImportPlan({ trips, items })} imported`, changes: transaction.changes };
   });

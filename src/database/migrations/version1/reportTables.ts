@@ -27,9 +27,11 @@ CREATE TABLE export_record (${RECORD_COLUMNS},
 ) STRICT;
 
 -- With the calendar year first, a year's rows are already in the order in which a report groups them.
-CREATE INDEX allocation_by_year ON allocation (substr(date, 1, 4), businessId, categoryId, kind, date, amountCents);
+CREATE INDEX allocation_by_year ON allocation
+  (substr(date, 1, 4), businessId, categoryId, kind, substr(date, 1, 7), date, amountCents);
 CREATE INDEX allocation_refund_by_date ON allocation (businessId, kind, date, categoryId, amountCents)
   WHERE kind = 'refund';
-CREATE INDEX trip_business_distance ON trip (substr(date, 1, 4), businessId, vehicleId, date, distanceTenths, deletedAt)
+CREATE INDEX trip_business_distance ON trip
+  (substr(date, 1, 4), businessId, vehicleId, substr(date, 1, 7), date, distanceTenths, deletedAt)
   WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business';
 `;
