@@ -58,13 +58,13 @@ export function useFilingSuggestions(
   { proposeValue, isProposed }: ProposedFields,
   cardLastFour: string | null,
 ): void {
-  const [kind, merchant, businessId, linkedPurchaseId] = useWatch({
+  const [kind, merchant, date, businessId, linkedPurchaseId] = useWatch({
     control: form.control,
-    name: ['kind', 'merchant', 'businessId', 'linkedPurchaseId'],
+    name: ['kind', 'merchant', 'date', 'businessId', 'linkedPurchaseId'],
   });
   const { businessId: defaultBusinessId, vehicleId: defaultVehicleId } = form.formState.defaultValues ?? {};
   const chosenBusinessId = isProposed('businessId') || businessId === defaultBusinessId ? null : businessId;
-  const request = { kind, merchant: merchant.trim(), cardLastFour, businessId: chosenBusinessId };
+  const request = { kind, merchant: merchant.trim(), date, cardLastFour, businessId: chosenBusinessId };
   const { data: suggestions } = useSuggestionsQuery(request, linkedPurchaseId === null);
 
   const applySuggestions = useEffectEvent((values: Suggestions) => {

@@ -1,4 +1,5 @@
-import { createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
+import { createTestContext, insertBusiness, insertExpense, insertRecord, insertTrip } from '../../../test/records';
+import { DEFAULT_VEHICLE } from '../../domain/vehicles/vehicle';
 import { suggestFiling } from './suggestions';
 
 const REQUEST = { kind: 'expense', merchant: 'harbor hardware', cardLastFour: null, businessId: null };
@@ -35,12 +36,18 @@ test('suggests a category for a well-known chain without history', async () => {
   expect((await suggestFiling(services, { ...REQUEST, merchant: 'Chevron' })).categoryId).toBe('fuel');
 });
 
-test('does not suggest a vehicle that has been archived since', async () => {
+test.each([
+  ['2026-02-01', 'old-van'],
+  ['2026-05-15', DEFAULT_VEHICLE.id],
+  ['2026-08-01', DEFAULT_VEHICLE.id],
+])('after the van was replaced in May, fuel on %s goes to %s', async (date, expectedVehicleId) => {
   const { services, business } = await createTestContext();
-  const van = await insertRecord(services, 'vehicle', { name: 'Van', inServiceDate: null, isArchived: true });
-  await insertExpense(services, { business, categoryId: 'fuel', vehicleId: van.id });
+  await insertRecord(services, 'vehicle', { id: 'old-van', name: 'Van', inServiceDate: null, isArchived: true });
+  await insertExpense(services, { business, categoryId: 'fuel', vehicleId: 'old-van' });
+  await insertTrip(services, { business, date: '2026-04-30', vehicleId: 'old-van' });
+  await insertTrip(services, { business, date: '2026-06-01' });
 
-  expect((await suggestFiling(services, REQUEST)).vehicleId).toBeUndefined();
+  expect((await suggestFiling(services, { ...REQUEST, date })).vehicleId).toBe(expectedVehicleId);
 });
 
 test('the history of a locked business gives no suggestion', async () => {

@@ -1,15 +1,19 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
+import { listDrivenRanges } from '../../database/drivenRangeRepository';
 import { listLatestMerchantItems } from '../../database/itemRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
 import { listVehicles } from '../../database/vehicleRepository';
 import { UNCATEGORIZED } from '../../domain/categories/bundledCategories';
 import { getCategoryKind } from '../../domain/categories/categoryCatalog';
+import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { ItemKind } from '../../domain/items/item';
 import type { ItemFormValues } from '../../domain/items/itemForm';
 import { findKnownMerchant } from '../../domain/merchants/knownMerchants';
+import { getVehicleIdOnDate } from '../../domain/vehicles/drivenRanges';
 import { type AccessServices } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
+import { findDefaultVehicleId } from '../vehicles/loadVehicles';
 
 const HISTORY_ITEM_COUNT = 20;
 
@@ -20,6 +24,7 @@ export type SuggestionRequest = {
   cardLastFour: string | null;
   /** The business that the owner chose in the editor. */
   businessId: string | null;
+  date?: CalendarDate | null;
 };
 
 /** An absent field has no suggestion. */
@@ -72,8 +77,24 @@ async function suggestPaymentLabelId(
     ?.id;
 }
 
-async function suggestVehicleId(database: Database, history: Suggestions): Promise<string | undefined> {
-  return (await listVehicles(database)).find(({ id, isArchived }) => id === history.vehicleId && !isArchived)?.id;
+/** An old receipt belongs to the vehicle that was driven on its date, even one that has been archived since. */
+async function suggestVehicleId(
+  services: AccessServices,
+  request: SuggestionRequest,
+  history: Suggestions,
+): Promise<string | undefined> {
+  const { database } = services;
+  const vehicles = await listVehicles(database);
+  if (vehicles.length === 1) return undefined;
+  const businessId = request.businessId ?? history.businessId ?? (await loadBusinessScope(services)).defaultBusinessId;
+  if (businessId === null) return undefined;
+
+  const historyVehicle = vehicles.find(({ id, isArchived }) => id === history.vehicleId && !isArchived);
+  const vehicleId = historyVehicle?.id ?? (await findDefaultVehicleId(database, businessId));
+  const { date } = request;
+  if (!date) return vehicleId;
+  const drivenRanges = await listDrivenRanges(database, businessId, { startDate: date, endDate: date });
+  return getVehicleIdOnDate(drivenRanges, vehicleId, date);
 }
 
 /** Suggests how to file an item, from the owner's history, the receipt's card digits and the list of known chains. */
@@ -83,6 +104,6 @@ export async function suggestFiling(services: AccessServices, request: Suggestio
     businessId: history.businessId,
     categoryId: await suggestCategoryId(services.database, request, history),
     paymentLabelId: await suggestPaymentLabelId(services.database, request, history),
-    vehicleId: await suggestVehicleId(services.database, history),
+    vehicleId: await suggestVehicleId(services, request, history),
   };
 }
