@@ -15,6 +15,7 @@ import type { ProgressListener } from '../../workflows/backup/backupProgress';
 import { LAST_BACKUP_SETTING, saveBackup, type SavedBackup } from '../../workflows/backup/saveBackup';
 import { listHiddenBusinesses } from '../../workflows/businesses/businessAccess';
 import { unlockAndRefetch } from '../lock/unlockAndRefetch';
+import { SetAsideSection } from '../recovery/SetAsideSection';
 import { useServices } from '../shell/servicesContext';
 import { useSetting } from '../shell/useSetting';
 import { useProgress } from './useProgress';
@@ -84,6 +85,7 @@ export function BackupScreen(): ReactNode {
           subtitle="Anyone with the file can read it, locked businesses included."
         />
       </ListSection>
+      <SetAsideSection />
     </Screen>
   );
 }

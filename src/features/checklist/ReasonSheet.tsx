@@ -37,7 +37,7 @@ export function ReasonSheet({ year, rows, onClose }: { year: number; rows: RowSe
   const saveTypedReason = handleSubmit(({ reason }) => answerMutation.mutate(reason));
 
   return (
-    <Sheet title="Leave as it is" closeLabel="Cancel" onClose={onClose}>
+    <Sheet title="Explain" closeLabel="Cancel" onClose={onClose}>
       <Text variant="secondary">
         {rows.length > 1 ? `${title}: all ${rows.length}` : joinCaption(row.title, row.caption)}
       </Text>

@@ -24,7 +24,7 @@ function PaymentLabelField(): ReactNode {
     <OptionField
       control={control}
       name="paymentLabelId"
-      label={kind === 'expense' ? 'Paid with' : 'Paid to'}
+      label={kind === 'expense' ? 'Paid with' : 'Paid into'}
       options={[
         { label: 'Cash or other', value: null },
         ...labels.map((label) => ({ label: formatPaymentLabel(label), value: label.id })),

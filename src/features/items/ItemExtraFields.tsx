@@ -1,6 +1,6 @@
 import { type ReactNode, use, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
+import { getDefaultCategoryId, getPersonalCategoryId } from '../../domain/categories/categoryCatalog';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { ListSection } from '../../ui/ListSection';
 import { TextField } from '../../ui/fields/TextField';
@@ -25,7 +25,7 @@ function SplitChip(): ReactNode {
           .filter(({ id }) => id !== businessId)
           .map(({ id, name }) => ({ label: name, value: { businessId: id, categoryId } })),
         { label: 'Another category', value: { businessId, categoryId: getDefaultCategoryId(kind) } },
-        { label: 'Personal', value: { businessId, categoryId: kind === 'income' ? 'personalIncome' : 'personal' } },
+        { label: 'Personal', value: { businessId, categoryId: getPersonalCategoryId(kind) } },
       ],
       cancelLabel: 'Cancel',
     });

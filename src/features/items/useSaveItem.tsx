@@ -1,19 +1,35 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { formatDate } from '../../domain/dates/calendarDate';
+import { getItemTitle } from '../../domain/items/item';
 import { buildItemFields, type ItemFormOutput, type ItemFormValues } from '../../domain/items/itemForm';
+import { formatCents } from '../../domain/money/amounts';
+import { joinCaption } from '../../domain/text/formatting';
+import type { Duplicate } from '../../workflows/items/findDuplicate';
 import { attachCaptures, saveItem, type WriteLinkedRecords } from '../../workflows/items/saveItem';
 import type { UndoableResult } from '../../workflows/records/undoChanges';
+import { DuplicateWarning } from '../duplicates/DuplicateWarning';
+import { useDismissWarning } from '../duplicates/useDismissWarning';
 import type { Editor } from '../editors/useEditor';
 import { useServices } from '../shell/servicesContext';
 import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
-import { DuplicateWarning } from './DuplicateWarning';
 
 type SaveOptions = { isNewItem: boolean; writeLinkedRecords?: WriteLinkedRecords; onDone?(): void };
 
 /** `duplicateWarning` replaces the Save button until the owner answers it or edits the form. */
 type ItemSaving = { isSaving: boolean; submitForm(): void; duplicateWarning: ReactNode };
+
+const DUPLICATE_TITLES: Record<Duplicate['reason'], string> = {
+  sameDetails: 'Possible duplicate',
+  sameFile: 'This receipt is already filed',
+  fromStatement: 'Already recorded from a statement',
+};
+
+function describeDuplicate({ item }: Duplicate): string {
+  return joinCaption(getItemTitle(item), formatDate(item.date), formatCents(item.amountCents));
+}
 
 export function useSaveItem(
   { form, recordId, closeEditor }: Editor<ItemFormValues, ItemFormOutput>,
@@ -50,15 +66,7 @@ export function useSaveItem(
   });
   const duplicate = result?.status === 'duplicate' ? result.duplicate : null;
 
-  // The warning can name an item of another business, so it is withdrawn before that business locks again.
-  useEffect(() => {
-    if (duplicate === null) return;
-    const removeListeners = [
-      form.subscribe({ formState: { values: true }, callback: reset }),
-      services.appState.addListener(reset),
-    ];
-    return () => removeListeners.forEach((removeListener) => removeListener());
-  }, [duplicate, form, reset, services]);
+  useDismissWarning(form, duplicate !== null, reset);
 
   function submitForm(allowsDuplicate: boolean): void {
     void form.handleSubmit((output) => mutate({ output, allowsDuplicate }))();
@@ -74,7 +82,8 @@ export function useSaveItem(
     submitForm: () => submitForm(false),
     duplicateWarning: duplicate && (
       <DuplicateWarning
-        duplicate={duplicate}
+        title={DUPLICATE_TITLES[duplicate.reason]}
+        caption={describeDuplicate(duplicate)}
         onAttach={canAttach ? () => attachToExisting(duplicate.item.id) : undefined}
         onOpenExisting={() => router.push({ pathname: '/item', params: { id: duplicate.item.id } })}
         onSaveAnyway={() => submitForm(true)}

@@ -67,6 +67,12 @@ export function DeductionSection({ overview: { request, report } }: { overview: 
         value={formatCents(report.estimatedDeductionCents)}
         onPress={() => openFigure(request, { figure: 'deduction' })}
       />
+      <ListRow
+        symbol="doc.text"
+        title="Estimated profit for tax"
+        subtitle={joinCaption('Income less the deduction', report.hasScheduleCLines && 'Line 31')}
+        value={formatCents(report.incomeCents - report.estimatedDeductionCents)}
+      />
     </ListSection>
   );
 }

@@ -4,6 +4,7 @@ import { formatMiles } from '../../domain/mileage/miles';
 import { formatCents } from '../../domain/money/amounts';
 import type { Figure } from '../../domain/reports/amounts';
 import type { Report } from '../../domain/reports/report';
+import { EXCLUSIONS } from '../../domain/tax/exclusions';
 import { joinCaption } from '../../domain/text/formatting';
 import { Card, type Statistic, StatisticRow } from '../../ui/Card';
 import { MainFigure } from '../../ui/MainFigure';
@@ -56,6 +57,9 @@ export function ProfitCard({ periodLabel, report, onPressFigure, link }: ProfitC
         <Text variant="caption">Incomplete: vehicle costs need odometer readings</Text>
       )}
       <StatisticRow statistics={statistics} />
+      {report.exclusions.some(({ reason }) => reason === EXCLUSIONS.coveredByMileageRate.reason) && (
+        <Text variant="caption">Gas and upkeep count through the mileage rate</Text>
+      )}
     </Card>
   );
 }

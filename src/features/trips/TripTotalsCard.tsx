@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatDistance, formatMiles } from '../../domain/mileage/miles';
 import { formatCents } from '../../domain/money/amounts';
+import { buildMileageRatesHref } from '../../domain/reports/hrefs';
 import type { TripTotals } from '../../domain/trips/tripTotals';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -33,7 +34,7 @@ export function TripTotalsCard({ totals }: { totals: TripTotals }): ReactNode {
       {unratedYear !== null && (
         <Banner
           message={`Add the ${unratedYear} IRS rate to value these miles.`}
-          action={{ label: 'Add rate', onPress: () => router.push(`/mileage-rates?year=${unratedYear}`) }}
+          action={{ label: 'Add rate', onPress: () => router.push(buildMileageRatesHref(unratedYear)) }}
         />
       )}
     </>

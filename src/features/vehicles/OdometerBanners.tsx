@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { buildVehicleYearHref } from '../../domain/reports/hrefs';
 import { Banner } from '../../ui/Banner';
 import { useOdometerRequestsQuery } from './queries';
-import { getVehicleYearHref } from './vehicleHrefs';
 
 /** Asks for each missing odometer reading around New Year. */
 export function OdometerBanners(): ReactNode {
@@ -11,7 +11,10 @@ export function OdometerBanners(): ReactNode {
       key={vehicle.id}
       symbol="speedometer"
       message={`${vehicle.name}: note the odometer for the ${reading} of ${year}.`}
-      action={{ label: 'Add reading', onPress: () => router.push(getVehicleYearHref(vehicle.id, year)) }}
+      action={{
+        label: 'Add reading',
+        onPress: () => router.push(buildVehicleYearHref({ vehicleId: vehicle.id, year })),
+      }}
     />
   ));
 }

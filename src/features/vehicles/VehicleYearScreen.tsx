@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { getYear } from '../../domain/dates/calendarDate';
 import { formatDistance } from '../../domain/mileage/miles';
+import { buildVehicleYearHref } from '../../domain/reports/hrefs';
 import { groupThousands } from '../../domain/text/formatting';
 import { computeDrivenMiles } from '../../domain/vehicles/odometer';
 import { DEFAULT_VEHICLE } from '../../domain/vehicles/vehicle';
@@ -24,7 +25,6 @@ import { optionalTextParam, optionalYearParam, useRouteParams } from '../shell/u
 import { useToday } from '../shell/useToday';
 import { YesNoField } from './YesNoField';
 import { useVehicleYearQuery } from './queries';
-import { getVehicleYearHref } from './vehicleHrefs';
 
 const paramsSchema = z.object({ vehicleId: optionalTextParam, year: optionalYearParam });
 
@@ -65,7 +65,7 @@ function VehicleYearEditor({ vehicle, vehicleYear, loggedDistanceTenths }: Vehic
     schema: vehicleYearFormSchema,
     defaultValues: getVehicleYearFormValues(vehicleYear),
     recordId: vehicleYear.id,
-    draft: { href: getVehicleYearHref(vehicle.id, vehicleYear.year), title: 'vehicle details' },
+    draft: { href: buildVehicleYearHref({ vehicleId: vehicle.id, year: vehicleYear.year }), title: 'vehicle details' },
   });
   const { control, handleSubmit } = editor.form;
   const [startText, endText] = useWatch({ control, name: ['startOdometerMiles', 'endOdometerMiles'] });

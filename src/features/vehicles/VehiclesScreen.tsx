@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatDate } from '../../domain/dates/calendarDate';
+import { buildVehicleYearHref } from '../../domain/reports/hrefs';
 import { groupThousands, joinCaption } from '../../domain/text/formatting';
 import { METHOD_NAMES, type VehicleYearFields } from '../../domain/vehicles/vehicleYear';
 import { Button } from '../../ui/Button';
@@ -10,7 +11,7 @@ import { Screen } from '../../ui/Screen';
 import type { VehicleOverview } from '../../workflows/vehicles/loadVehicles';
 import { QueryView } from '../shell/QueryView';
 import { useVehicleOverviewsQuery } from './queries';
-import { getVehicleHref, getVehicleYearHref } from './vehicleHrefs';
+import { getVehicleHref } from './vehicleHrefs';
 
 function describeOdometer({ startOdometerMiles: start, endOdometerMiles: end }: VehicleYearFields): string {
   if (start === null) return end === null ? 'No odometer readings' : 'No start reading';
@@ -48,7 +49,7 @@ function VehicleSection({ vehicle, vehicleYears }: VehicleOverview): ReactNode {
           key={vehicleYear.year}
           title={String(vehicleYear.year)}
           subtitle={joinCaption(METHOD_NAMES[vehicleYear.method], describeOdometer(vehicleYear))}
-          href={getVehicleYearHref(id, vehicleYear.year)}
+          href={buildVehicleYearHref({ vehicleId: id, year: vehicleYear.year })}
         />
       ))}
     </ListSection>
