@@ -13,7 +13,7 @@ const RECORD_TYPE_NAMES: Partial<Record<RecordType, string>> = {
   category: 'Category',
   contact: 'Contact',
   event: 'Event',
-  payment_label: 'Payment label',
+  payment_label: 'Card or account',
   recurring_template: 'Recurring',
   trip: 'Trip',
   vehicle: 'Vehicle',
