@@ -46,7 +46,7 @@ function formatPercentChanges(changes: CategoryRecord['percentChanges']): string
 /** The fields that the owner sees, by name across record types. `isLocked` is absent because the merge decides it. */
 export const FIELD_FORMATS: Record<string, FieldFormat> = {
   name: { label: 'Name' },
-  kind: { label: 'Kind', formatValue: (kind: ItemKind) => ITEM_KIND_NAMES[kind] },
+  kind: { label: 'Type', formatValue: (kind: ItemKind) => ITEM_KIND_NAMES[kind] },
   merchant: { label: 'Merchant' },
   date: { label: 'Date', formatValue: formatDate },
   year: { label: 'Year' },

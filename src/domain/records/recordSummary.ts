@@ -54,7 +54,7 @@ const DESCRIBERS: { [Type in ListedRecordType]: (record: RecordOf<Type>) => Desc
     symbol: 'repeat',
     value: formatCents(template.amountCents),
   }),
-  payment_label: (label) => ({ title: formatPaymentLabel(label), caption: 'Payment label', symbol: 'creditcard' }),
+  payment_label: (label) => ({ title: formatPaymentLabel(label), caption: 'Card or account', symbol: 'creditcard' }),
 };
 
 export function summarizeRecord<Type extends ListedRecordType>(
