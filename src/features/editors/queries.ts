@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Draft, listDrafts } from '../../database/draftRepository';
+import type { Draft } from '../../database/draftRepository';
 import type { RecordOf, RecordType } from '../../domain/records/recordTypes';
-import { listVisibleBusinessIds } from '../../workflows/businesses/businessAccess';
+import { listOpenableDrafts } from '../../workflows/records/listOpenableDrafts';
 import { loadRecord } from '../../workflows/records/loadRecord';
 import { useServices } from '../shell/servicesContext';
 
@@ -19,8 +19,5 @@ export function useRecordQuery<Type extends RecordType>(
 
 export function useDraftsQuery(): UseQueryResult<Draft[]> {
   const services = useServices();
-  return useQuery({
-    queryKey: ['draft'],
-    queryFn: async () => listDrafts(services.database, await listVisibleBusinessIds(services)),
-  });
+  return useQuery({ queryKey: ['draft'], queryFn: () => listOpenableDrafts(services) });
 }

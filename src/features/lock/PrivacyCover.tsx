@@ -1,38 +1,28 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { useShowToast } from '../../ui/Toast';
 import { useColors, useControls } from '../../ui/uiContext';
 import { useServices } from '../shell/servicesContext';
+import { useRelock } from './useRelock';
 
-/**
- * While a locked business is open, covers the window when the app turns inactive, so that the app switcher shows nothing
- * of it. It locks again only in the background, because the Face ID prompt itself makes the app inactive.
- */
+/** While a locked business is open, covers the window when the app turns inactive, which hides it from the app switcher. */
 export function PrivacyCover(): ReactNode {
   const { appState, unlockedBusinessIds } = useServices();
   const { WindowOverlay } = useControls();
   const backgroundColor = useColors().background;
-  const queryClient = useQueryClient();
-  const showToast = useShowToast();
+  const isReloading = useRelock();
   const [isCovered, setIsCovered] = useState(false);
 
   useEffect(
     () =>
       appState.addListener((status) => {
         if (status === 'active') setIsCovered(false);
-        if (status === 'active' || unlockedBusinessIds.size === 0) return;
-        setIsCovered(true);
-        if (status !== 'background') return;
-        unlockedBusinessIds.clear();
-        showToast(null);
-        void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'setting' });
+        else if (unlockedBusinessIds.size > 0) setIsCovered(true);
       }),
-    [appState, queryClient, showToast, unlockedBusinessIds],
+    [appState, unlockedBusinessIds],
   );
 
-  if (!isCovered) return null;
+  if (!isCovered && !isReloading) return null;
   return (
     <WindowOverlay>
       <View

@@ -1,7 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildSplit, createTestContext, insertBusiness, insertExpense } from '../../../test/records';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { listRenderedTexts, setAppStatuses } from '../../../test/privacy/screenInspection';
+import { buildSplit, createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
 import { findRecord } from '../../database/recordStore';
+
+const COVER_LABEL = 'Hidden while the app is inactive';
 
 async function createLockedContext() {
   const { services, business: bakery } = await createTestContext();
@@ -15,17 +18,8 @@ async function createLockedContext() {
   return { services, bakery, studio, item };
 }
 
-async function setAppStatuses(services, ...statuses) {
-  for (const status of statuses) await act(() => services.appState.setStatus(status));
-  await waitUntilSettled();
-}
-
 function expectNothingOfStudio() {
-  const options = { includeHiddenElements: true };
-  expect([
-    ...screen.queryAllByText(/Rainier|777/, options),
-    ...screen.queryAllByDisplayValue(/Rainier|777/, options),
-  ]).toHaveLength(0);
+  expect(listRenderedTexts().filter((text) => /Rainier|777/.test(text))).toEqual([]);
 }
 
 test('Home says that its total leaves out a locked business', async () => {
@@ -42,6 +36,31 @@ test('a link to an item of a locked business stays at the gate after a cancel', 
   await pressButton('Cancel');
 
   expect(screen.getByRole('heading', { name: 'Studio is locked' })).toBeVisible();
+  expectNothingOfStudio();
+});
+
+test('a refetch after a cancel does not prompt again', async () => {
+  const { services, bakery, item } = await createLockedContext();
+  await renderApp(services, `/item?id=${item.id}`);
+  await pressButton('Cancel');
+
+  await insertExpense(services, { business: bakery });
+  // Holding the connection delays the refetch, so that its loading state renders as it does on a phone.
+  await services.database.transaction().execute(waitUntilSettled);
+  await waitUntilSettled();
+
+  expect(services.dialogs.getOpenDialog()).toBeUndefined();
+});
+
+test('a lock that arrives by sync hides the records on screen and closes their menu', async () => {
+  const { services, studio } = await createLockedContext();
+  await insertRecord(services, 'business', { ...studio, isLocked: false });
+  await renderApp(services, '/records');
+  await fireEvent(screen.getByRole('button', { name: /Rainier/ }), 'longPress');
+
+  await insertRecord(services, 'business', studio);
+  await waitUntilSettled();
+
   expectNothingOfStudio();
 });
 
@@ -81,7 +100,7 @@ describe('with the business unlocked', () => {
 
     await setAppStatuses(services, 'inactive');
 
-    expect(screen.getByLabelText('Hidden while the app is inactive')).toBeVisible();
+    expect(screen.getByLabelText(COVER_LABEL)).toBeVisible();
   });
 
   test('turning inactive alone does not lock it', async () => {
@@ -92,12 +111,25 @@ describe('with the business unlocked', () => {
     expect(screen.getByText('Rainier Camera')).toBeVisible();
   });
 
-  test('going to the background locks it and drops what was on screen', async () => {
-    const { services } = await renderUnlocked(({ item }) => `/item?id=${item.id}`);
+  test('going to the background closes a menu that names a record', async () => {
+    const { services } = await renderUnlocked(() => '/records');
+    await fireEvent(screen.getByRole('button', { name: /Rainier/ }), 'longPress');
 
     await setAppStatuses(services, 'inactive', 'background');
 
     expectNothingOfStudio();
+  });
+
+  test('the window stays covered after a relock until the screens have reloaded', async () => {
+    const { services } = await renderUnlocked(() => '/about');
+
+    await services.database.transaction().execute(async () => {
+      await setAppStatuses(services, 'inactive', 'background', 'active');
+      expect(screen.getByLabelText(COVER_LABEL)).toBeVisible();
+    });
+    await waitUntilSettled();
+
+    expect(screen.queryByLabelText(COVER_LABEL)).toBeNull();
   });
 
   test('an open editor keeps its typed text across a relock', async () => {

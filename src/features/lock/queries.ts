@@ -1,16 +1,26 @@
-import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { BusinessName } from '../../domain/businesses/business';
 import { listHiddenBusinesses } from '../../workflows/businesses/businessAccess';
 import { useServices } from '../shell/servicesContext';
 import { unlockAndRefetch } from './unlockAndRefetch';
 
-/** Returns those of `businessIds` that are locked now, or undefined until that is known. */
-export function useHiddenBusinesses(businessIds: string[]): BusinessName[] | undefined {
+export function useHiddenBusinessesQuery(): UseQueryResult<BusinessName[]> {
   const { database, unlockedBusinessIds } = useServices();
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ['hiddenBusinesses'],
     queryFn: () => listHiddenBusinesses(database, unlockedBusinessIds),
   });
+}
+
+/** Returns those of `businessIds` that are locked now, or undefined until that is known. */
+export function useHiddenBusinesses(businessIds: string[]): BusinessName[] | undefined {
+  const { data } = useHiddenBusinessesQuery();
   return businessIds.length === 0 ? [] : data?.filter(({ id }) => businessIds.includes(id));
 }
 

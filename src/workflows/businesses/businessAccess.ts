@@ -36,12 +36,17 @@ export async function listVisibleBusinessIds(services: AccessServices): Promise<
   return (await listVisibleBusinesses(services)).map((business) => business.id);
 }
 
-/** Lists the businesses, deleted ones included, that have a lock and have not been unlocked. */
+/**
+ * Lists the businesses, deleted ones included, that have a lock and have not been unlocked. With `businessIds`, it lists
+ * only those among them.
+ */
 export async function listHiddenBusinesses(
   database: Database,
   unlockedBusinessIds: ReadonlySet<string>,
+  businessIds?: string[],
 ): Promise<BusinessName[]> {
-  return (await listLockedBusinesses(database)).filter((business) => !unlockedBusinessIds.has(business.id));
+  const businesses = (await listLockedBusinesses(database)).filter(({ id }) => !unlockedBusinessIds.has(id));
+  return businessIds ? businesses.filter(({ id }) => businessIds.includes(id)) : businesses;
 }
 
 /** Throws `BusinessLockedError` if any of `businessIds` is locked. In a transaction, pass its `database`. */
@@ -50,8 +55,6 @@ export async function assertBusinessesUnlocked(
   unlockedBusinessIds: ReadonlySet<string>,
   businessIds: string[],
 ): Promise<void> {
-  const businesses = (await listHiddenBusinesses(database, unlockedBusinessIds)).filter(({ id }) =>
-    businessIds.includes(id),
-  );
+  const businesses = await listHiddenBusinesses(database, unlockedBusinessIds, businessIds);
   if (businesses.length > 0) throw new BusinessLockedError(businesses);
 }

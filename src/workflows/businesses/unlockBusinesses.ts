@@ -1,9 +1,10 @@
+import type { BusinessName } from '../../domain/businesses/business';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import type { Authenticator } from '../../services/authenticator';
 import type { Services } from '../../services/services';
 import { type AccessServices, joinBusinessNames, listHiddenBusinesses } from './businessAccess';
 
-export type UnlockServices = AccessServices & Pick<Services, 'authenticator'>;
+export type UnlockServices = AccessServices & Pick<Services, 'appState' | 'authenticator'>;
 
 /** Returns false when the owner cancels. */
 export async function authenticateOwner(authenticator: Authenticator, reason: string): Promise<boolean> {
@@ -16,16 +17,22 @@ export async function authenticateOwner(authenticator: Authenticator, reason: st
   return result === 'authenticated';
 }
 
-/** Unlocks `businessIds` until the app goes to the background, with one prompt at most. Returns false on a cancel. */
-export async function unlockBusinesses(
-  { authenticator, database, unlockedBusinessIds }: UnlockServices,
-  businessIds: string[],
+/** Prompts with `reason`, then unlocks `businesses` until the app goes to the background. Returns false on a cancel. */
+export async function authenticateAndUnlock(
+  { appState, authenticator, unlockedBusinessIds }: UnlockServices,
+  businesses: BusinessName[],
+  reason = `Unlock ${joinBusinessNames(businesses)}`,
 ): Promise<boolean> {
-  const businesses = (await listHiddenBusinesses(database, unlockedBusinessIds)).filter(({ id }) =>
-    businessIds.includes(id),
-  );
   if (businesses.length === 0) return true;
-  if (!(await authenticateOwner(authenticator, `Unlock ${joinBusinessNames(businesses)}`))) return false;
+  if (!(await authenticateOwner(authenticator, reason))) return false;
+  // The relock has already run, so this unlock would last into the next visit.
+  if (appState.getStatus() === 'background') return false;
   for (const { id } of businesses) unlockedBusinessIds.add(id);
   return true;
+}
+
+/** Unlocks those of `businessIds` that are locked, with one prompt at most. Returns false on a cancel. */
+export async function unlockBusinesses(services: UnlockServices, businessIds: string[]): Promise<boolean> {
+  const { database, unlockedBusinessIds } = services;
+  return authenticateAndUnlock(services, await listHiddenBusinesses(database, unlockedBusinessIds, businessIds));
 }

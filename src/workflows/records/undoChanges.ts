@@ -2,17 +2,24 @@ import { findRecord, markRecordDeleted, writeRecord } from '../../database/recor
 import type { Database } from '../../database/schema';
 import { type RecordChange, runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { UserFacingError } from '../../domain/errors/userFacingError';
+import type { RecordOf, RecordType } from '../../domain/records/recordTypes';
 import type { AccessServices } from '../businesses/businessAccess';
 import { assertChangesUnlocked } from './saveRecord';
 
 /** What a reversible workflow returns: a confirmation for the owner, and the writes that Undo reverts. */
 export type UndoableResult = { message: string; changes: RecordChange[] };
 
+/** Returns a value that every edit by the owner changes. OCR can finish after a save, and is no such edit. */
+function getEditFingerprint(record: RecordOf<RecordType>): string {
+  if (!('filePath' in record)) return JSON.stringify(record.versionVector);
+  return JSON.stringify([record.itemId, record.captureId, record.filePath, record.deletedAt]);
+}
+
 async function assertUnchangedSince(database: Database, changes: RecordChange[]): Promise<void> {
   const lastChanges = new Map(changes.map((change) => [`${change.recordType}/${change.current.id}`, change]));
   for (const { recordType, current } of lastChanges.values()) {
     const stored = await findRecord(database, recordType, current.id);
-    if (JSON.stringify(stored?.versionVector) !== JSON.stringify(current.versionVector)) {
+    if (stored === null || getEditFingerprint(stored) !== getEditFingerprint(current)) {
       throw new UserFacingError('This has been changed again since, so it can’t be undone.');
     }
   }
