@@ -7,7 +7,6 @@ const ISSUER_PATTERNS = [
   /^3(0[0-5]|[689]\d)\d{11}$/, // Diners Club
 ];
 const MAX_GROUP_COUNT = 5;
-const MACHINE_FIELD_PATTERN = /^id$|Ids?$|Path$|Uri$|[sS]ha256$/;
 /** The group lengths of a printed card number. An 8 is two groups whose space OCR has missed. */
 const GROUP_LAYOUT_PATTERN = /^(\d+|[48](-[48])+|(4-){3,4}[1-3]|4-6-[45])$/;
 /** At least 13 digits with short separators. A run ends before an amount or an ISO date. */
@@ -57,16 +56,4 @@ function redactDigitRun(run: string): string {
 /** Reduces every card number in `text` to its last four digits. */
 export function redactCardNumbers(text: string): string {
   return text.replace(DIGIT_RUN_PATTERN, redactDigitRun);
-}
-
-/** Applies `redactCardNumbers` to every free-text string in the JSON-compatible `value`. */
-export function redactCardNumbersDeep<Value>(value: Value): Value {
-  if (typeof value === 'string') return redactCardNumbers(value) as Value;
-  if (Array.isArray(value)) return value.map(redactCardNumbersDeep) as Value;
-  if (typeof value !== 'object' || value === null) return value;
-  const entries = Object.entries(value).map(([field, fieldValue]) => [
-    field,
-    MACHINE_FIELD_PATTERN.test(field) ? fieldValue : redactCardNumbersDeep(fieldValue),
-  ]);
-  return Object.fromEntries(entries) as Value;
 }

@@ -6,7 +6,7 @@ import { useServices } from '../shell/servicesContext';
 import { useDraftsQuery } from './queries';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useDraft } from './useDraft';
-import { useFollowStoredValues } from './useFollowStoredValues';
+import { pickEditedValues, useFollowStoredValues } from './useFollowStoredValues';
 
 type EditorOptions<Values, Output> = {
   schema: z.ZodType<Output, Values>;
@@ -15,6 +15,8 @@ type EditorOptions<Values, Output> = {
   recordId: string | undefined;
   /** Keeps unsaved values across a relaunch. `href` reopens this editor, and Home lists it as "Unsaved `title`". */
   draft?: { href: string; title: string };
+  /** Set it when `recordId` is given, but `draft.href` does not reproduce `defaultValues`. */
+  areDefaultsUnsaved?: boolean;
   /** The businesses whose locks guard the form. */
   getBusinessIds?(values: NoInfer<Values>): string[];
 };
@@ -44,16 +46,20 @@ export function useEditor<Values extends FieldValues, Output>(
     mode: 'onTouched',
     resolver: zodResolver(options.schema),
   });
-  useFollowStoredValues(form, options.recordId === undefined ? null : options.defaultValues);
+  const storedValues = options.recordId === undefined || options.areDefaultsUnsaved ? null : options.defaultValues;
+  useFollowStoredValues(form, storedValues);
   const businessIds = useWatch({
     control: form.control,
     compute: (values: Values) => options.getBusinessIds?.(values).filter(Boolean) ?? [],
   });
   const hasChanges = form.formState.isDirty || restoredDraft !== undefined;
 
-  const closeDraft = useDraft(recordId, form.subscribe, () =>
-    options.draft && hasChanges ? { ...options.draft, id: recordId, businessIds, formValues: form.getValues() } : null,
-  );
+  const closeDraft = useDraft(recordId, form.subscribe, () => {
+    if (!options.draft || !hasChanges) return null;
+    // The record can change before the draft is restored, and the fields that were not edited must not revert that.
+    const formValues = pickEditedValues(form.getValues(), storedValues);
+    return { ...options.draft, id: recordId, businessIds, formValues };
+  });
   const closeEditor = useDiscardGuard(hasChanges, closeDraft);
   return { form, recordId, businessIds, isDraftRestored: restoredDraft !== undefined, closeEditor };
 }

@@ -5,6 +5,11 @@ function areEqual(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
+/** Returns the fields of `values` that differ from `storedValues`, which is all of them when that is null. */
+export function pickEditedValues(values: FieldValues, storedValues: FieldValues | null): FieldValues {
+  return Object.fromEntries(Object.entries(values).filter(([name, value]) => !areEqual(value, storedValues?.[name])));
+}
+
 /**
  * Sync can change a record while its editor is open. The fields that the owner has not edited follow `storedValues`, so
  * that Save does not revert that change.

@@ -142,6 +142,18 @@ describe('with the business unlocked', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12.34');
   });
 
+  test('a draft that is restored after a relaunch does not revert a field that changed since', async () => {
+    const { services, item } = await renderUnlocked(({ item: { id } }) => `/item?id=${id}`);
+    await fillField('Amount', '12.34');
+    await screen.unmount();
+    await insertRecord(services, 'item', { ...item, merchant: 'Summit Print Shop' });
+
+    await renderApp(services, `/item?id=${item.id}`);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12.34');
+    expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Summit Print Shop');
+  });
+
   test.each([
     ['Cancel', true],
     ['Match face', false],

@@ -1,3 +1,4 @@
+import { listRecordsByColumn } from '../../database/purgeRepository';
 import { type WritableFields, writeRecord } from '../../database/recordStore';
 import {
   type RecordChange,
@@ -10,14 +11,21 @@ import type { RecordType } from '../../domain/records/recordTypes';
 import { type AccessServices, assertBusinessesUnlocked } from '../businesses/businessAccess';
 
 /** Throws `BusinessLockedError`, which rolls `transaction` back, if any of its writes touched a locked business. */
-export function assertChangesUnlocked(
+export async function assertChangesUnlocked(
   { database, changes }: WriteTransaction,
   unlockedBusinessIds: ReadonlySet<string>,
 ): Promise<void> {
-  const businessIds = changes.flatMap(({ previous, current }) =>
-    [previous ?? current, current].flatMap(getRecordBusinessIds),
+  const records = changes.flatMap(({ previous, current }) => (previous ? [previous, current] : [current]));
+  const writtenItemIds = new Set(
+    changes.filter(({ recordType }) => recordType === 'item').map(({ current }) => current.id),
   );
-  return assertBusinessesUnlocked(database, unlockedBusinessIds, businessIds);
+  // A receipt, a statement link and a recorded due date belong to the businesses of their item.
+  const parentIds = records
+    .flatMap((record) => ('itemId' in record && record.itemId) || [])
+    .filter((itemId) => !writtenItemIds.has(itemId));
+  const parentItems = parentIds.length > 0 ? await listRecordsByColumn(database, 'item', 'id', parentIds) : [];
+  const businessIds = [...records, ...parentItems].flatMap(getRecordBusinessIds);
+  await assertBusinessesUnlocked(database, unlockedBusinessIds, businessIds);
 }
 
 /** Creates or edits a record that has no rules beyond its schema and the business lock. */
