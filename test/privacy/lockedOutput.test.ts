@@ -1,0 +1,28 @@
+import { reconcileReminders } from '../../src/workflows/recurring/reconcileReminders';
+import { createTestServices } from '../createTestServices';
+import { buildAndReadPackage } from '../readPackage';
+import { seedLockedBusiness } from './seedLockedBusiness';
+
+test('the package of another business holds no marker', async () => {
+  const services = createTestServices();
+  const { bakery, markerPattern } = await seedLockedBusiness(services);
+
+  const { files, readAllText } = await buildAndReadPackage(services, [bakery]);
+
+  const text = [...Object.keys(files), readAllText().replace(/<[^>]*>/g, ' ')].join('\n');
+  expect(text).toContain('Harbor Hardware');
+  expect(text.match(markerPattern)?.[0]).toBeUndefined();
+});
+
+test('a reminder holds no marker, even when it is scheduled while the business is unlocked', async () => {
+  const services = createTestServices();
+  const { studio, markerPattern } = await seedLockedBusiness(services);
+  services.unlockedBusinessIds.add(studio.id);
+  jest.spyOn(services.notifications, 'getPermission').mockResolvedValue('granted');
+  const scheduleNotification = jest.spyOn(services.notifications, 'scheduleNotification');
+
+  await reconcileReminders(services);
+
+  expect(scheduleNotification).toHaveBeenCalled();
+  expect(JSON.stringify(scheduleNotification.mock.calls)).not.toMatch(markerPattern);
+});
