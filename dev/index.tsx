@@ -5,7 +5,7 @@ import { App } from '../src/AppRoot';
 import { createClock } from '../src/domain/dates/clock';
 import type { Services } from '../src/services/services';
 import { defineLocationTask } from '../src/workflows/trips/locationTask';
-import { createBrowserFileStorage, startFileWorker } from './browser/fileStorage';
+import { createBrowserFileStorage, deleteBrowserStorage, startFileWorker } from './browser/fileStorage';
 import { chooseFiles, downloadFile } from './browser/fileTransfer';
 import { shareDroppedFiles } from './browser/shareDroppedFiles';
 import { openBrowserConnection } from './browser/sqliteConnection';
@@ -18,10 +18,14 @@ import { replayDrive } from './fakes/replayDrive';
 // jpeg-js returns a Buffer.
 globalThis.Buffer = Buffer;
 
+const DEMO_SEEDED_KEY = 'isDemoSeeded';
 const isDemo = process.env.EXPO_PUBLIC_DEMO === '1';
 const storageName = isDemo ? 'demo' : 'preview';
 
 async function startPreview(): Promise<void> {
+  const needsDemoData = isDemo && localStorage.getItem(DEMO_SEEDED_KEY) === null;
+  // A reload during seeding leaves part of the demo behind.
+  if (needsDemoData) await deleteBrowserStorage(storageName);
   await startFileWorker();
   const fileStorage = createBrowserFileStorage(storageName);
   const fakes = createFakeServices({
@@ -36,7 +40,11 @@ async function startPreview(): Promise<void> {
   defineLocationTask(services);
   replayDrive(fakes);
   shareDroppedFiles(fakes);
-  if (isDemo) await seedDemoData(services);
+  if (needsDemoData) {
+    document.body.classList.add('seeding');
+    await seedDemoData(services);
+    localStorage.setItem(DEMO_SEEDED_KEY, 'true');
+  }
 
   registerRootComponent(() => (
     <>

@@ -17,9 +17,16 @@ function splitPath(uri: string): string[] {
   return new URL(uri).pathname.split('/').slice(2).map(decodeURIComponent);
 }
 
+// Each lookup is a round trip to the browser process, and would be repeated for every segment of every path.
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
+
 async function openDirectory(names: string[], create: boolean = false): Promise<FileSystemDirectoryHandle> {
+  const path = names.join('/');
+  const cachedDirectory = directoriesByPath.get(path);
+  if (cachedDirectory) return cachedDirectory;
   let directory = await navigator.storage.getDirectory();
   for (const name of names) directory = await directory.getDirectoryHandle(name, { create });
+  directoriesByPath.set(path, directory);
   return directory;
 }
 
@@ -50,6 +57,8 @@ async function deletePath(uri: string): Promise<void> {
   await openParent(uri)
     .then(({ parent, name }) => parent.removeEntry(name, { recursive: true }))
     .catch(ignoreNotFound);
+  const deletedPath = splitPath(uri).join('/');
+  for (const path of directoriesByPath.keys()) if (path.startsWith(deletedPath)) directoriesByPath.delete(path);
 }
 
 async function listDirectory(uri: string): Promise<DirectoryEntry[]> {
@@ -59,6 +68,15 @@ async function listDirectory(uri: string): Promise<DirectoryEntry[]> {
     uri: `${uri}/${encodeURIComponent(name)}`,
     isDirectory: kind === 'directory',
   }));
+}
+
+/** Deletes the files and the database of `storageName`, before either is opened. */
+export async function deleteBrowserStorage(storageName: string): Promise<void> {
+  const rootDirectory = await navigator.storage.getDirectory();
+  // SQLite's pool VFS keeps its files in a directory with its own name after a period.
+  for (const name of [storageName, `.${storageName}`]) {
+    await rootDirectory.removeEntry(name, { recursive: true }).catch(ignoreNotFound);
+  }
 }
 
 /** Stores files in the browser's origin-private file system. */

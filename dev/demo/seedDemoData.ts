@@ -22,7 +22,7 @@ type DemoServices = Omit<Services, 'controls'>;
 type DemoItem = { fields: ItemFields; product: string | undefined };
 
 /** The card that the sample receipts print. */
-const DEMO_CARD = { id: 'demo-card', name: 'Business Visa', accountType: 'card', lastFour: '4242' } as const;
+const DEMO_CARD = { id: 'demo-card', name: 'Visa', accountType: 'card', lastFour: '4242' } as const;
 
 const DEMO_ACCOUNT = { id: 'demo-account', name: 'Checking', accountType: 'bank', lastFour: '7310' } as const;
 

@@ -28,8 +28,15 @@
       #root:empty::before {
         color: #a3aab8;
         content: 'Starting the preview…';
-        font: 17px system-ui;
+        font:
+          17px -apple-system,
+          'Segoe UI',
+          Roboto,
+          sans-serif;
         margin: auto;
+      }
+      .seeding #root:empty::before {
+        content: 'Adding a year of demo records…';
       }
       input,
       textarea {
@@ -37,6 +44,14 @@
       }
       textarea {
         field-sizing: content;
+      }
+      /* The phone insets the buttons of a navigation bar. */
+      div:has(> div > h1[style*='font-family']) {
+        padding: 0 8px;
+      }
+      /* The thumb of a switch is white on the phone. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
       }
       /* NativeTabs draws at the top in a browser. These rules move it to where the phone has it. */
       [class*='nativeTabsContainer'] {

@@ -54,12 +54,12 @@ export function Button({
   );
 }
 
-type IconButtonProps = { symbol: SymbolName; label: string; onPress(): void; color?: ColorName };
+type IconButtonProps = { symbol: SymbolName; label: string; onPress(): void; color?: ColorName; isDisabled?: boolean };
 
-export function IconButton({ symbol, label, onPress, color }: IconButtonProps): ReactNode {
+export function IconButton({ symbol, label, onPress, color, isDisabled }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={symbol} color={color} />
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+      <Icon name={symbol} color={isDisabled ? 'outline' : color} />
     </Touchable>
   );
 }

@@ -64,6 +64,7 @@ export function GroupedList<Row>(props: GroupedListProps<Row>): ReactNode {
       stickyHeaderIndices={cells.flatMap((cell, index) => (cell.type === 'header' ? [index] : []))}
       // By default FlashList anchors the visible rows, which would hide a record that was just added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={rows.length === 0 && styles.emptyContent}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={props.onEndReached}
@@ -75,6 +76,7 @@ export function GroupedList<Row>(props: GroupedListProps<Row>): ReactNode {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.md },
+  emptyContent: { flexGrow: 1 },
   sectionEnd: { paddingBottom: SPACING.md },
   header: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
 });

@@ -40,7 +40,7 @@ export function Screen({
   isScrollable = true,
   children,
 }: ScreenProps): ReactNode {
-  const backgroundColor = useColors().background;
+  const { background: backgroundColor, surfaceRaised: borderTopColor } = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const defaultHeaderLeft = useDefaultHeaderLeft();
@@ -79,9 +79,9 @@ export function Screen({
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, footer ? [styles.filledFooter, { backgroundColor }] : null]}
+        style={[styles.footer, footer ? [styles.filledFooter, { backgroundColor, borderTopColor }] : null]}
       >
-        {isFocused && <ToastOutlet />}
+        {isFocused && <ToastOutlet style={!footer && styles.toastWithoutFooter} />}
         {footer}
       </KeyboardStickyView>
     </View>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  filledFooter: { paddingVertical: SPACING.sm },
+  filledFooter: { borderTopWidth: StyleSheet.hairlineWidth, paddingVertical: SPACING.sm },
+  toastWithoutFooter: { paddingVertical: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import { Banner, type ButtonAction } from './Banner';
 
 type Toast = { message: string; action?: ButtonAction };
@@ -34,7 +34,7 @@ export function useShowToast(): ShowToast {
 }
 
 /** The focused screen renders this, because a native sheet would cover a toast at the root. */
-export function ToastOutlet(): ReactNode {
+export function ToastOutlet({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const toast = use(ToastContext);
   const showToast = useShowToast();
   if (toast === null) return null;
@@ -44,5 +44,9 @@ export function ToastOutlet(): ReactNode {
     showToast(null);
     action?.onPress();
   }
-  return <Banner tone="income" message={message} action={action && { label: action.label, onPress: runAction }} />;
+  return (
+    <View style={style}>
+      <Banner tone="income" message={message} action={action && { label: action.label, onPress: runAction }} />
+    </View>
+  );
 }

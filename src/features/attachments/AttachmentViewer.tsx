@@ -2,81 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinCaption } from '../../domain/text/formatting';
-import type { SymbolName } from '../../services/controls';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
-import { Touchable } from '../../ui/Touchable';
 import { ZoomableImage } from '../../ui/ZoomableImage';
-import { type ColorName, SPACING } from '../../ui/theme';
-import { rotateAttachment } from '../../workflows/attachments/editAttachment';
+import { SPACING } from '../../ui/theme';
 import type { EditorAttachment } from '../../workflows/attachments/listEditorAttachments';
-import { previewAttachment, shareAttachment } from '../../workflows/attachments/openAttachment';
+import { previewAttachment } from '../../workflows/attachments/openAttachment';
 import { QueryView } from '../shell/QueryView';
 import { useServices } from '../shell/servicesContext';
+import { AttachmentActions } from './AttachmentActions';
 import { describeUndrawable } from './describeUndrawable';
-import { canDrawAttachment, useDeleteAttachmentMutation, usePageImageQuery } from './queries';
+import { canDrawAttachment, usePageImageQuery } from './queries';
 
 /** `pageIndex` is above 0 only within a PDF. */
 type ViewerPosition = { attachmentIndex: number; pageIndex: number };
-
-type ToolbarButtonProps = {
-  symbol: SymbolName;
-  label: string;
-  color?: ColorName;
-  isDisabled?: boolean;
-  onPress(): void;
-};
-
-function ToolbarButton({ symbol, label, color, isDisabled, onPress }: ToolbarButtonProps): ReactNode {
-  return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.toolbarButton}>
-      <Icon name={symbol} color={isDisabled ? 'outline' : color} />
-    </Touchable>
-  );
-}
-
-function AttachmentActions({ attachment, onDeleted }: { attachment: EditorAttachment; onDeleted(): void }): ReactNode {
-  const services = useServices();
-  const rotateMutation = useMutation({
-    mutationFn: (id: string) => rotateAttachment(services, id),
-    meta: { errorTitle: 'Couldn’t rotate this' },
-  });
-  const shareMutation = useMutation({
-    mutationFn: () => shareAttachment(services, attachment),
-    meta: { errorTitle: 'Couldn’t share this' },
-  });
-  const deleteMutation = useDeleteAttachmentMutation();
-  const isAbsent = attachment.fileStatus !== 'present';
-  // After a rotation, `attachment` is the replaced record until the list has refetched.
-  const isRotating = rotateMutation.variables === attachment.id && !rotateMutation.isError;
-
-  function removeAttachment(): void {
-    deleteMutation.mutate(attachment.id);
-    onDeleted();
-  }
-
-  return (
-    <View style={styles.actions}>
-      {attachment.type === 'image' && (
-        <ToolbarButton
-          symbol="rotate.right"
-          label="Rotate"
-          isDisabled={isAbsent || isRotating}
-          onPress={() => rotateMutation.mutate(attachment.id)}
-        />
-      )}
-      <ToolbarButton
-        symbol="square.and.arrow.up"
-        label="Share"
-        isDisabled={isAbsent || isRotating || shareMutation.isPending}
-        onPress={shareMutation.mutate}
-      />
-      <ToolbarButton symbol="trash" label="Remove" color="danger" isDisabled={isRotating} onPress={removeAttachment} />
-    </View>
-  );
-}
 
 function UndrawableContent({ attachment }: { attachment: EditorAttachment }): ReactNode {
   const services = useServices();
@@ -105,11 +45,11 @@ function ViewerSheet({ attachment, attachmentCount, position, onNavigate, onClos
   const { attachmentIndex, pageIndex } = position;
   const pageQuery = usePageImageQuery(attachment, pageIndex);
   const pageCount = pageQuery.data?.pageCount ?? pageIndex + 1;
-  const previous =
+  const previousPosition =
     pageIndex > 0
       ? { attachmentIndex, pageIndex: pageIndex - 1 }
       : { attachmentIndex: attachmentIndex - 1, pageIndex: 0 };
-  const next =
+  const nextPosition =
     pageIndex + 1 < pageCount
       ? { attachmentIndex, pageIndex: pageIndex + 1 }
       : { attachmentIndex: attachmentIndex + 1, pageIndex: 0 };
@@ -123,17 +63,17 @@ function ViewerSheet({ attachment, attachmentCount, position, onNavigate, onClos
       <View style={styles.toolbar}>
         {(attachmentCount > 1 || pageCount > 1) && (
           <>
-            <ToolbarButton
+            <IconButton
               symbol="chevron.left"
               label="Previous page"
-              isDisabled={previous.attachmentIndex < 0}
-              onPress={() => onNavigate(previous)}
+              isDisabled={previousPosition.attachmentIndex < 0}
+              onPress={() => onNavigate(previousPosition)}
             />
-            <ToolbarButton
+            <IconButton
               symbol="chevron.right"
               label="Next page"
-              isDisabled={pageQuery.isLoading || next.attachmentIndex === attachmentCount}
-              onPress={() => onNavigate(next)}
+              isDisabled={pageQuery.isLoading || nextPosition.attachmentIndex === attachmentCount}
+              onPress={() => onNavigate(nextPosition)}
             />
           </>
         )}
@@ -173,6 +113,4 @@ export function AttachmentViewer({ attachments, initialIndex, onClose }: Attachm
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
-  toolbarButton: { alignItems: 'center', justifyContent: 'center' },
-  actions: { flex: 1, flexDirection: 'row', gap: SPACING.sm, justifyContent: 'flex-end' },
 });

@@ -12,6 +12,11 @@ type BusinessFieldProps<Values extends FieldValues> = FormBinding<Values, string
 export function BusinessField<Values extends FieldValues>(props: BusinessFieldProps<Values>): ReactNode {
   const businesses = useBusinessScopeQuery().data?.visibleBusinesses ?? [];
   return (
-    <OptionField {...props} label="Business" options={businesses.map(({ id, name }) => ({ label: name, value: id }))} />
+    <OptionField
+      {...props}
+      label="Business"
+      isProposed={props.isProposed && businesses.length > 1}
+      options={businesses.map(({ id, name }) => ({ label: name, value: id }))}
+    />
   );
 }

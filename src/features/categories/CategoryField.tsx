@@ -6,6 +6,8 @@ import { getCategory, getCategoryKind } from '../../domain/categories/categoryCa
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { getFiscalYear } from '../../domain/dates/periods';
 import type { ItemKind } from '../../domain/items/item';
+import { isVehicleCost } from '../../domain/tax/allowance';
+import { joinCaption } from '../../domain/text/formatting';
 import { PickerRow } from '../../ui/fields/PickerRow';
 import type { FormBinding } from '../../ui/fields/TextField';
 import { useBusinessScopeQuery } from '../businesses/queries';
@@ -50,7 +52,10 @@ export function CategoryField<Values extends FieldValues>({
       <PickerRow
         label="Category"
         valueLabel={isChosen ? category.name : null}
-        caption={taxYear === null || !isChosen ? undefined : describeCategoryLine(category, taxYear)}
+        caption={joinCaption(
+          taxYear !== null && isChosen && describeCategoryLine(category, taxYear),
+          isVehicleCost(category) && 'Enter the whole cost. Your miles decide the business share',
+        )}
         isProposed={isProposed}
         onPress={() => setIsOpen(true)}
       />

@@ -54,6 +54,7 @@ function ContactEditor({
     schema: contactFormSchema,
     defaultValues: getContactFormValues(savedContact ?? details),
     recordId: id,
+    areDefaultsUnsaved: savedContact === undefined,
     draft: { href: id ? `/contact-editor?id=${id}` : '/contact-editor', title: 'contact' },
   });
   const { recordId, closeEditor } = editor;

@@ -92,6 +92,15 @@ test('shows the problem with an amount beside the field', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Use a period before the cents, like 12.34.');
 });
 
+test('replaces a pasted line break in the merchant with a space', async () => {
+  await openHome();
+  await pressButton('Add expense');
+
+  await fillField('Merchant', 'Harbor\r\nHardware');
+
+  expect(screen.getByLabelText('Merchant').props.value).toBe('Harbor Hardware');
+});
+
 test('asks before discarding typed text', async () => {
   await openHome();
   await pressButton('Add expense');

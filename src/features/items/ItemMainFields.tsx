@@ -56,6 +56,7 @@ function MerchantField(): ReactNode {
         name="merchant"
         label={kind === 'income' ? 'From' : 'Merchant'}
         placeholder="Name"
+        isWrapping
         autoCapitalize="words"
         autoCorrect={false}
         isProposed={isProposed('merchant')}

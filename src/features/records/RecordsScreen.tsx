@@ -89,6 +89,6 @@ function Records({ scope }: { scope: BusinessScope }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   totals: { paddingHorizontal: SPACING.md },
 });

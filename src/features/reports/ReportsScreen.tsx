@@ -1,42 +1,23 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { formatDateRange } from '../../domain/dates/calendarDate';
 import { type Period, type Quarter, QUARTERS } from '../../domain/dates/periods';
-import type { Report } from '../../domain/reports/report';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/Chip';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListSection } from '../../ui/ListSection';
 import { OptionChip } from '../../ui/OptionChip';
 import type { Option } from '../../ui/OptionSheet';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabTitle } from '../../ui/TabTitle';
 import type { BusinessScope } from '../../workflows/businesses/businessScope';
-import type { ReportOverview } from '../../workflows/reports/loadReportOverview';
 import { BusinessChip } from '../businesses/BusinessSwitcher';
 import { ScopedTab } from '../businesses/ScopedTab';
 import { YearChip } from '../businesses/YearChip';
-import { ChecklistSummaryRow } from '../checklist/ChecklistSummaryRow';
-import { ExportStatusRows } from '../export/ExportStatusRows';
 import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
 import { QueryView } from '../shell/QueryView';
 import { optionalYearParam, useRouteParams } from '../shell/useRouteParams';
-import { CategorySection } from './CategorySection';
-import { PreviousYearSection, QuarterSection } from './ComparisonSections';
-import {
-  AdjustmentSection,
-  DeductionSection,
-  ExclusionSection,
-  IncompleteBanners,
-  MileageSection,
-} from './EstimateSections';
-import { MonthlyChart } from './MonthlyChart';
-import { ProfitCard } from './ProfitCard';
+import { ReportSections } from './ReportSections';
 import { useDefaultReportYearQuery, useReportOverviewQuery } from './queries';
-import { openFigure } from './reportRoutes';
 
 const paramsSchema = z.object({ year: optionalYearParam });
 
@@ -99,48 +80,6 @@ function YearReport({ scope, year }: { scope: BusinessScope; year: number }): Re
       />
       <OmittedBusinessesBanner scope={scope} />
       <QueryView query={query}>{(overview) => <ReportSections scope={scope} overview={overview} />}</QueryView>
-    </>
-  );
-}
-
-function hasRecords({ income, expenses, excluded, mileage }: Report): boolean {
-  return income.length + expenses.length + excluded.length + mileage.distanceTenths > 0;
-}
-
-function ReportSections({ scope, overview }: { scope: BusinessScope; overview: ReportOverview }): ReactNode {
-  const { request, report } = overview;
-  const yearRequest = { businessIds: request.businessIds, year: request.year };
-  return (
-    <>
-      {overview.hasMixedFiscalYears && (
-        <Banner message="These businesses have different tax years, so this shows the calendar year. Choose one business to see its own." />
-      )}
-      <ProfitCard
-        periodLabel={formatDateRange(report.range)}
-        report={report}
-        onPressFigure={(figure) => openFigure(request, { figure })}
-      />
-      <IncompleteBanners report={report} />
-      <MonthlyChart overview={overview} />
-      {!hasRecords(report) && (
-        <EmptyState
-          symbol="chart.bar"
-          title="Nothing in this period"
-          message="Income, expenses and trips appear here as you add them."
-        />
-      )}
-      <ListSection>
-        <ChecklistSummaryRow request={yearRequest} />
-        <ExportStatusRows request={yearRequest} />
-      </ListSection>
-      <CategorySection section="income" overview={overview} />
-      <CategorySection section="expenses" overview={overview} />
-      <MileageSection overview={overview} />
-      {overview.yearBreakdown && <AdjustmentSection overview={overview} business={scope.selectedBusiness} />}
-      <DeductionSection overview={overview} />
-      <ExclusionSection overview={overview} />
-      <QuarterSection overview={overview} />
-      <PreviousYearSection overview={overview} />
     </>
   );
 }

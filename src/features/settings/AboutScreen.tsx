@@ -26,7 +26,7 @@ export function AboutScreen(): ReactNode {
         <ListRow
           symbol="creditcard"
           title="No full card numbers"
-          subtitle="Only the last four digits of a card or tax ID are kept as text."
+          subtitle="Only the last four digits of a card, account or tax ID are kept as text. A photo or PDF still shows what is printed on it."
         />
       </ListSection>
       <ListSection title="Not advice">

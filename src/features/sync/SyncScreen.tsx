@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { describeSyncStatus, formatRelativeTime } from '../../domain/sync/describeSyncState';
 import type { SyncState } from '../../domain/sync/syncState';
@@ -7,6 +6,7 @@ import { formatCount } from '../../domain/text/formatting';
 import type { Services } from '../../services/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Screen } from '../../ui/Screen';
@@ -73,8 +73,8 @@ function SyncStatus({ state }: { state: SyncState }): ReactNode {
           value={state.lastSuccessAt === null ? 'Not yet' : formatRelativeTime(services.clock, state.lastSuccessAt)}
           valueColor="textSecondary"
         />
-        {attentionRows.map(({ key, href, ...row }) => (
-          <ListRow key={key} {...row} hasChevron onPress={() => router.push(href)} />
+        {attentionRows.map(({ key, ...row }) => (
+          <LinkRow key={key} {...row} />
         ))}
       </ListSection>
       <Button

@@ -5,7 +5,7 @@ import { applyRoundTrip, type TripFormValues } from '../../domain/trips/tripForm
 import { ListSection } from '../../ui/ListSection';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { OptionField } from '../../ui/fields/OptionField';
-import { TextField, WRAPPING_INPUT_PROPS } from '../../ui/fields/TextField';
+import { TextField } from '../../ui/fields/TextField';
 import { BusinessField } from '../businesses/BusinessField';
 import { DateField } from '../editors/DateField';
 import { useVehiclesQuery } from '../vehicles/queries';
@@ -15,7 +15,7 @@ import { setFormValues, type TripFieldName, type TripForm } from './tripFormStat
 const TEXT_FIELDS = [
   { name: 'startLabel', label: 'From', placeholder: 'Optional' },
   { name: 'endLabel', label: 'To', placeholder: 'Destination' },
-  { name: 'purpose', label: 'Purpose', placeholder: 'Why you drove', ...WRAPPING_INPUT_PROPS },
+  { name: 'purpose', label: 'Purpose', placeholder: 'Why you drove', isWrapping: true },
 ] as const;
 
 const TRIP_TYPE_OPTIONS = [

@@ -17,10 +17,16 @@ type TextFieldProps<Values extends FieldValues> = FormBinding<Values, string> &
   TextInputProps & {
     /** A unit, such as "$", shown before a value that does not start with it. */
     prefix?: string;
+    /** Wraps a long value instead of scrolling it out of view. The value still holds no line break. */
+    isWrapping?: boolean;
   };
 
-/** Makes a one-line value wrap instead of scrolling out of view. Return still closes the keyboard. */
-export const WRAPPING_INPUT_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' } as const;
+const WRAPPING_INPUT_PROPS = {
+  multiline: true,
+  scrollEnabled: false,
+  submitBehavior: 'blurAndSubmit',
+  enterKeyHint: 'done',
+} as const;
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -28,6 +34,7 @@ export function TextField<Values extends FieldValues>({
   label,
   isProposed,
   prefix,
+  isWrapping,
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
@@ -46,13 +53,15 @@ export function TextField<Values extends FieldValues>({
           aria-label={label}
           accessibilityHint={proposed.accessibilityHint}
           value={value}
-          onChangeText={(text) => {
+          onChangeText={(inputText) => {
+            const text = isWrapping ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
             onChange(text);
             onChangeText?.(text);
           }}
           onBlur={onBlur}
           placeholderTextColor={colors.textSecondary}
           style={[styles.input, { color: colors.textPrimary }, proposed.style]}
+          {...(isWrapping && WRAPPING_INPUT_PROPS)}
           {...inputProps}
         />
       </View>
