@@ -25,7 +25,6 @@ export const SHARED_ROUTES = [
 
 /** Links that display a record of Studio while it is unlocked. `{item.id}` is a field of `seedLockedBusiness`. */
 export const GUARDED_LINKS = [
-  '/',
   '/business-year?businessId={studio.id}&year=2026',
   '/business?id={studio.id}',
   '/checklist?businessIds={studio.id}&year=2026',
@@ -37,7 +36,6 @@ export const GUARDED_LINKS = [
   '/export-changes?businessIds={studio.id}&year=2026',
   '/figure?businessIds={studio.id}&year=2026',
   '/inbox',
-  '/item?captureId={draftReceipt.captureId}',
   '/item?eventId={event.id}',
   '/item?id={item.id}',
   '/item?id={refund.id}',
@@ -46,20 +44,23 @@ export const GUARDED_LINKS = [
   '/item?purchaseId={item.id}',
   '/item?purchaseId={split.id}',
   '/recently-deleted',
-  '/records',
   '/recurring',
   '/recurring-due?templateId={splitTemplate.id}&dueDate=2026-09-01',
   '/recurring-due?templateId={template.id}&dueDate=2026-08-01',
   '/recurring-due?templateId={template.id}&dueDate=2026-10-01',
   '/recurring-template?id={template.id}',
   '/recurring-template?itemId={item.id}',
-  '/reports?year=2026',
   '/running-trip',
   '/statement-row?id={item.id}&kind=expense&date=2026-10-01&amountCents=-100&paymentLabelId={card.id}&formatId=chase',
   '/trip?id={trip.id}',
-  '/trips',
   '/vehicle-year?year=2026',
-  // This link ends the running trip, so it is last.
+  // A tab stays mounted once it has opened, and would slow down every later link.
+  '/',
+  '/records',
+  '/reports?year=2026',
+  '/trips',
+  // These links discard the draft and end the running trip, so they are last.
+  '/item?captureId={draftReceipt.captureId}',
   '/stop-trip?id={runningTrip.id}',
 ];
 

@@ -3,13 +3,14 @@ import { waitUntilSettled } from '../renderApp';
 
 const DISPLAYED_PROP_PATTERN = /^(aria-|accessibility)|^(title|value|defaultValue|placeholder|source)$/;
 
-/** Lists the text, labels, titles and image sources beneath `node`, those of hidden elements included. */
-export function listRenderedTexts(node = screen.container) {
+/** Lists the text, labels, titles and image sources beneath `node`. `includesHidden` adds the unfocused screens. */
+export function listRenderedTexts({ node = screen.container, includesHidden = true } = {}) {
   if (typeof node === 'string') return [node];
+  if (node.props['aria-hidden'] && !includesHidden) return [];
   const propTexts = Object.entries(node.props)
     .filter(([name, value]) => DISPLAYED_PROP_PATTERN.test(name) && value !== undefined)
     .map(([, value]) => JSON.stringify(value));
-  return [...propTexts, ...node.children.flatMap((child) => listRenderedTexts(child))];
+  return [...propTexts, ...node.children.flatMap((child) => listRenderedTexts({ node: child, includesHidden }))];
 }
 
 export async function setAppStatuses(services, ...statuses) {

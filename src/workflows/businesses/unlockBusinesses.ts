@@ -25,7 +25,7 @@ export async function authenticateAndUnlock(
 ): Promise<boolean> {
   if (businesses.length === 0) return true;
   if (!(await authenticateOwner(authenticator, reason))) return false;
-  // The relock has already run, so this unlock would last into the next visit.
+  // The relock has already run, so this unlock would still hold when the app returns to the foreground.
   if (appState.getStatus() === 'background') return false;
   for (const { id } of businesses) unlockedBusinessIds.add(id);
   return true;
