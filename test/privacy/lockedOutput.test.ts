@@ -1,3 +1,5 @@
+import { selectBusiness } from '../../src/workflows/businesses/businessScope';
+import { applyOwnerSpelling } from '../../src/workflows/items/merchantNames';
 import { reconcileReminders } from '../../src/workflows/recurring/reconcileReminders';
 import { createTestServices } from '../createTestServices';
 import { buildAndReadPackage } from '../readPackage';
@@ -25,4 +27,15 @@ test('a reminder holds no marker, even when it is scheduled while the business i
 
   expect(scheduleNotification).toHaveBeenCalled();
   expect(JSON.stringify(scheduleNotification.mock.calls)).not.toMatch(markerPattern);
+});
+
+test('an unlocked business proposes no alias to the editor of another business, which a relock does not hide', async () => {
+  const services = createTestServices();
+  const { bakery, studio } = await seedLockedBusiness(services);
+  services.unlockedBusinessIds.add(studio.id);
+  await selectBusiness(services, bakery.id);
+
+  const proposal = await applyOwnerSpelling(services, { merchant: 'Corner Shop', otherMerchants: [] });
+
+  expect(proposal.merchant).toBe('Corner Shop');
 });

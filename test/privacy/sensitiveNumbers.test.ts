@@ -122,7 +122,7 @@ test.each([
       DESCRIPTIONS.map((name) => `<STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20260304<TRNAMT>-42<NAME>${name}</STMTTRN>`),
     ),
   ],
-])('recording the rows of a %s statement stores no full number', async (format, lines) => {
+])('recording the rows of a statement in %s stores no full number', async (format, lines) => {
   const services = await createPhoneOnDisk();
   await insertBusiness(services);
   const card = await insertRecord(services, 'payment_label', { name: 'Visa', accountType: 'card', lastFour: '1111' });
