@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatCents } from '../../domain/money/amounts';
 import type { CategoryTotal } from '../../domain/reports/report';
 import { formatLine } from '../../domain/tax/scheduleC';
-import { joinCaption } from '../../domain/text/formatting';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -35,12 +34,12 @@ export function CategorySection({ section, overview: { request, report } }: Cate
             <ListRow
               symbol={category.symbol}
               title={category.name}
-              subtitle={
-                joinCaption(
-                  report.hasScheduleCLines && formatLine(category.lineId, report.taxYear),
-                  deductibleCents !== netCents && `${formatCents(deductibleCents)} deducted`,
-                ) || undefined
-              }
+              subtitle={[
+                report.hasScheduleCLines && formatLine(category.lineId, report.taxYear),
+                deductibleCents !== netCents && `${formatCents(deductibleCents)} deducted`,
+              ]
+                .filter(Boolean)
+                .join('\n')}
               value={income?.value ?? formatCents(netCents)}
               valueColor={income?.color}
               onPress={() => openFigure(request, { categoryId })}

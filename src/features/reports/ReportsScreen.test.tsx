@@ -51,7 +51,7 @@ describe('Reports', () => {
 
     await renderApp(services, '/reports');
 
-    expect(screen.getByRole('button', { name: 'Business meals, $90.00' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Business meals, $45.00 deducted, $90.00' })).toBeVisible();
   });
 
   test('leads from "Rate needed" to the rates of that year', async () => {

@@ -59,7 +59,7 @@ export function confirmMatches(
   return runStatementAction(services, source, async (transaction) => {
     const links = matches.map(({ row, item }) => buildLink(source, row.id, item.id));
     await runBatchWrites(createBatchWrites(transaction, 'statement_link', links), onProgress);
-    return `${formatCount(matches.length, 'item')} reconciled`;
+    return `${formatCount(matches.length, 'record')} reconciled`;
   });
 }
 
@@ -102,7 +102,7 @@ export function recordRows(
       [...createBatchWrites(transaction, 'item', newItems), ...createBatchWrites(transaction, 'statement_link', links)],
       onProgress,
     );
-    return `${formatCount(items.length, 'item')} recorded`;
+    return `${formatCount(items.length, 'record')} added`;
   });
 }
 

@@ -8,7 +8,7 @@ export type ImportPlan = { vehicles: VehicleFields[]; trips: TripFields[]; items
 
 /** "12 trips and 2 items" */
 export function describeImportPlan({ trips, items }: Pick<ImportPlan, 'trips' | 'items'>): string {
-  if (trips.length === 0) return formatCount(items.length, 'item');
+  if (trips.length === 0) return formatCount(items.length, 'record');
   const tripCount = formatCount(trips.length, 'trip');
-  return items.length === 0 ? tripCount : `${tripCount} and ${formatCount(items.length, 'item')}`;
+  return items.length === 0 ? tripCount : `${tripCount} and ${formatCount(items.length, 'record')}`;
 }
