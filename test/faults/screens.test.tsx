@@ -40,9 +40,23 @@ describe('an unusable database', () => {
     expect(screen.getByText('Update the app to open your records')).toBeOnTheScreen();
   });
 
-  test('leads to the recovery screen when a corrupt page is read after launch', async () => {
+  test('is set aside when the owner starts over', async () => {
     const services = createPhoneWithDatabaseFile();
     await insertBusiness(services);
+    await corruptHeader(services);
+    await renderApp(services);
+
+    await pressButton('Use iCloud or start over');
+    await pressButton('Set the file aside');
+
+    expect(screen.getByRole('button', { name: 'Turn on iCloud sync' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('dialog')).toBeNull();
+  });
+
+  test('leads to the recovery screen, with every business locked, when a corrupt page is read later', async () => {
+    const services = createPhoneWithDatabaseFile();
+    const business = await insertBusiness(services, { isLocked: true });
+    services.unlockedBusinessIds.add(business.id);
     await corruptTable(services, 'business');
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     await renderApp(services);
@@ -50,6 +64,7 @@ describe('an unusable database', () => {
     await pressButton('See options');
 
     expect(screen.getByText('Your records couldn’t be opened')).toBeOnTheScreen();
+    expect(services.unlockedBusinessIds.size).toBe(0);
   });
 });
 

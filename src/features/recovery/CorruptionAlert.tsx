@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type MutationCacheNotifyEvent, type QueryCacheNotifyEvent, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isCorruptionError } from '../../domain/errors/databaseErrors';
 import { useServices } from '../shell/servicesContext';
@@ -13,8 +13,10 @@ export function CorruptionAlert({ onRecover }: { onRecover(error: Error): void }
 
   useEffect(() => {
     let hasAsked = false;
-    async function handleError(error: Error | null | undefined): Promise<void> {
-      if (hasAsked || !error || !isCorruptionError(error)) return;
+    async function handleEvent(event: QueryCacheNotifyEvent | MutationCacheNotifyEvent): Promise<void> {
+      if (event.type !== 'updated' || event.action.type !== 'error') return;
+      const { error } = event.action;
+      if (hasAsked || !isCorruptionError(error)) return;
       hasAsked = true;
       const isConfirmed = await dialogs.showAlert({
         title: 'Some records can’t be read',
@@ -25,8 +27,8 @@ export function CorruptionAlert({ onRecover }: { onRecover(error: Error): void }
       if (isConfirmed) onRecover(error);
     }
     const removeListeners = [
-      queryClient.getQueryCache().subscribe(({ query }) => void handleError(query.state.error)),
-      queryClient.getMutationCache().subscribe(({ mutation }) => void handleError(mutation?.state.error)),
+      queryClient.getQueryCache().subscribe(handleEvent),
+      queryClient.getMutationCache().subscribe(handleEvent),
     ];
     return () => removeListeners.forEach((removeListener) => removeListener());
   }, [dialogs, onRecover, queryClient]);

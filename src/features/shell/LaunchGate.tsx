@@ -19,13 +19,19 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   });
   useEffect(() => launchApp(), [launchApp]);
 
+  function showRecoveryScreen(error: Error): void {
+    // PrivacyCover is among the children that unmount, so nothing would lock the businesses in the background.
+    services.unlockedBusinessIds.clear();
+    setDatabaseError(error);
+  }
+
   function renderContent(): ReactNode {
     if (databaseError) return <RecoveryScreen error={databaseError} onRetry={() => launchApp()} />;
     if (!isSuccess) return <LoadingState />;
     return (
       <>
         {children}
-        <CorruptionAlert onRecover={setDatabaseError} />
+        <CorruptionAlert onRecover={showRecoveryScreen} />
       </>
     );
   }

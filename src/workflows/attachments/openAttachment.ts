@@ -4,7 +4,6 @@ import { getFileExtension, removeFileExtension } from '../../domain/attachments/
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { createSafeName } from '../../domain/export/fileNames';
 import type { Services } from '../../services/services';
-import type { AccessServices } from '../businesses/businessAccess';
 import { getPageImageDirectoryUri, runInTemporaryDirectory } from '../files/storedFiles';
 import { locateAttachmentFile } from './attachmentFiles';
 import { renderPdfPage } from './renderPdfPage';
@@ -45,15 +44,9 @@ export async function shareAttachment(
 
 /** Opens a file that the app cannot draw in the system's viewer. */
 export async function previewAttachment(
-  services: AccessServices & Pick<Services, 'filePreviewer' | 'fileStorage'>,
+  services: Pick<Services, 'database' | 'filePreviewer' | 'fileStorage'>,
   attachment: Attachment,
 ): Promise<void> {
-  // The app cannot close the system's viewer, so the file would stay on screen after its business locks again.
-  if (services.unlockedBusinessIds.size > 0) {
-    throw new UserFacingError(
-      'This can’t be opened here while a locked business is open. Use Share to open it in another app.',
-    );
-  }
   const fileUri = await locateAttachmentFile(services, attachment);
   if (!(await services.filePreviewer.previewFile(fileUri, getAttachmentTitle(attachment)))) {
     throw new UserFacingError('Your iPhone can’t show this kind of file. Use Share to open it in another app.');

@@ -4,8 +4,8 @@ import { getRecordBusinessIds } from '../../domain/records/recordBusinessIds';
 import { getRecordCaption, getRecordTitle } from '../../domain/sync/getRecordTitle';
 import { isBookkeepingType } from '../../domain/sync/isConflict';
 import { formatRecordKey, isAttachment } from '../../domain/sync/recordVersions';
-import { type AccessServices, joinBusinessNames, listHiddenBusinesses } from '../businesses/businessAccess';
-import { authenticateOwner, type UnlockServices } from '../businesses/unlockBusinesses';
+import { type AccessServices, listHiddenBusinesses } from '../businesses/businessAccess';
+import { authenticateAndUnlock, type UnlockServices } from '../businesses/unlockBusinesses';
 import { loadNames } from '../records/loadNames';
 import { listReferencedItems } from '../sync/listReferencedItems';
 import type { DeletedRecord } from './listDeletedSince';
@@ -32,11 +32,7 @@ async function listHiddenBackupBusinesses(
 
 /** Unlocks `listHiddenBackupBusinesses` with one prompt at most. Returns false when the owner cancels. */
 export async function unlockBackupBusinesses(services: UnlockServices, backup: OpenedBackup): Promise<boolean> {
-  const businesses = await listHiddenBackupBusinesses(services, backup);
-  if (businesses.length === 0) return true;
-  if (!(await authenticateOwner(services.authenticator, `Unlock ${joinBusinessNames(businesses)}`))) return false;
-  for (const { id } of businesses) services.unlockedBusinessIds.add(id);
-  return true;
+  return authenticateAndUnlock(services, await listHiddenBackupBusinesses(services, backup));
 }
 
 /** Keeps those of `deletedRecords` that no hidden business guards, directly or through their item. */
