@@ -18,6 +18,7 @@ test.each([
   ['Account number: 000123456789', 'Account number: •••• 6789'],
   ['TRANSFER TO ACCT#9876543210 03/04', 'TRANSFER TO ACCT#•••• 3210 03/04'],
   ['Checking 0001 2345 6789', 'Checking •••• 6789'],
+  ['Account 12345678901234567890', 'Account •••• 7890'],
   ['A/C No. 123-456789-0', 'A/C No. •••• 7890'],
   ['Account 9876543210 1250.00', 'Account •••• 3210 1250.00'],
   ['Account 0001 2345 6789 2026-03-04', 'Account •••• 6789 2026-03-04'],

@@ -4,7 +4,7 @@ import { maskNumber, redactCardNumbers } from './cardNumbers';
 const TAX_ID_LABEL = /ssn|f?ein|i?tin|social security|tax(?:payer)?[ _-]?id|(?:employer|taxpayer) identification/;
 const TAX_ID = /\d{2}[ -]?\d{7}|\d{3}[ -]\d{2}[ -]\d{4}/;
 const ACCOUNT_LABEL = /account|acct|a\/c|checking|chk|savings/;
-const ACCOUNT_NUMBER = /\d{4}(?: \d{4}){1,3}(?: \d{1,3})?|\d(?:-?\d){7,16}/;
+const ACCOUNT_NUMBER = /\d{4}(?: \d{4}){1,3}(?: \d{1,3})?|\d(?:-?\d){7,}/;
 
 const LABEL_SUFFIX = /(?:[\s.:#_-]|number|num|no|is){0,8}/;
 /** Fails where the digits continue, as those of an amount or a date do. */
