@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listRenderedTexts, setAppStatuses } from '../../../test/privacy/screenInspection';
 import { buildSplit, createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
+import { createBackupBytes } from '../../../test/sync/backups';
 import { findRecord } from '../../database/recordStore';
+import { UserFacingError } from '../../domain/errors/userFacingError';
 
 const COVER_LABEL = 'Hidden while the app is inactive';
 
@@ -118,6 +120,17 @@ describe('with the business unlocked', () => {
     await setAppStatuses(services, 'inactive', 'background');
 
     expectNothingOfStudio();
+  });
+
+  test('the alert of a failed restore stays open, although the restore locks the business again', async () => {
+    const { services } = await renderUnlocked(() => '/restore');
+    services.filesToChoose.push({ name: 'backup.zip', bytes: await createBackupBytes(services) });
+    await pressButton('Choose a backup');
+    jest.spyOn(services.fileStorage, 'createDirectory').mockRejectedValue(new UserFacingError('The disk is full.'));
+
+    await pressButton('Restore this backup');
+
+    expect(screen.getByText('The disk is full.')).toBeVisible();
   });
 
   test('the window stays covered after a relock until the screens have reloaded', async () => {

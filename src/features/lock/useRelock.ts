@@ -36,14 +36,16 @@ export function useRelock(): boolean {
     [appState, unlockedBusinessIds],
   );
 
-  // Sync or a restore can lock a business too. Its commit refetches the queries, but closes no dialog or toast.
+  // Sync can add a lock to a business. Its commit refetches the queries, but closes no dialog or toast.
   const hiddenBusinesses = useHiddenBusinessesQuery().data;
-  const previousBusinesses = useRef(hiddenBusinesses);
+  const businessIdsWithLock = useRef<string[]>(null);
   useEffect(() => {
-    const previousIds = previousBusinesses.current?.map(({ id }) => id);
-    previousBusinesses.current = hiddenBusinesses;
-    if (previousIds && hiddenBusinesses?.some(({ id }) => !previousIds.includes(id))) dismissMessages();
-  }, [hiddenBusinesses]);
+    if (hiddenBusinesses === undefined) return;
+    const previousIds = businessIdsWithLock.current;
+    const hiddenIds = hiddenBusinesses.map(({ id }) => id);
+    businessIdsWithLock.current = [...hiddenIds, ...unlockedBusinessIds];
+    if (previousIds && hiddenIds.some((id) => !previousIds.includes(id))) dismissMessages();
+  }, [hiddenBusinesses, unlockedBusinessIds]);
 
   return isReloading;
 }
