@@ -7,7 +7,7 @@ import { type AccessServices, joinBusinessNames, listHiddenBusinesses } from './
 export type UnlockServices = AccessServices & Pick<Services, 'appState' | 'authenticator'>;
 
 /** Returns false when the owner cancels. */
-export async function authenticateOwner(authenticator: Authenticator, reason: string): Promise<boolean> {
+async function authenticateOwner(authenticator: Authenticator, reason: string): Promise<boolean> {
   const result = await authenticator.authenticate(reason);
   if (result === 'noPasscode') {
     throw new UserFacingError(
