@@ -40,6 +40,8 @@ export function ListRow(props: ListRowProps): ReactNode {
   const isStacked = useIsStackedLayout();
   const accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', ');
 
+  // A row of plain text leads nowhere that could show the rest.
+  const showsAllLines = isStacked || (!onPress && value === undefined);
   const titleLineCount = props.leading ? 2 : 3;
   const content = (
     <>
@@ -48,7 +50,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         <View style={!isStacked && styles.titleLine}>
           <Text
             color={props.titleColor}
-            numberOfLines={isStacked ? undefined : titleLineCount}
+            numberOfLines={showsAllLines ? undefined : titleLineCount}
             style={!isStacked && styles.title}
           >
             {title}
@@ -65,7 +67,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           )}
         </View>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={isStacked ? undefined : 6}>
+          <Text variant="secondary" numberOfLines={showsAllLines ? undefined : 6}>
             {subtitle}
           </Text>
         ) : null}

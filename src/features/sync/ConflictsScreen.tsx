@@ -14,6 +14,8 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { Conflict, ConflictOption } from '../../workflows/sync/listConflicts';
 import { resolveConflict } from '../../workflows/sync/resolveConflict';
+import { OmittedBusinessesBanner } from '../lock/OmittedBusinessesBanner';
+import { useHiddenBusinessesQuery } from '../lock/queries';
 import { QueryView } from '../shell/QueryView';
 import { useServices } from '../shell/servicesContext';
 import { useConfirmWithUndo } from '../shell/useConfirmWithUndo';
@@ -104,8 +106,10 @@ function ConflictList({ conflicts }: { conflicts: Conflict[] }): ReactNode {
 }
 
 export function ConflictsScreen(): ReactNode {
+  const lockedBusinesses = useHiddenBusinessesQuery().data ?? [];
   return (
     <Screen title="Changed on two devices">
+      <OmittedBusinessesBanner scope={{ lockedBusinesses, selectedBusiness: null }} />
       <QueryView query={useConflictsQuery()}>{(conflicts) => <ConflictList conflicts={conflicts} />}</QueryView>
     </Screen>
   );

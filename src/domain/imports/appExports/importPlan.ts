@@ -6,7 +6,7 @@ import type { VehicleFields } from '../../vehicles/vehicle';
 /** The records that an import creates. The preview displays this value, and the commit writes it unchanged. */
 export type ImportPlan = { vehicles: VehicleFields[]; trips: TripFields[]; items: ItemFields[] };
 
-/** "12 trips and 2 items" */
+/** "12 trips and 2 records" */
 export function describeImportPlan({ trips, items }: Pick<ImportPlan, 'trips' | 'items'>): string {
   if (trips.length === 0) return formatCount(items.length, 'record');
   const tripCount = formatCount(trips.length, 'trip');
