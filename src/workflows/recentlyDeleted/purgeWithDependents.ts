@@ -11,6 +11,7 @@ import { suspendSecureDelete } from '../../database/searchRepository';
 import type { WriteTransaction } from '../../database/writeTransaction';
 import type { Business } from '../../domain/businesses/business';
 import { groupBy } from '../../domain/collections/groupBy';
+import { splitIntoBatches } from '../../domain/collections/splitIntoBatches';
 import {
   anonymizePooledCost,
   type BusinessPurge,
@@ -55,19 +56,13 @@ const DEPENDENT_REFERENCES: Partial<Record<RecordType, Reference[]>> = {
   ],
 };
 
-function splitIntoBatches<Value>(values: Value[]): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / PURGE_BATCH_SIZE) }, (_, index) =>
-    values.slice(index * PURGE_BATCH_SIZE, (index + 1) * PURGE_BATCH_SIZE),
-  );
-}
-
 async function purgeBusinessParts(
   transaction: WriteTransaction,
   purge: BusinessPurge,
   recordType: 'item' | 'recurring_template',
   ids: string[],
 ): Promise<void> {
-  for (const batchIds of splitIntoBatches(ids)) {
+  for (const batchIds of splitIntoBatches(ids, PURGE_BATCH_SIZE)) {
     const records = await listRecordsByColumn(transaction.database, recordType, 'id', batchIds);
     const recordsByOwnership = groupBy(records, (record) => getOwnership(purge, record));
     const split = recordsByOwnership.get('split') ?? [];
@@ -132,7 +127,7 @@ export async function purgeWithDependents(
   if ((recordType === 'item' || recordType === 'trip') && records.length > MAX_SECURE_DELETE_COUNT) {
     await suspendSecureDelete(database, recordType);
   }
-  for (const batch of splitIntoBatches(records)) {
+  for (const batch of splitIntoBatches(records, PURGE_BATCH_SIZE)) {
     const ids = batch.map((record) => record.id);
     await purgeRecords(transaction, recordType, batch);
     const attachments = batch.filter((record) => 'filePath' in record);
