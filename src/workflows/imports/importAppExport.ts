@@ -11,7 +11,7 @@ import { getRecordBusinessIds } from '../../domain/records/recordBusinessIds';
 import { type AccessServices, assertBusinessesUnlocked, listVisibleBusinessIds } from '../businesses/businessAccess';
 import { assertChangesUnlocked } from '../records/saveRecord';
 import type { UndoableResult } from '../records/undoChanges';
-import { findDefaultVehicleId } from '../vehicles/loadVehicles';
+import { assignVehicles } from '../vehicles/assignVehicles';
 import { createBatchWrites, runBatchWrites } from './batchWrites';
 import { getDefaultBusinessId } from './suggestRowFilings';
 
@@ -88,8 +88,7 @@ export function commitImportPlan(
     const items = await omitLiveRecords(database, 'item', plan.items);
 
     // An export names no vehicle for its fuel and repairs. All its items go to one business.
-    const vehicleId = await findDefaultVehicleId(database, items[0]?.allocations[0].businessId ?? '');
-    const itemsWithVehicle = items.map((item) => ({ ...item, vehicleId }));
+    const itemsWithVehicle = await assignVehicles(database, items[0]?.allocations[0].businessId ?? '', items);
     const writes = [
       ...createBatchWrites(transaction, 'vehicle', vehicles),
       ...createBatchWrites(transaction, 'trip', trips),

@@ -10,9 +10,9 @@ import { createNameKey } from '../../domain/merchants/merchantIndex';
 import { type AccessServices, BusinessLockedError } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
 import { suggestFiling } from '../items/suggestions';
-import { findDefaultVehicleId } from '../vehicles/loadVehicles';
+import { assignVehicles } from '../vehicles/assignVehicles';
 
-type FiledRow = Pick<StatementRow, 'kind' | 'merchant' | 'amountCents' | 'bankCategory'>;
+type FiledRow = Pick<StatementRow, 'kind' | 'date' | 'merchant' | 'amountCents' | 'bankCategory'>;
 
 /** What a bank itself charges or pays. */
 const BANK_ENTRY_PATTERNS: [categoryId: string, pattern: RegExp][] = [
@@ -51,7 +51,6 @@ export async function suggestRowFilings<Row extends FiledRow>(
   rows: Row[],
 ): Promise<(RowFiling & { row: Row })[]> {
   const defaultBusinessId = await getDefaultBusinessId(services);
-  const defaultVehicleId = await findDefaultVehicleId(services.database, defaultBusinessId);
   const catalog = await loadCategoryCatalog(services.database);
   const recordedMerchants = await listAllMerchants(services.database);
   const spellingsByNameKey = new Map(recordedMerchants.map((name) => [createNameKey(name) || name, name]));
@@ -65,7 +64,7 @@ export async function suggestRowFilings<Row extends FiledRow>(
       merchant: spelling && history.businessId ? spelling : row.merchant,
       businessId: history.businessId ?? defaultBusinessId,
       categoryId: history.categoryId ?? suggestCategoryWithoutHistory(row, catalog),
-      vehicleId: history.vehicleId ?? defaultVehicleId,
+      vehicleId: history.vehicleId ?? null,
     };
   }
 
@@ -75,7 +74,7 @@ export async function suggestRowFilings<Row extends FiledRow>(
     const key = `${getRowItemKind(row)} ${row.merchant}`;
     const filing = filingsByKey.get(key) ?? (await suggestRowFiling(row));
     filingsByKey.set(key, filing);
-    suggestions.push({ ...filing, row });
+    suggestions.push({ ...filing, date: row.date, row });
   }
-  return suggestions;
+  return assignVehicles(services.database, defaultBusinessId, suggestions);
 }

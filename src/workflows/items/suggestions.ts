@@ -1,5 +1,4 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
-import { listDrivenRanges } from '../../database/drivenRangeRepository';
 import { listLatestMerchantItems } from '../../database/itemRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
@@ -10,10 +9,9 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { ItemKind } from '../../domain/items/item';
 import type { ItemFormValues } from '../../domain/items/itemForm';
 import { findKnownMerchant } from '../../domain/merchants/knownMerchants';
-import { getVehicleIdOnDate } from '../../domain/vehicles/drivenRanges';
 import { type AccessServices } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
-import { findDefaultVehicleId } from '../vehicles/loadVehicles';
+import { assignVehicles } from '../vehicles/assignVehicles';
 
 const HISTORY_ITEM_COUNT = 20;
 
@@ -90,11 +88,11 @@ async function suggestVehicleId(
   if (businessId === null) return undefined;
 
   const historyVehicle = vehicles.find(({ id, isArchived }) => id === history.vehicleId && !isArchived);
-  const vehicleId = historyVehicle?.id ?? (await findDefaultVehicleId(database, businessId));
-  const { date } = request;
-  if (!date) return vehicleId;
-  const drivenRanges = await listDrivenRanges(database, businessId, { startDate: date, endDate: date });
-  return getVehicleIdOnDate(drivenRanges, vehicleId, date);
+  if (!request.date) return historyVehicle?.id;
+  const [cost] = await assignVehicles(database, businessId, [
+    { date: request.date, vehicleId: historyVehicle?.id ?? null },
+  ]);
+  return cost?.vehicleId ?? undefined;
 }
 
 /** Suggests how to file an item, from the owner's history, the receipt's card digits and the list of known chains. */

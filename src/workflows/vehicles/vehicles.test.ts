@@ -2,6 +2,7 @@ import { createTestContext, insertBusiness, insertTrip } from '../../../test/rec
 import { buildBusinessReport } from '../../../test/reportRecords';
 import { DEFAULT_VEHICLE } from '../../domain/vehicles/vehicle';
 import { createVehicleYear } from '../../domain/vehicles/vehicleYear';
+import { suggestRowFilings } from '../imports/suggestRowFilings';
 import { loadNewItemValues } from '../items/loadNewItemValues';
 import { loadTemplateEditor } from '../recurring/loadTemplateEditor';
 import { loadTripTotals } from '../trips/loadTrips';
@@ -132,6 +133,21 @@ describe('a cost belongs to the vehicle that the business drives', () => {
 
   test('in a new item', async () => {
     expect((await loadNewItemValues(services, {})).vehicleId).toBe(VAN.id);
+  });
+
+  test('on the date of each statement row', async () => {
+    await insertTrip(services, { business, date: '2026-02-15' });
+    const rows = ['2026-02-01', '2026-04-01'].map((date) => ({
+      date,
+      kind: 'expense',
+      merchant: 'Chevron',
+      amountCents: -4_000,
+    }));
+
+    expect(await suggestRowFilings(services, rows)).toMatchObject([
+      { vehicleId: DEFAULT_VEHICLE.id },
+      { vehicleId: VAN.id },
+    ]);
   });
 
   test('in a new recurring bill', async () => {
