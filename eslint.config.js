@@ -24,6 +24,7 @@ const layerZones = LAYERS.map((layer) => ({
   message: 'See the layers in docs/architecture.md.',
 }));
 
+const MISSING_IN_NODE_20 = 'The tests also run on Node 20. Use src/domain/collections/groupBy.';
 const MISSING_IN_HERMES = 'Hermes, the JavaScript engine on the phone, does not implement this.';
 const missingHermesProperties = [
   { property: 'toSorted' },
@@ -81,6 +82,8 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...missingHermesProperties,
+        { object: 'Map', property: 'groupBy', message: MISSING_IN_NODE_20 },
+        { object: 'Object', property: 'groupBy', message: MISSING_IN_NODE_20 },
         { object: 'Platform', property: 'OS', message: 'Put platform differences behind a service.' },
       ],
       'no-restricted-globals': [

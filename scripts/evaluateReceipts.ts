@@ -1,3 +1,4 @@
+import { groupBy } from '../src/domain/collections/groupBy';
 import type { CalendarDate } from '../src/domain/dates/calendarDate';
 import { parseReceipt } from '../src/domain/receipts/parseReceipt';
 import type { TextLine } from '../src/domain/receipts/textLine';
@@ -60,7 +61,7 @@ runScript(async () => {
 
   printRow('Source', COLUMN_TITLES);
   printScores('all', evaluations);
-  for (const [source, group = []] of Object.entries(Object.groupBy(evaluations, ({ source }) => source))) {
+  for (const [source, group] of groupBy(evaluations, (evaluation) => evaluation.source)) {
     printScores(source, group);
   }
   printDurations(evaluations);

@@ -6,7 +6,7 @@ jest.mock('react-native', () => ({
   ActionSheetIOS: { showActionSheetWithOptions: jest.fn() },
   Alert: { alert: jest.fn() },
 }));
-jest.mock('../../modules/native-support', () => ({ NativeSupport: { dismissSystemViews: jest.fn(async () => {}) } }));
+jest.mock('expo', () => ({ requireNativeModule: () => ({ dismissSystemViews: jest.fn(async () => {}) }) }));
 
 const OPTIONS = { title: 'Staples', actions: [{ label: 'Delete', value: 'delete' }], cancelLabel: 'Cancel' };
 

@@ -13,7 +13,7 @@ jest.mock('react-native-compressor', () => ({
     },
   },
 }));
-jest.mock('../../modules/native-support', () => ({ NativeSupport: { endImageContext: () => mockOpenContextCount-- } }));
+jest.mock('expo', () => ({ requireNativeModule: () => ({ endImageContext: () => mockOpenContextCount-- }) }));
 
 function compressPage(freeBytes) {
   Paths.availableDiskSpace = freeBytes;

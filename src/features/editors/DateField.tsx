@@ -8,7 +8,7 @@ import { PickerRow } from '../../ui/fields/PickerRow';
 import type { FormBinding } from '../../ui/fields/TextField';
 import { SPACING } from '../../ui/theme';
 import { useColors, useControls } from '../../ui/uiContext';
-import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 
 type DateFieldProps<Values extends FieldValues> = FormBinding<Values, CalendarDate | null> &
   FieldProps & { isOptional?: boolean; onTouch?(): void };
@@ -24,7 +24,7 @@ export function DateField<Values extends FieldValues>({
 }: DateFieldProps<Values>): ReactNode {
   const { DatePicker } = useControls();
   const { accent } = useColors();
-  const today = useServices().clock.getToday();
+  const today = useToday();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const date: CalendarDate | null = field.value;

@@ -11,13 +11,13 @@ type ChoiceChipsProps = {
   formatLabel?(value: string): string;
 };
 
-/** Alternatives to a field's value. A proposed value is usually right, so they wait until the owner touches it. */
+/** One-tap alternatives to the current value of a field. */
 export function ChoiceChips({ name, values, formatLabel = String }: ChoiceChipsProps): ReactNode {
   const { control, setValue } = useItemForm();
-  const { isProposed, markTouched } = use(ProposalContext);
+  const { markTouched } = use(ProposalContext);
   const currentValue = useWatch({ control, name });
   const otherValues = [...new Set(values)].filter((value) => value !== currentValue);
-  if (isProposed(name) || otherValues.length === 0) return null;
+  if (otherValues.length === 0) return null;
 
   function selectValue(value: string): void {
     markTouched(name);
