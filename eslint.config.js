@@ -58,6 +58,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // dev/metro.config.js copies this import's target when the preview starts.
+    files: ['dev/public/sqlite-worker.js'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

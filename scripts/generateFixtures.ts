@@ -62,14 +62,19 @@ async function saveSampleRecords(services: FakeServices): Promise<void> {
 }
 
 runScript(async (scratchDirectory) => {
-  const services = createFakeServices(createNodeHost(scratchDirectory));
-  await saveSampleRecords(services);
-  const backup = await saveBackup(services);
+  const host = createNodeHost(scratchDirectory);
+  const seedingServices = createFakeServices(host);
+  await saveSampleRecords(seedingServices);
+  await seedingServices.database.destroy();
+  // The database is copied first, because saving a backup stores the path of its directory.
   mkdirSync('test/fixtures', { recursive: true });
+  copyFileSync(join(scratchDirectory, DATABASE_FILE_NAME), `test/fixtures/database-v${SCHEMA_VERSION}.sqlite`);
+
+  const services = createFakeServices(host);
+  const backup = await saveBackup(services);
   copyFileSync(
     fileURLToPath(`${backup?.directoryUri}/${backup?.fileName}`),
     `test/fixtures/backup-v${FORMAT_VERSION}.zip`,
   );
   await services.database.destroy();
-  copyFileSync(join(scratchDirectory, DATABASE_FILE_NAME), `test/fixtures/database-v${SCHEMA_VERSION}.sqlite`);
 });

@@ -30,14 +30,14 @@ test.each([
 ])('neither reads nor deletes %s, which is outside the temporary directory', async (path) => {
   const services = createTestServices();
   const { fileStorage } = services;
-  const keptUri = `${fileStorage.documentsDirectoryUri}/kept.csv`;
+  const storedUri = `${fileStorage.documentsDirectoryUri}/kept.csv`;
   await fileStorage.createDirectory(fileStorage.documentsDirectoryUri);
-  await fileStorage.writeFile(keptUri, encodeLines(STATEMENT_FILES.Citi));
+  await fileStorage.writeFile(storedUri, encodeLines(STATEMENT_FILES.Citi));
 
-  await expect(previewSharedFile(services, keptUri.replace('documents/kept.csv', path))).rejects.toThrow(
+  await expect(previewSharedFile(services, storedUri.replace('documents/kept.csv', path))).rejects.toThrow(
     'no longer here',
   );
-  expect(await fileStorage.getSizeBytes(keptUri)).not.toBeNull();
+  expect(await fileStorage.getSizeBytes(storedUri)).not.toBeNull();
 });
 
 test('reads the next file of an unknown layout with the remembered mapping', async () => {

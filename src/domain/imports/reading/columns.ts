@@ -80,10 +80,10 @@ export function assignColumn(indexes: ColumnIndexes, field: ColumnField, columnI
   };
   const otherEntries = Object.entries(indexes).filter(([otherField]) => otherField !== field);
   if (columnIndex === null) return Object.fromEntries(otherEntries);
-  const keptEntries = otherEntries.filter(
+  const retainedEntries = otherEntries.filter(
     ([otherField, index]) => index !== columnIndex && !excludedFields[field]?.includes(otherField),
   );
-  return { ...Object.fromEntries(keptEntries), [field]: columnIndex };
+  return { ...Object.fromEntries(retainedEntries), [field]: columnIndex };
 }
 
 /** Returns the columns that hold the amount or the miles of a row. */

@@ -34,12 +34,12 @@ export function proposeMapping(file: ImportFile, remembered: Partial<ColumnMappi
 /** Applies the owner's choice of columns. The date order and the sign are detected anew if their column changed. */
 export function changeColumns(file: ImportFile, mapping: ColumnMapping, columnIndexes: ColumnIndexes): ColumnMapping {
   const proposed = proposeMapping(file, { contentType: mapping.contentType, columnIndexes });
-  const keptDateOrder = columnIndexes.date === mapping.columnIndexes.date ? mapping.dateOrder : null;
-  const keptMarker = columnIndexes.amount === mapping.columnIndexes.amount ? mapping.outflowMarker : null;
+  const retainedDateOrder = columnIndexes.date === mapping.columnIndexes.date ? mapping.dateOrder : null;
+  const retainedMarker = columnIndexes.amount === mapping.columnIndexes.amount ? mapping.outflowMarker : null;
   return {
     ...proposed,
-    dateOrder: keptDateOrder ?? proposed.dateOrder,
-    outflowMarker: keptMarker ?? proposed.outflowMarker,
+    dateOrder: retainedDateOrder ?? proposed.dateOrder,
+    outflowMarker: retainedMarker ?? proposed.outflowMarker,
   };
 }
 
