@@ -1,4 +1,3 @@
- 
 import initializeSqlite from './sqlite/index.mjs';
 
 async function openDatabase() {

@@ -39,7 +39,9 @@ function createCell(value: CellValue, type: ColumnType | undefined): Cell {
 function createTableSheet(sheet: string, { columns, rows }: SpreadsheetTable): Sheet<FileContent> {
   // The indent keeps a right-aligned header clear of its filter button.
   const headerRow: Row = columns.map(({ header, type }) =>
-    type === 'text' || type === 'date' ? { value: header, ...HEADER_STYLE } : { value: header, align: 'right', indent: 2, ...HEADER_STYLE },
+    type === 'text' || type === 'date'
+      ? { value: header, ...HEADER_STYLE }
+      : { value: header, align: 'right', indent: 2, ...HEADER_STYLE },
   );
   return {
     sheet,
