@@ -39,8 +39,8 @@ export function findDueDateInSameMonth(schedule: Schedule, date: CalendarDate): 
 
 /** Returns 1 or −1 when a start date moved a few days over a month's end, as from January 31 to February 1. */
 function getMonthShift(oldStartDate: CalendarDate, newStartDate: CalendarDate): number {
+  if (oldStartDate === newStartDate) return 0;
   const monthShift = getMonthIndex(newStartDate) - getMonthIndex(oldStartDate);
-  if (monthShift === 0) return 0;
   return Math.abs(countDaysBetween(oldStartDate, newStartDate)) <= MAX_START_SHIFT_DAYS ? monthShift : 0;
 }
 
@@ -50,9 +50,10 @@ function getMonthShift(oldStartDate: CalendarDate, newStartDate: CalendarDate): 
  */
 function mapSettlementsByMonth(schedule: Schedule, settlements: Settlement[]): Map<number, Settlement> {
   const settlementsByMonth = new Map<number, Settlement>();
+  const startMonthIndex = getMonthIndex(schedule.startDate);
   for (const settlement of settlements) {
     const firstMonthIndex = getMonthIndex(settlement.dueDate) + getMonthShift(settlement.startDate, schedule.startDate);
-    if (firstMonthIndex < getMonthIndex(schedule.startDate)) continue;
+    if (firstMonthIndex < startMonthIndex) continue;
     const monthCount = settlement.itemId === null ? 1 : MONTHS_PER_PERIOD[settlement.frequency];
     for (let offset = 0; offset < monthCount; offset++) {
       settlementsByMonth.set(firstMonthIndex + offset, settlement);
