@@ -1,10 +1,11 @@
-import { globSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { buildAndReadPackage } from '../readPackage';
 import { createTestContext, insertExpense, insertReceipt } from '../records';
 
-const SOURCE_PATHS = globSync(['index.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.{ts,swift}']).filter(
-  (path) => !path.includes('.test.'),
-);
+const SOURCE_PATHS = ['src', 'modules']
+  .flatMap((directory) => readdirSync(directory, { recursive: true }).map((path) => `${directory}/${path}`))
+  .filter((path) => /(?<!\.test)\.(tsx?|swift)$/.test(path))
+  .concat('index.tsx');
 
 /** The APIs through which JavaScript, Swift or a dependency sends a request, by provider. */
 const NETWORK_API_PATTERNS = {
