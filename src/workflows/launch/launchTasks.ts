@@ -25,7 +25,7 @@ export async function initializeApp(
   await verifyInstallationId(services);
 }
 
-/** Runs once behind the first screen, also when iOS launches the app in the background. */
+/** Runs once behind the first screen, whether or not the app is active. */
 export function runLaunchTasks(services: TaskServices): Promise<void> {
   return waitForTasks([reconcileTracking(services), deleteOrphanedFiles(services)]);
 }
