@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getListedName } from '../merchants/knownMerchants';
 import { deriveId } from '../records/deriveId';
 import { idSchema, recordMetadataSchema } from '../records/recordMetadata';
 import { normalizeText } from '../text/normalization';
@@ -7,5 +8,5 @@ import { normalizeText } from '../text/normalization';
 export const merchantAliasSchema = recordMetadataSchema.extend({ businessId: idSchema, merchant: z.string() });
 
 export function getMerchantAliasId(businessId: string, recognizedName: string): string {
-  return deriveId('merchant_alias', businessId, normalizeText(recognizedName));
+  return deriveId('merchant_alias', businessId, normalizeText(getListedName(recognizedName)));
 }

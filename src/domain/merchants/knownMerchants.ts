@@ -1,4 +1,10 @@
-import { getMerchantIndex, type KnownMerchant, type MerchantSpelling, splitNameWords } from './merchantIndex';
+import {
+  createNameKey,
+  getMerchantIndex,
+  type KnownMerchant,
+  type MerchantSpelling,
+  splitNameWords,
+} from './merchantIndex';
 
 const MAX_NAME_WORD_COUNT = 6;
 const GENERIC_SUFFIX_PATTERN =
@@ -23,4 +29,9 @@ export function findLeadingSpelling(name: string): MerchantSpelling | null {
 /** Returns the well-known chain or vendor that `name` refers to, or null. A store number or a city may follow. */
 export function findKnownMerchant(name: string): KnownMerchant | null {
   return findLeadingSpelling(name)?.merchant ?? null;
+}
+
+/** Returns the listed name of the merchant that `name` is a spelling of, or else `name`. */
+export function getListedName(name: string): string {
+  return getMerchantIndex().get(createNameKey(name))?.merchant.name ?? name;
 }

@@ -46,6 +46,12 @@ test('the latest correction wins, in whichever business it was made', async () =
   expect(await proposeMerchant('HRBR HDW')).toBe('Harbor Hardware');
 });
 
+test('a correction applies to every trade name of a chain', async () => {
+  await saveScan('Panera Bread', { business, merchant: 'Lunch on Main' });
+
+  expect(await proposeMerchant('Panera')).toBe('Lunch on Main');
+});
+
 test('the customer of one invoice is not proposed for the next', async () => {
   await saveScan('Bakery', { business, kind: 'income', categoryId: 'sales', merchant: 'Acme' });
 

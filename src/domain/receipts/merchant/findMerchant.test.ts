@@ -102,11 +102,12 @@ test.each([
 });
 
 test.each([
-  ['its short name', ['ROSS', ...BODY]],
-  ['its full name', ['ROSS', 'DRESS FOR LESS', ...BODY]],
-  ['its survey site', [...BODY, 'www.rosslistens.com']],
-])('proposes the listed name of a chain that prints %s', (_, rows) => {
-  expect(readMerchant(rows).proposed).toBe('Ross Dress for Less');
+  ['its short name', 'Outback', ['OUTBACK', ...BODY]],
+  ['its descriptor on a second row', 'Outback', ['OUTBACK', 'STEAKHOUSE', ...BODY]],
+  ['its full name on one row', 'Outback Steakhouse', ['OUTBACK STEAKHOUSE', ...BODY]],
+  ['only its survey site', 'Outback Steakhouse', [...BODY, 'www.telloutback.com']],
+])('proposes a chain that prints %s as "%s"', (_, expected, rows) => {
+  expect(readMerchant(rows).proposed).toBe(expected);
 });
 
 test.each([

@@ -66,7 +66,9 @@ function matchSpelling(name: string, heightRatio: number): MerchantSpelling | nu
 function continuesName(upper: HeaderName, lower: HeaderName): boolean {
   if (lower.firstRowIndex !== upper.lastRowIndex + 1) return false;
   const joinedSpelling = matchSpelling(`${upper.name} ${lower.name}`, upper.heightRatio);
-  if (joinedSpelling) return joinedSpelling !== upper.knownSpelling && joinedSpelling !== lower.knownSpelling;
+  // Below a row that names the chain by itself, the rest is a descriptor.
+  if (joinedSpelling)
+    return [upper, lower].every(({ knownSpelling }) => knownSpelling?.merchant !== joinedSpelling.merchant);
   if (isSentence(lower.name) || lower.name.toLowerCase().includes(upper.name.toLowerCase())) return false;
   if (/(&|\b(and|of|the)|^(el|la|le|los|las))$/i.test(upper.printedText) || /^(&|and\b)/i.test(lower.printedText))
     return true;

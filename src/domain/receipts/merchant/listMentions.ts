@@ -4,7 +4,7 @@ import { isAddress, isStreetAddress } from './addresses';
 import { endsWithBusinessType, isOnlyBusinessType } from './businessTypes';
 import { cleanName, hasGreeting } from './cleanName';
 import { hasWebAddress, isThirdParty, removeProviderDomains } from './domains';
-import { createFoldedKey, listEmbeddedSpellings, matchKnownName } from './matchKnownMerchant';
+import { createFoldedKey, getChainName, listEmbeddedSpellings, matchKnownName } from './matchKnownMerchant';
 import { isSentence, isTransactionText } from './textPatterns';
 
 /** On the scale of `scoreHeaderNames`, where a plain name above the address scores 5.5. */
@@ -32,8 +32,8 @@ const CAPITALIZED_WORDS_PATTERN = /^([A-Z&][A-Za-z'’.]* ){1,4}[A-Z][A-Za-z]+$/
 
 export type Mention = Candidate<string> & { kind: keyof typeof SCORES; isChain: boolean };
 
-function createChainMention({ merchant }: MerchantSpelling, kind: Mention['kind']): Mention {
-  return { value: merchant.name, score: SCORES[kind], kind, isChain: true };
+function createChainMention(spelling: MerchantSpelling, kind: Mention['kind']): Mention {
+  return { value: getChainName(spelling), score: SCORES[kind], kind, isChain: true };
 }
 
 function createNameMention(name: string, kind: Mention['kind']): Mention {

@@ -106,6 +106,11 @@ export function matchKnownLogo(name: string): MerchantSpelling | null {
   return similarSpellings.find(({ text }) => listCommonWords(name, text).length === 0) ?? null;
 }
 
+/** Returns the listed name, or `text` where that is the listed name without its descriptor, such as "Panera". */
+export function getChainName({ text, isAlias, merchant }: MerchantSpelling): string {
+  return !isAlias && merchant.name.startsWith(`${text} `) ? text : merchant.name;
+}
+
 /** Lists each occurrence in `foldedText` of a known spelling that is too long to occur by chance. */
 export function listEmbeddedSpellings(foldedText: string): MerchantSpelling[] {
   return getFoldedIndex()

@@ -4,7 +4,7 @@ import { endsWithBusinessType, hasBusinessType, isOnlyBusinessType } from './bus
 import { hasIrregularCase } from './formatName';
 import { type HeaderName, LOGO_HEIGHT_RATIO } from './listHeaderNames';
 import { isConfirmedChain, type Mention } from './listMentions';
-import { areKeysSimilar, createFoldedKey } from './matchKnownMerchant';
+import { areKeysSimilar, createFoldedKey, getChainName } from './matchKnownMerchant';
 
 const GENERIC_TYPE_PATTERN = /restaurants?|stores?|pharmacy|super ?markets?|\b(co|company)\b/gi;
 const MIN_PLACE_KEY_LENGTH = 4;
@@ -12,10 +12,16 @@ const MIN_PLACE_KEY_LENGTH = 4;
 export type NameContext = { headerNames: HeaderName[]; headerRows: string[]; domains: string[]; mentions: Mention[] };
 
 /** True for "Denny's Auto Repair", which begins with a chain's name but says more than that name does. */
-function extendsChainName(name: string, { text: chainName, merchant }: MerchantSpelling): boolean {
-  if (areKeysSimilar(createFoldedKey(name), createFoldedKey(merchant.name))) return false;
+function extendsChainName(name: string, chainName: string): boolean {
   const remainder = name.slice(chainName.length).replace(GENERIC_TYPE_PATTERN, '').trim();
   return remainder.length > chainName.length && hasBusinessType(remainder);
+}
+
+/** Resolves a `name` that begins with `spelling`. */
+function resolveChainName(name: string, spelling: MerchantSpelling): string {
+  const listedName = spelling.merchant.name;
+  if (areKeysSimilar(createFoldedKey(name), createFoldedKey(listedName))) return listedName;
+  return extendsChainName(name, spelling.text) ? name : getChainName(spelling);
 }
 
 /** True when `tail` names the branch of the business `head`, such as its city or its street. */
@@ -53,15 +59,15 @@ function isBetterReading(mention: Mention, { name, heightRatio }: HeaderName): b
   return canCorrect && areKeysSimilar(key, mentionKey);
 }
 
-/** Returns the name to propose for a header text: a chain by its listed name, any other without its branch. */
+/** Returns the name to propose for a header text: a chain as the list spells it, any other without its branch. */
 export function resolveName(headerName: HeaderName, context: NameContext): string {
   const { name, knownSpelling } = headerName;
   if (knownSpelling && createFoldedKey(name).startsWith(createFoldedKey(knownSpelling.text))) {
-    return extendsChainName(name, knownSpelling) ? name : knownSpelling.merchant.name;
+    return resolveChainName(name, knownSpelling);
   }
   // The rest of the receipt is better evidence than an approximate match in the chain list.
   const betterReading = context.mentions.find(
     (mention) => (mention.isChain || !knownSpelling) && isBetterReading(mention, headerName),
   );
-  return betterReading?.value ?? knownSpelling?.merchant.name ?? removeBranchName(name, context);
+  return betterReading?.value ?? (knownSpelling ? getChainName(knownSpelling) : removeBranchName(name, context));
 }
