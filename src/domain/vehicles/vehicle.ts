@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH, type RecordFields, recordMetadataSchema } from '../rec
 export const vehicleSchema = recordMetadataSchema.extend({
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   inServiceDate: calendarDateSchema.nullable(),
-  /** A vehicle that the owner no longer drives. It stays in past reports, and pickers leave it out. */
+  /** A vehicle that the owner no longer drives. It is never the default, and pickers list it last. */
   isArchived: z.boolean(),
 });
 export type VehicleFields = RecordFields<z.infer<typeof vehicleSchema>>;

@@ -9,6 +9,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { BusinessField } from '../businesses/BusinessField';
 import { DateField } from '../editors/DateField';
 import { useVehiclesQuery } from '../vehicles/queries';
+import { listVehicleOptions } from '../vehicles/vehicleOptions';
 import { ExtraDatesField } from './ExtraDatesField';
 import { setFormValues, type TripFieldName, type TripForm } from './tripFormState';
 
@@ -32,12 +33,9 @@ type TripDetailFieldsProps = { form: TripForm; isNewTrip: boolean; suggestedValu
 
 export function TripDetailFields({ form, isNewTrip, suggestedValues }: TripDetailFieldsProps): ReactNode {
   const { control } = form;
-  const [isRoundTrip, vehicleId] = useWatch({ control, name: ['isRoundTrip', 'vehicleId'] });
+  const isRoundTrip = useWatch({ control, name: 'isRoundTrip' });
   const [proposedNames, setProposedNames] = useState(Object.keys(suggestedValues));
   const { data: vehicles = [] } = useVehiclesQuery();
-  const vehicleOptions = vehicles
-    .filter(({ id, isArchived }) => !isArchived || id === vehicleId)
-    .map(({ id, name }) => ({ label: name, value: id }));
 
   function markTouched(name: TripFieldName): void {
     setProposedNames((names) => names.filter((otherName) => otherName !== name));
@@ -85,7 +83,7 @@ export function TripDetailFields({ form, isNewTrip, suggestedValues }: TripDetai
           isProposed={proposedNames.includes('tripType')}
           onChange={() => markTouched('tripType')}
         />
-        <OptionField control={control} name="vehicleId" label="Vehicle" options={vehicleOptions} />
+        <OptionField control={control} name="vehicleId" label="Vehicle" options={listVehicleOptions(vehicles)} />
       </ListSection>
     </>
   );

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTestContext, insertBusiness, insertTrip } from '../../../test/records';
+import { createTestContext, insertBusiness, insertRecord, insertTrip } from '../../../test/records';
 import { fillField, navigateTo, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
 import {
   createRunningTripContext,
@@ -240,4 +240,17 @@ describe('the Trips tab', () => {
     expect(screen.getByText('Saved for 2026')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Add reading' })).toBeNull();
   });
+});
+
+test('a past trip can be filed under an archived vehicle', async () => {
+  const { services, business } = await createTestContext();
+  const van = await insertRecord(services, 'vehicle', { name: 'Van', inServiceDate: null, isArchived: true });
+  const trip = await insertTrip(services, { business });
+  await renderApp(services, `/trip?id=${trip.id}`);
+
+  await pressButton('Vehicle, My car');
+  await pressButton('Van, Archived');
+  await pressButton('Save');
+
+  expect(await listLiveRecords(services.database, 'trip')).toMatchObject([{ vehicleId: van.id }]);
 });

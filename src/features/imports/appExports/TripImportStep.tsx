@@ -13,13 +13,14 @@ import { OptionRow } from '../../../ui/fields/OptionRow';
 import { loadImportStatus } from '../../../workflows/imports/importAppExport';
 import { useServices } from '../../shell/servicesContext';
 import { useVehiclesQuery } from '../../vehicles/queries';
+import { listVehicleOptions } from '../../vehicles/vehicleOptions';
 import { ImportPlanScreen, type MappingRow } from './ImportPlanScreen';
 import { useNewRows } from './useNewRows';
 
 const TRIP_TYPE_OPTIONS = tripTypeSchema.options.map((value) => ({ value, label: TRIP_TYPE_NAMES[value] }));
 
-function listVehicleOptions(vehicleName: string, vehicles: VehicleFields[]): Option<string>[] {
-  const options = vehicles.map(({ id, name }) => ({ value: id, label: name }));
+function listMappingOptions(vehicleName: string, vehicles: VehicleFields[]): Option<string>[] {
+  const options = listVehicleOptions(vehicles);
   const proposed = proposeVehicle(vehicleName, vehicles);
   return vehicles.includes(proposed) ? options : [...options, { value: proposed.id, label: 'Add as a new vehicle' }];
 }
@@ -55,7 +56,7 @@ export function TripImportStep({ rows, onBack }: { rows: ExportedTrip[]; onBack(
     const control = (
       <OptionRow
         label={vehicleName || 'No vehicle'}
-        options={listVehicleOptions(vehicleName, choices.vehicles)}
+        options={listMappingOptions(vehicleName, choices.vehicles)}
         value={resolveVehicle(vehicleName, choices).id}
         isProposed={!vehicleIds.has(vehicleName)}
         onChange={(vehicleId) => setVehicleIds(new Map(vehicleIds).set(vehicleName, vehicleId))}
