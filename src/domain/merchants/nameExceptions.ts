@@ -20,6 +20,7 @@ export const AMBIGUOUS_NAMES = [
 /** Bank abbreviations, slogans, loyalty programs and survey sites, by merchant. They are never displayed. */
 export const MERCHANT_ALIASES: Record<string, string[]> = {
   'Ace Hardware': ['The helpful place', 'Ace Rewards'],
+  'Alaska Airlines': ['Alaska Air'],
   Amazon: ['AMZN', 'Amazon Mktpl', 'Amazon Mktplace', 'Amazon Marketplace', 'Amazon Prime', 'Amazon Business'],
   'American Airlines': ['American Air'],
   "Applebee's": ['talktoapplebees'],

@@ -33,7 +33,7 @@ export const TRAVEL_VENDORS: MerchantGroup[] = [
     'Standard Parking', 'SunPass', 'Towne Park', 'TxTag', 'WallyPark',
   ] },
   { categoryId: 'travel', entries: [
-    'Air Canada', 'Alamo Rent A Car', 'Alaska Airlines|Alaska Air', 'Allegiant Air', 'American Airlines', 'Amtrak',
+    'Air Canada', 'Alamo Rent A Car', 'Alaska Airlines', 'Allegiant Air', 'American Airlines', 'Amtrak',
     'Avis', 'Budget Rent A Car', 'Delta Air Lines|Delta Air|Delta', 'Dollar Rent A Car', 'Enterprise Rent-A-Car',
     'Expedia', 'Frontier Airlines', 'Greyhound', 'Hawaiian Airlines', 'Hertz', 'JetBlue', 'Lyft', 'Megabus',
     'National Car Rental', 'Orbitz', 'Priceline', 'Sixt', 'Southwest Airlines', 'Spirit Airlines',

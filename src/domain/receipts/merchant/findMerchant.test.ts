@@ -1,4 +1,5 @@
 import { layOutTextLines } from '../../../../test/layOutTextLines';
+import { MERCHANT_GROUPS } from '../../merchants/merchantIndex';
 import { groupRows } from '../layout/groupRows';
 import { findMerchant } from './findMerchant';
 
@@ -45,6 +46,8 @@ test.each([
   ['Fernwood Restaurant #1234', 'Fernwood'],
   ['STARBUCKS COFFEE', 'Starbucks'],
   ['COSTCO E WHOLESALE', 'Costco Wholesale'],
+  ['KENTUCKY FRIED CHICKEN', 'Kentucky Fried Chicken'],
+  ['CHINA WOK II', 'China Wok II'],
   ['Studio 54', 'Studio 54'],
   ['Back Porch', 'Back Porch'],
   ['Phone Repair Pros', 'Phone Repair Pros'],
@@ -58,6 +61,11 @@ test.each([
   ['Shooters', 'Shooters'],
 ])('proposes "%s" as "%s"', (printedName, expected) => {
   expect(readMerchant([printedName, ...BODY]).proposed).toBe(expected);
+});
+
+test('proposes each listed name, printed in capitals, as the list spells it', () => {
+  const listedNames = MERCHANT_GROUPS.flatMap(({ entries }) => entries.map((entry) => entry.split('|')[0]));
+  expect(listedNames.filter((name) => readMerchant([name.toUpperCase(), ...BODY]).proposed !== name)).toEqual([]);
 });
 
 test.each([

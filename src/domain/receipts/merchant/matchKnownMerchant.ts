@@ -106,9 +106,9 @@ export function matchKnownLogo(name: string): MerchantSpelling | null {
   return similarSpellings.find(({ text }) => listCommonWords(name, text).length === 0) ?? null;
 }
 
-/** Returns the listed name, or `text` where that is the listed name without its descriptor, such as "Panera". */
+/** Returns the printed trade name, or the listed name for an alias and for a longer form such as "Starbucks Coffee". */
 export function getChainName({ text, isAlias, merchant }: MerchantSpelling): string {
-  return !isAlias && merchant.name.startsWith(`${text} `) ? text : merchant.name;
+  return isAlias || createNameKey(text).startsWith(createNameKey(merchant.name)) ? merchant.name : text;
 }
 
 /** Lists each occurrence in `foldedText` of a known spelling that is too long to occur by chance. */
