@@ -1,9 +1,8 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { DateRange } from '../domain/dates/calendarDate';
 import type { Item } from '../domain/items/item';
 import type { RecordFields } from '../domain/records/recordMetadata';
 import type { RecordOf } from '../domain/records/recordTypes';
-import { listRecordsByColumn } from './purgeRepository';
 import { decodeRow } from './rowCodec';
 import type { Database, Schema } from './schema';
 import { selectValues } from './selectValues';
@@ -31,8 +30,12 @@ export async function omitLiveRecords<Fields extends { id: string }>(
   records: Fields[],
 ): Promise<Fields[]> {
   const ids = records.map(({ id }) => id);
-  const storedRecords = await listRecordsByColumn(database, recordType, 'id', ids);
-  const liveIds = new Set(storedRecords.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id));
+  const storedRows = await database
+    .selectFrom(recordType)
+    .select(['id', 'deletedAt'])
+    .where('id', 'in', selectValues(ids))
+    .execute();
+  const liveIds = new Set(storedRows.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id));
   return records.filter(({ id }) => !liveIds.has(id));
 }
 
@@ -46,7 +49,7 @@ function selectItemIds(database: Database, businessIds: string[], range: DateRan
     .where((eb) => eb.between('date', range.startDate, range.endDate));
 }
 
-async function listNewestFirst(database: Database, itemIds: ItemIdQuery): Promise<Item[]> {
+async function listNewestFirst(database: Database, itemIds: ItemIdQuery | RawBuilder<string>): Promise<Item[]> {
   const rows = await database
     .selectFrom('item')
     .selectAll()
@@ -57,12 +60,22 @@ async function listNewestFirst(database: Database, itemIds: ItemIdQuery): Promis
   return rows.map((row) => decodeRow('item', row));
 }
 
-/** Lists the live items that have a part in one of `businessIds`, newest first. */
-export function listItemsInRange(database: Database, businessIds: string[], range: DateRange): Promise<Item[]> {
-  return listNewestFirst(database, selectItemIds(database, businessIds, range));
+/** Lists the ids of the live items that have a part in one of `businessIds`, newest first. */
+export async function listItemIdsInRange(
+  database: Database,
+  businessIds: string[],
+  range: DateRange,
+): Promise<string[]> {
+  const rows = await selectItemIds(database, businessIds, range).orderBy('date', 'desc').orderBy('itemId').execute();
+  return [...new Set(rows.map(({ itemId }) => itemId))];
 }
 
-/** Lists those of `listItemsInRange` that were recorded from a statement row. Only they share their id with a link. */
+/** Lists the items with `itemIds`, newest first. */
+export function listItemsByIds(database: Database, itemIds: string[]): Promise<Item[]> {
+  return listNewestFirst(database, selectValues(itemIds));
+}
+
+/** Lists the items in `range` that were recorded from a statement row. Only they share their id with a link. */
 export function listStatementItemsInRange(
   database: Database,
   businessIds: string[],

@@ -17,7 +17,9 @@ export function ProgressBar({ fraction, color = 'accent' }: { fraction: number; 
   );
 }
 
-type ProgressCardProps = { label: string; fraction: number; onCancel?(): void };
+export type Progress = { label: string; fraction: number };
+
+type ProgressCardProps = Progress & { onCancel?(): void };
 
 export function ProgressCard({ label, fraction, onCancel }: ProgressCardProps): ReactNode {
   return (

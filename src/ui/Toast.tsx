@@ -1,8 +1,14 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import { Banner, type ButtonAction } from './Banner';
+import { ProgressCard } from './ProgressBar';
 
-type Toast = { message: string; action?: ButtonAction };
+type Toast = {
+  message: string;
+  action?: ButtonAction;
+  /** Shows a progress bar, which stays until the toast is replaced. */
+  progress?: { fraction: number; onCancel(): void };
+};
 type ShowToast = (toast: Toast | null) => void;
 
 const TOAST_DURATION_MS = 8_000;
@@ -13,7 +19,7 @@ const ShowToastContext = createContext<ShowToast | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
-    if (toast === null) return;
+    if (toast === null || toast.progress) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
@@ -38,7 +44,7 @@ export function ToastOutlet({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const toast = use(ToastContext);
   const showToast = useShowToast();
   if (toast === null) return null;
-  const { message, action } = toast;
+  const { message, action, progress } = toast;
 
   function runAction(): void {
     showToast(null);
@@ -46,7 +52,11 @@ export function ToastOutlet({ style }: Pick<ViewProps, 'style'>): ReactNode {
   }
   return (
     <View style={style}>
-      <Banner tone="income" message={message} action={action && { label: action.label, onPress: runAction }} />
+      {progress ? (
+        <ProgressCard label={message} {...progress} />
+      ) : (
+        <Banner tone="income" message={message} action={action && { label: action.label, onPress: runAction }} />
+      )}
     </View>
   );
 }

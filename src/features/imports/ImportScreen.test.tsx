@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { writeTemporaryFile } from '../../../dev/fakes/host';
 import { buildChaseCardLines, encodeLines, TRIP_FILES } from '../../../test/importFixtures';
 import { createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
@@ -141,4 +141,48 @@ test('undoes an import of trips', async () => {
   await pressButton('Undo import');
 
   expect(await listLiveRecords(services.database, 'trip')).toEqual([]);
+});
+
+describe('long work', () => {
+  /** Makes every batch take a second. The work then waits at its first timer, which the test has not advanced. */
+  async function startSlowWork(buttonName) {
+    let nowMs = 0;
+    const nowSpy = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 1_000));
+    await fireEvent.press(screen.getByRole('button', { name: buttonName }));
+    nowSpy.mockRestore();
+  }
+
+  test('matching shows progress, and Cancel returns to the preview', async () => {
+    const { services } = await createContext();
+    await openSharedFile(services, MARCH_LINES);
+
+    await startSlowWork('Find matches');
+    expect(screen.getByRole('progressbar', { name: 'Finding matches' })).toBeVisible();
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Find matches' })).toBeVisible();
+  });
+
+  test('cancelling the undo of an import keeps its records', async () => {
+    const { services } = await createContext();
+    await openSharedFile(services, TRIP_FILES.Everlance);
+    await pressButton('Continue');
+    await pressButton('Import 2 trips');
+
+    await startSlowWork('Undo import');
+    await pressButton('Cancel');
+
+    expect(await listLiveRecords(services.database, 'trip')).toHaveLength(2);
+  });
+
+  test('cancelling an undo from the toast keeps the recorded rows', async () => {
+    const { services } = await createContext();
+    await openSharedFile(services, MARCH_LINES);
+    for (const name of ['Find matches', 'Review 3 to record', 'Record 3']) await pressButton(name);
+
+    await startSlowWork('Undo');
+    await pressButton('Cancel');
+
+    expect(await listItems(services)).toHaveLength(3);
+  });
 });

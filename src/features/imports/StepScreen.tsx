@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { type Progress, ProgressCard } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { useDiscardGuard } from '../editors/useDiscardGuard';
 import { useServices } from '../shell/servicesContext';
@@ -14,6 +15,8 @@ type StepScreenProps = {
   /** Makes Back and the back gesture ask first. */
   hasChanges?: boolean;
   task?: ImportTask;
+  /** The progress of the step's query. Cancel leaves the step. */
+  loadingProgress?: Progress | null;
   /** The last one is the main action. */
   actions?: StepAction[];
   children: ReactNode;
@@ -25,6 +28,7 @@ export function StepScreen({
   onBack,
   hasChanges = false,
   task,
+  loadingProgress,
   actions = [],
   children,
 }: StepScreenProps): ReactNode {
@@ -40,14 +44,17 @@ export function StepScreen({
     const isMain = index === actions.length - 1;
     return <Button key={index} {...action} variant={isMain ? 'filled' : 'plain'} isBusy={isMain && task?.isRunning} />;
   });
+  const progressCard =
+    task?.progressCard ?? (loadingProgress && <ProgressCard {...loadingProgress} onCancel={confirmBack} />);
+  const isBusy = task?.isRunning || Boolean(loadingProgress);
   return (
     <Screen
       title={title}
       headerLeft={<Button variant="plain" label="Back" onPress={confirmBack} />}
-      footer={task?.progressCard ?? (buttons.length > 0 && buttons)}
+      footer={progressCard ?? (buttons.length > 0 && buttons)}
       isScrollable={false}
     >
-      <View style={[styles.content, task?.isRunning && styles.disabledContent]}>{children}</View>
+      <View style={[styles.content, isBusy && styles.disabledContent]}>{children}</View>
     </Screen>
   );
 }

@@ -1,17 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import type { ProgressListener } from '../../domain/imports/batches';
+import type { ProgressListener } from '../../domain/collections/batchProgress';
 import { ProgressCard } from '../../ui/ProgressBar';
+import { ignoreCancellation, runWithProgress } from '../shell/runWithProgress';
 import { useAbortController } from '../shell/useAbortController';
-
-const PROGRESS_INTERVAL_MS = 100;
-
-class TaskCancelledError extends Error {}
 
 export type ImportTask = {
   runTask(operation: (onProgress: ProgressListener) => Promise<void>): void;
   isRunning: boolean;
-  /** Shows progress and Cancel once the task has run for `PROGRESS_INTERVAL_MS`. */
+  /** Shows progress and Cancel while a long task runs. */
   progressCard: ReactNode;
 };
 
@@ -20,23 +17,8 @@ export function useImportTask(progressLabel: string, errorTitle: string): Import
   const [fraction, setFraction] = useState<number | null>(null);
   const { createSignal, abortOperation } = useAbortController();
 
-  async function runOperation(operation: (onProgress: ProgressListener) => Promise<void>): Promise<void> {
-    const signal = createSignal();
-    let lastReportMs = performance.now();
-    try {
-      await operation(async (finishedFraction) => {
-        if (performance.now() - lastReportMs >= PROGRESS_INTERVAL_MS) {
-          setFraction(finishedFraction);
-          await new Promise((resolve) => setTimeout(resolve));
-          lastReportMs = performance.now();
-        }
-        if (signal.aborted) throw new TaskCancelledError();
-      });
-    } catch (error) {
-      if (!(error instanceof TaskCancelledError)) throw error;
-    } finally {
-      setFraction(null);
-    }
+  function runOperation(operation: (onProgress: ProgressListener) => Promise<void>): Promise<void> {
+    return runWithProgress(operation, { signal: createSignal(), showFraction: setFraction }).catch(ignoreCancellation);
   }
 
   const { mutate, isPending } = useMutation({ mutationFn: runOperation, meta: { errorTitle } });

@@ -1,7 +1,7 @@
 import { type WritableFields, writeRecords } from '../../database/recordStore';
 import type { WriteTransaction } from '../../database/writeTransaction';
+import type { ProgressListener } from '../../domain/collections/batchProgress';
 import { splitIntoBatches } from '../../domain/collections/splitIntoBatches';
-import type { ProgressListener } from '../../domain/imports/batches';
 import type { RecordType } from '../../domain/records/recordTypes';
 
 type BatchWrite = () => Promise<unknown>;

@@ -1,7 +1,7 @@
 import { findLiveRecord, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
+import type { ProgressListener } from '../../domain/collections/batchProgress';
 import { UserFacingError } from '../../domain/errors/userFacingError';
-import type { ProgressListener } from '../../domain/imports/batches';
 import type { ColumnMapping } from '../../domain/imports/reading/columns';
 import { type ImportFile, openImportFile } from '../../domain/imports/reading/importFile';
 import type { ImportRows } from '../../domain/imports/reading/importRows';

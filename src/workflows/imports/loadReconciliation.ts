@@ -1,7 +1,7 @@
-import { isPaymentLabelUsedByBusiness, listItemsInRange, listStatementLinks } from '../../database/importRepository';
-import { listRecordsByColumn } from '../../database/purgeRepository';
+import { isPaymentLabelUsedByBusiness, listItemsByIds, listStatementLinks } from '../../database/importRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
+import { loadInBatches, type ProgressListener, scaleProgress } from '../../domain/collections/batchProgress';
 import { widenDateRange } from '../../domain/imports/dateRanges';
 import { MATCH_WINDOW_DAYS } from '../../domain/imports/statements/matching';
 import {
@@ -17,6 +17,7 @@ import {
   listHiddenBusinesses,
   listVisibleBusinessIds,
 } from '../businesses/businessAccess';
+import { loadItemsInRange } from './loadItemsInRange';
 
 /** Throws `BusinessLockedError` when a locked business uses the payment label. */
 export async function assertPaymentLabelUnlocked(
@@ -31,18 +32,30 @@ export async function assertPaymentLabelUnlocked(
 }
 
 /** Lists the links of the statement's rows and of `nearbyItems`, each with its item, if that is live. */
-async function listLinkedItems(database: Database, statement: Statement, nearbyItems: Item[]): Promise<LinkedItem[]> {
+async function listLinkedItems(
+  database: Database,
+  statement: Statement,
+  nearbyItems: Item[],
+  onProgress?: ProgressListener,
+): Promise<LinkedItem[]> {
   const itemsById = new Map(nearbyItems.map((item) => [item.id, item]));
-  const links = await listStatementLinks(database, {
-    linkIds: statement.rows.map(({ id }) => id),
-    itemIds: [...itemsById.keys()],
-  });
+  const nearbyLinks = await loadInBatches(
+    [...itemsById.keys()],
+    (itemIds) => listStatementLinks(database, { itemIds }),
+    scaleProgress(onProgress, 0, 0.5),
+  );
+  const rowLinks = await loadInBatches(
+    statement.rows.map(({ id }) => id),
+    (linkIds) => listStatementLinks(database, { linkIds }),
+    scaleProgress(onProgress, 0.5, 1),
+  );
 
   // The owner can move a reconciled item to any date.
-  const distantItemIds = links.map(({ itemId }) => itemId).filter((itemId) => !itemsById.has(itemId));
-  for (const item of await listRecordsByColumn(database, 'item', 'id', distantItemIds)) itemsById.set(item.id, item);
+  const distantLinks = rowLinks.filter(({ itemId }) => !itemsById.has(itemId));
+  const distantItemIds = distantLinks.map(({ itemId }) => itemId);
+  for (const item of await listItemsByIds(database, distantItemIds)) itemsById.set(item.id, item);
 
-  return links.flatMap(({ id: linkId, itemId, paymentLabelId, formatId }) => {
+  return [...nearbyLinks, ...distantLinks].flatMap(({ id: linkId, itemId, paymentLabelId, formatId }) => {
     const item = itemsById.get(itemId);
     return item?.deletedAt === null ? [{ linkId, paymentLabelId, formatId, item }] : [];
   });
@@ -53,6 +66,7 @@ export async function loadReconciliation(
   services: AccessServices,
   statement: Statement,
   declinedRowIds: string[] = [],
+  onProgress?: ProgressListener,
 ): Promise<Reconciliation> {
   const { database, unlockedBusinessIds } = services;
   await assertPaymentLabelUnlocked(services, statement.paymentLabelId);
@@ -62,12 +76,14 @@ export async function loadReconciliation(
     !getItemBusinessIds(item).some((id) => hiddenBusinessIds.includes(id));
   const range = widenDateRange(statement.range, MATCH_WINDOW_DAYS);
   const visibleBusinessIds = await listVisibleBusinessIds(services);
-  const nearbyItems = (await listItemsInRange(database, visibleBusinessIds, range)).filter(hasNoLockedPart);
+  const items = await loadItemsInRange(database, visibleBusinessIds, range, scaleProgress(onProgress, 0, 0.3));
+  const nearbyItems = items.filter(hasNoLockedPart);
 
-  return reconcileStatement(statement, {
+  const state = {
     nearbyItems,
-    linkedItems: await listLinkedItems(database, statement, nearbyItems),
+    linkedItems: await listLinkedItems(database, statement, nearbyItems, scaleProgress(onProgress, 0.3, 0.4)),
     personalMerchantIds: new Set((await listLiveRecords(database, 'personal_merchant')).map(({ id }) => id)),
     declinedRowIds: new Set(declinedRowIds),
-  });
+  };
+  return reconcileStatement(statement, state, scaleProgress(onProgress, 0.4, 1));
 }

@@ -1,8 +1,8 @@
 import type { WriteServices } from '../../database/writeTransaction';
+import type { ProgressListener } from '../../domain/collections/batchProgress';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { buildExportedItems, type ExportedItem } from '../../domain/imports/appExports/itemImport';
 import { buildExportedTrips, type ExportedTrip } from '../../domain/imports/appExports/tripImport';
-import type { ProgressListener } from '../../domain/imports/batches';
 import { buildStatement, type Statement } from '../../domain/imports/statements/statement';
 import type { PaymentLabel } from '../../domain/paymentLabels/paymentLabel';
 import { type ImportPreview, rememberMapping } from './importPreview';

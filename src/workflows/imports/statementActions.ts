@@ -1,7 +1,7 @@
 import { omitLiveRecords } from '../../database/importRepository';
 import { findLiveRecord, markRecordDeleted, type WritableFields, writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
-import type { ProgressListener } from '../../domain/imports/batches';
+import type { ProgressListener } from '../../domain/collections/batchProgress';
 import type { Match } from '../../domain/imports/statements/matching';
 import { addTipToItem, buildRowItems, type RowEntry } from '../../domain/imports/statements/rowItems';
 import type { Statement, StatementRow } from '../../domain/imports/statements/statement';

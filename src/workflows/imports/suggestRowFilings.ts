@@ -1,6 +1,7 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
 import { listAllMerchants } from '../../database/importRepository';
 import { type CategoryCatalog, getCategoryKind, getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
+import { mapInBatches, type ProgressListener } from '../../domain/collections/batchProgress';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { getRowItemKind, type RowFiling } from '../../domain/imports/statements/rowItems';
 import type { StatementRow } from '../../domain/imports/statements/statement';
@@ -49,6 +50,7 @@ function suggestCategoryWithoutHistory(row: FiledRow, catalog: CategoryCatalog):
 export async function suggestRowFilings<Row extends FiledRow>(
   services: AccessServices,
   rows: Row[],
+  onProgress?: ProgressListener,
 ): Promise<(RowFiling & { row: Row })[]> {
   const defaultBusinessId = await getDefaultBusinessId(services);
   const catalog = await loadCategoryCatalog(services.database);
@@ -69,12 +71,12 @@ export async function suggestRowFilings<Row extends FiledRow>(
   }
 
   const filingsByKey = new Map<string, RowFiling>();
-  const suggestions = [];
-  for (const row of rows) {
+  async function buildSuggestion(row: Row): Promise<RowFiling & { date: string; row: Row }> {
     const key = `${getRowItemKind(row)} ${row.merchant}`;
     const filing = filingsByKey.get(key) ?? (await suggestRowFiling(row));
     filingsByKey.set(key, filing);
-    suggestions.push({ ...filing, date: row.date, row });
+    return { ...filing, date: row.date, row };
   }
+  const suggestions = await mapInBatches(rows, buildSuggestion, onProgress);
   return assignVehicles(services.database, defaultBusinessId, suggestions);
 }

@@ -6,6 +6,7 @@ import {
   type WriteServices,
   type WriteTransaction,
 } from '../../database/writeTransaction';
+import { loadInBatches } from '../../domain/collections/batchProgress';
 import { getRecordBusinessIds } from '../../domain/records/recordBusinessIds';
 import type { RecordType } from '../../domain/records/recordTypes';
 import { type AccessServices, assertBusinessesUnlocked } from '../businesses/businessAccess';
@@ -23,7 +24,7 @@ export async function assertChangesUnlocked(
   const parentIds = records
     .flatMap((record) => ('itemId' in record && record.itemId) || [])
     .filter((itemId) => !writtenItemIds.has(itemId));
-  const parentItems = parentIds.length > 0 ? await listRecordsByColumn(database, 'item', 'id', parentIds) : [];
+  const parentItems = await loadInBatches(parentIds, (ids) => listRecordsByColumn(database, 'item', 'id', ids));
   const businessIds = [...records, ...parentItems].flatMap(getRecordBusinessIds);
   await assertBusinessesUnlocked(database, unlockedBusinessIds, businessIds);
 }

@@ -1,8 +1,8 @@
 import { type CategoryCatalog, getCategory, getDefaultCategoryId } from '../../categories/categoryCatalog';
+import { mapInBatches, type ProgressListener } from '../../collections/batchProgress';
 import type { CalendarDate } from '../../dates/calendarDate';
 import { ITEM_DEFAULTS, type ItemFields, type ItemKind } from '../../items/item';
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '../../records/recordMetadata';
-import { mapInBatches, type ProgressListener } from '../batches';
 import type { MoneyRow } from '../reading/importRows';
 import type { Layout } from '../reading/layouts';
 import { createRowIdGenerator, maskAccountNumbers, maskLongNumbers } from '../rowIds';

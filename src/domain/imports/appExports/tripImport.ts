@@ -1,10 +1,10 @@
+import { mapInBatches, type ProgressListener } from '../../collections/batchProgress';
 import { ITEM_DEFAULTS, type ItemFields } from '../../items/item';
 import { deriveId } from '../../records/deriveId';
 import { MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '../../records/recordMetadata';
 import { normalizeText } from '../../text/normalization';
 import { getTripTitle, TRIP_DEFAULTS, type TripFields } from '../../trips/trip';
 import { DEFAULT_VEHICLE, type VehicleFields } from '../../vehicles/vehicle';
-import { mapInBatches, type ProgressListener } from '../batches';
 import type { TripRow } from '../reading/importRows';
 import type { Layout } from '../reading/layouts';
 import { createRowIdGenerator } from '../rowIds';

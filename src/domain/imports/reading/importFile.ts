@@ -1,7 +1,7 @@
+import type { ProgressListener } from '../../collections/batchProgress';
 import { UserFacingError } from '../../errors/userFacingError';
 import type { PaymentLabel } from '../../paymentLabels/paymentLabel';
 import { deriveId } from '../../records/deriveId';
-import type { ProgressListener } from '../batches';
 import { isKnownHeaderName, matchColumns } from './columns';
 import { isDateCell } from './dateCells';
 import { findLayout, type Layout, OFX_HEADER, OFX_LAYOUT, WELLS_FARGO_IMPLIED_HEADER } from './layouts';

@@ -1,7 +1,7 @@
 import { parseSync } from 'ofx-js';
 import { z } from 'zod';
+import { mapInBatches, type ProgressListener } from '../../collections/batchProgress';
 import { UserFacingError } from '../../errors/userFacingError';
-import { mapInBatches, type ProgressListener } from '../batches';
 import { cleanCell, createRowLimitError, MAX_ROW_COUNT, type TableRow } from './table';
 
 const textSchema = z.string().default('');

@@ -1,5 +1,5 @@
+import { mapInBatches, type ProgressListener } from '../../collections/batchProgress';
 import { UserFacingError } from '../../errors/userFacingError';
-import { mapInBatches, type ProgressListener } from '../batches';
 import { type ColumnMapping, listQuantityColumns } from './columns';
 import { parseDateCell } from './dateCells';
 import type { ImportFile } from './importFile';

@@ -1,5 +1,7 @@
+import { type ProgressListener, scaleProgress } from '../../collections/batchProgress';
 import type { Item } from '../../items/item';
-import { createMatcher, type Match } from './matching';
+import { createMatcher } from './createMatcher';
+import type { Match } from './matching';
 import type { StatementRow } from './statement';
 
 const TRANSFER_CATEGORY_IDS = ['transferOut', 'transferIn', 'ownerDraw', 'ownerContribution'];
@@ -25,12 +27,13 @@ function mapNetToGrossIncome(items: Item[]): Map<Item, Item> {
 }
 
 /** Matches the rows of the statement of `paymentLabelId` to items, one to one. The matches are in the order of `allRows`. */
-export function findMatches(
+export async function findMatches(
   allRows: StatementRow[],
   allItems: Item[],
   paymentLabelId: string,
-): { matches: Match[]; tips: Match[] } {
-  const { takeEqualAmounts, takeTips } = createMatcher();
+  onProgress?: ProgressListener,
+): Promise<{ matches: Match[]; tips: Match[] }> {
+  const { takeEqualAmounts, takeSimilarNames, takeTips } = createMatcher();
   const rows = new Set(allRows.filter(({ kind }) => kind !== 'transfer'));
   const items = new Set(
     allItems.filter((item) => item.paymentLabelId === null || item.paymentLabelId === paymentLabelId),
@@ -39,22 +42,31 @@ export function findMatches(
 
   // A debit card and its bank account have different labels, so another label does not rule an item out.
   const matches = [
-    ...takeEqualAmounts(rows, items),
-    ...takeEqualAmounts(rows, otherLabelItems, { requiresSimilarName: true }),
+    ...(await takeEqualAmounts(rows, items, scaleProgress(onProgress, 0, 0.6))),
+    ...(await takeSimilarNames(rows, otherLabelItems, scaleProgress(onProgress, 0.6, 0.7))),
   ];
-  const tips = [...takeTips(rows, items), ...takeTips(rows, otherLabelItems)];
+  const tips = [
+    ...(await takeTips(rows, items, scaleProgress(onProgress, 0.7, 0.85))),
+    ...(await takeTips(rows, otherLabelItems, scaleProgress(onProgress, 0.85, 0.9))),
+  ];
 
   const grossItems = mapNetToGrossIncome([...items]);
   const payoutRows = new Set([...rows].filter(({ kind }) => kind === 'payout'));
-  for (const { row, item: netItem } of takeEqualAmounts(payoutRows, new Set(grossItems.keys()))) {
+  const payoutMatches = await takeEqualAmounts(
+    payoutRows,
+    new Set(grossItems.keys()),
+    scaleProgress(onProgress, 0.9, 0.95),
+  );
+  for (const { row, item: netItem } of payoutMatches) {
     const item = grossItems.get(netItem);
     if (item && items.delete(item)) matches.push({ row, item });
   }
 
   // A card payment must not claim a sale of the same amount, so it pairs only with an item that is a transfer too.
-  const transferMatches = takeEqualAmounts(
+  const transferMatches = await takeEqualAmounts(
     new Set(allRows.filter(({ kind }) => kind === 'transfer')),
     new Set([...items].filter(({ allocations }) => TRANSFER_CATEGORY_IDS.includes(allocations[0].categoryId))),
+    scaleProgress(onProgress, 0.95, 1),
   );
 
   const matchesByRow = new Map([...matches, ...transferMatches].map((match) => [match.row, match]));

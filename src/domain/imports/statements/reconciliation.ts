@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../../collections/batchProgress';
 import type { DateRange } from '../../dates/calendarDate';
 import type { Item } from '../../items/item';
 import { sumBy } from '../../money/arithmetic';
@@ -53,7 +54,11 @@ function listItemsOfOtherFormats(statement: Statement, linkedItems: LinkedItem[]
   return [...itemsById.values()].filter((item) => isInRange(item, range));
 }
 
-export function reconcileStatement(statement: Statement, state: RecordedState): Reconciliation {
+export async function reconcileStatement(
+  statement: Statement,
+  state: RecordedState,
+  onProgress?: ProgressListener,
+): Promise<Reconciliation> {
   const { nearbyItems, linkedItems, personalMerchantIds, declinedRowIds } = state;
   const itemsByLinkId = new Map(linkedItems.map(({ linkId, item }) => [linkId, item]));
   const linkedItemIds = new Set(linkedItems.map(({ item }) => item.id));
@@ -65,7 +70,7 @@ export function reconcileStatement(statement: Statement, state: RecordedState): 
   const openRows = statement.rows.filter(({ id }) => !itemsByLinkId.has(id) && !declinedRowIds.has(id));
   const unlinkedItems = nearbyItems.filter(({ id }) => !linkedItemIds.has(id));
   const candidates = [...unlinkedItems, ...listItemsOfOtherFormats(statement, linkedItems, linkedMatches)];
-  const { matches: newMatches, tips } = findMatches(openRows, candidates, statement.paymentLabelId);
+  const { matches: newMatches, tips } = await findMatches(openRows, candidates, statement.paymentLabelId, onProgress);
   const proposedTips = tips.filter(({ item }) => !linkedItemIds.has(item.id));
   const allMatches = [...linkedMatches, ...newMatches, ...proposedTips];
   const matchedRows = new Set(allMatches.map(({ row }) => row));

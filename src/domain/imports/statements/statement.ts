@@ -1,9 +1,9 @@
+import { mapInBatches, type ProgressListener } from '../../collections/batchProgress';
 import type { CalendarDate, DateRange } from '../../dates/calendarDate';
 import { findKnownMerchant } from '../../merchants/knownMerchants';
 import { createNameKey } from '../../merchants/merchantIndex';
 import type { PaymentLabel } from '../../paymentLabels/paymentLabel';
 import { deriveId } from '../../records/deriveId';
-import { mapInBatches, type ProgressListener } from '../batches';
 import { getDateRange } from '../dateRanges';
 import type { ImportFile } from '../reading/importFile';
 import type { MoneyRow } from '../reading/importRows';

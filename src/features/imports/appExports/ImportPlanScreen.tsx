@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { getCategory } from '../../../domain/categories/categoryCatalog';
 import { formatDate } from '../../../domain/dates/calendarDate';
@@ -54,15 +53,18 @@ type ImportResultProps = { result: UndoableResult; businessId: string; onUndone(
 /** Undo stays on screen, because a toast leaves too little time to reconsider a year of records. */
 function ImportResultScreen({ result, businessId, onUndone }: ImportResultProps): ReactNode {
   const services = useServices();
-  const { mutate: undoImport, isPending } = useMutation({
-    mutationFn: () => undoChanges(services, result.changes),
-    onSuccess: onUndone,
-    meta: { errorTitle: 'Couldn’t undo' },
-  });
+  const { runTask, isRunning, progressCard } = useImportTask('Undoing', 'Couldn’t undo');
+
+  function undoImport(): void {
+    runTask(async (onProgress) => {
+      await undoChanges(services, result.changes, onProgress);
+      onUndone();
+    });
+  }
   return (
     <Screen
       title="Imported"
-      footer={<Button variant="filled" label="Done" isDisabled={isPending} onPress={navigateBack} />}
+      footer={progressCard ?? <Button variant="filled" label="Done" isDisabled={isRunning} onPress={navigateBack} />}
     >
       <BusinessGate businessIds={[businessId]}>
         <EmptyState
@@ -70,7 +72,7 @@ function ImportResultScreen({ result, businessId, onUndone }: ImportResultProps)
           title={result.message}
           message="Your records and reports now include them."
         >
-          <Button variant="plain" label="Undo import" isBusy={isPending} onPress={undoImport} />
+          <Button variant="plain" label="Undo import" isBusy={isRunning} onPress={undoImport} />
         </EmptyState>
       </BusinessGate>
     </Screen>
@@ -93,7 +95,7 @@ export function ImportPlanScreen({
   hasChanges,
   onBack,
 }: ImportPlanScreenProps): ReactNode {
-  const { query, newRows, businessId, fields } = selection;
+  const { query, progress, newRows, businessId, fields } = selection;
   const services = useServices();
   const task = useImportTask('Importing', 'Couldn’t import');
   const [result, setResult] = useState<UndoableResult | null>(null);
@@ -117,6 +119,7 @@ export function ImportPlanScreen({
       onBack={onBack}
       hasChanges={hasChanges}
       task={task}
+      loadingProgress={progress}
       actions={query.isSuccess ? [action] : []}
     >
       <QueryView query={query}>

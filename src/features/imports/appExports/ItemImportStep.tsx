@@ -67,7 +67,7 @@ function CategoryMappingRow({ group, category, isProposed, onChange }: CategoryM
 export function ItemImportStep({ rows, onBack }: { rows: ExportedItem[]; onBack(): void }): ReactNode {
   const services = useServices();
   const catalog = useCategoryCatalog();
-  const selection = useNewRows(rows, () => loadItemImportStatus(services, rows));
+  const selection = useNewRows(rows, (onProgress) => loadItemImportStatus(services, rows, onProgress));
   const { newRows, businessId } = selection;
   const [chosenCategoryIds, setChosenCategoryIds] = useState(new Map<string, string>());
 

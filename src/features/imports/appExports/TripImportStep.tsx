@@ -28,7 +28,7 @@ function listMappingOptions(vehicleName: string, vehicles: VehicleFields[]): Opt
 export function TripImportStep({ rows, onBack }: { rows: ExportedTrip[]; onBack(): void }): ReactNode {
   const services = useServices();
   const vehicles = useVehiclesQuery().data;
-  const selection = useNewRows(rows, () => loadImportStatus(services, 'trip', rows));
+  const selection = useNewRows(rows, (onProgress) => loadImportStatus(services, 'trip', rows, onProgress));
   const { newRows, businessId } = selection;
   const [tripTypes, setTripTypes] = useState(new Map<string, TripFields['tripType']>());
   const [vehicleIds, setVehicleIds] = useState(new Map<string, string>());

@@ -1,14 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
+import type { ProgressListener } from '../../../domain/collections/batchProgress';
 import { formatCount } from '../../../domain/text/formatting';
 import { ListSection } from '../../../ui/ListSection';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import type { ImportStatus } from '../../../workflows/imports/importAppExport';
 import { BusinessRow } from '../BusinessRow';
-import { useImportQuery } from '../queries';
+import { type ImportQuery, useImportQuery } from '../queries';
 
-export type NewRows<Row> = {
-  query: UseQueryResult<ImportStatus>;
+export type NewRows<Row> = ImportQuery<ImportStatus> & {
   /** The rows that an import would add. */
   newRows: Row[];
   businessId: string;
@@ -19,9 +18,9 @@ export type NewRows<Row> = {
 /** Decides which of `rows` to import, and into which business. */
 export function useNewRows<Row extends { id: string }>(
   rows: Row[],
-  loadStatus: () => Promise<ImportStatus>,
+  loadStatus: (onProgress: ProgressListener) => Promise<ImportStatus>,
 ): NewRows<Row> {
-  const query = useImportQuery(loadStatus);
+  const { query, progress } = useImportQuery('Comparing with your records', loadStatus);
   const status = query.data;
   const [chosenBusinessId, setBusinessId] = useState<string>();
   const [chosenToRestore, setChosenToRestore] = useState<boolean>();
@@ -53,5 +52,5 @@ export function useNewRows<Row extends { id: string }>(
       )}
     </ListSection>
   );
-  return { query, newRows, businessId, fields };
+  return { query, progress, newRows, businessId, fields };
 }

@@ -19,7 +19,9 @@ export function ReconcileStep({ statement, onBack }: { statement: Statement; onB
   const [listName, setListName] = useState<ListName>('missing');
   const [reviewedRows, setReviewedRows] = useState<StatementRow[] | null>(null);
   const declinedRowIds = useRef<string[]>([]);
-  const query = useImportQuery(() => loadReconciliation(services, statement, declinedRowIds.current));
+  const { query, progress } = useImportQuery('Finding matches', (onProgress) =>
+    loadReconciliation(services, statement, declinedRowIds.current, onProgress),
+  );
   const actions = useStatementActions(statement, task, {
     onReview: setReviewedRows,
     onDecline(rowId) {
@@ -48,6 +50,7 @@ export function ReconcileStep({ statement, onBack }: { statement: Statement; onB
       title="Reconcile"
       onBack={onBack}
       task={task}
+      loadingProgress={progress}
       actions={query.isSuccess ? listStepActions(query.data) : []}
     >
       <QueryView query={query}>

@@ -36,9 +36,9 @@ export function ReviewStep({ statement, rows, onClose }: ReviewStepProps): React
   const task = useImportTask('Recording', 'Couldn’t record these');
   const [choices, setChoices] = useState(INITIAL_REVIEW_CHOICES);
   const [openSheet, setOpenSheet] = useState<{ field: 'category' | 'fee'; entry: ReviewEntry } | null>(null);
-  const query = useImportQuery(async () => {
+  const { query, progress } = useImportQuery('Suggesting categories', async (onProgress) => {
     await assertPaymentLabelUnlocked(services, statement.paymentLabelId);
-    return suggestRowFilings(services, rows);
+    return suggestRowFilings(services, rows, onProgress);
   });
 
   const entries = useMemo(
@@ -102,6 +102,7 @@ export function ReviewStep({ statement, rows, onClose }: ReviewStepProps): React
       onBack={onClose}
       hasChanges={Object.keys({ ...choices.feesCents, ...choices.categoryIds }).length > 0}
       task={task}
+      loadingProgress={progress}
       actions={query.isSuccess ? [recordAction] : []}
     >
       <QueryView query={query}>

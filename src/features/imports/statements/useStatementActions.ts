@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ProgressListener } from '../../../domain/imports/batches';
+import type { ProgressListener } from '../../../domain/collections/batchProgress';
 import type { Match } from '../../../domain/imports/statements/matching';
 import type { Statement, StatementRow } from '../../../domain/imports/statements/statement';
 import { formatCents } from '../../../domain/money/amounts';
