@@ -29,7 +29,8 @@ const config: ExpoConfig = {
       // "Save Image" in the share sheet runs with this app's permission.
       NSPhotoLibraryAddUsageDescription: 'You can save a receipt to Photos when you share it.',
     },
-    // CocoaPods adds the libraries' own declarations. 1C8F.1 is the reason code for UserDefaults in an app group.
+    // CocoaPods adds the libraries' own declarations. The reason code 1C8F.1 is for UserDefaults in an app group.
+    // E174.1 and 85F4.1 are for checking and displaying the free space that modules/native-support reads.
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
@@ -37,6 +38,10 @@ const config: ExpoConfig = {
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
           NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+          NSPrivacyAccessedAPITypeReasons: ['E174.1', '85F4.1'],
         },
       ],
     },
@@ -65,6 +70,8 @@ const config: ExpoConfig = {
     ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
     ['expo-notifications', { enableRemoteNotifications: false }],
     ['expo-contacts', { contactsPermission: 'You can copy a contact that you choose. The app sees no others.' }],
+    // Xcode project mods run in reverse order, so this precedes expo-sharing and expo-widgets, which create its targets.
+    './plugins/withExtensionPrivacyManifests',
     [
       'expo-sharing',
       {

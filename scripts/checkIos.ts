@@ -3,12 +3,15 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 import {
   findAutolinkingProblems,
   findBundleProblems,
   findEntitlementProblems,
   findInfoPlistProblems,
+  findPrivacyManifestProblems,
   findShareExtensionProblems,
+  type NativeTarget,
   type PropertyList,
 } from './iosRules';
 import { runScript } from './runScript';
@@ -64,6 +67,20 @@ function checkAutolinking(): string[] {
   );
 }
 
+function readNativeTargets(projectDirectory: string): NativeTarget[] {
+  const { getPbxproj, unquote } = IOSConfig.XcodeUtils;
+  const project = getPbxproj(projectDirectory);
+  const { PBXBuildFile, PBXFileReference, PBXResourcesBuildPhase } = project.hash.project.objects;
+  return IOSConfig.Target.getNativeTargets(project).map(([, target]) => {
+    const phases: { value: string }[] = target.buildPhases;
+    const resourcePaths = phases
+      .flatMap((phase) => PBXResourcesBuildPhase[phase.value]?.files ?? [])
+      .map((buildFile) => unquote(PBXFileReference[PBXBuildFile[buildFile.value].fileRef].path))
+      .filter((path) => existsSync(join(projectDirectory, 'ios', path)));
+    return { name: unquote(target.name), resourcePaths };
+  });
+}
+
 // Prebuild runs on a copy, because it would replace a developer's ios/ directory and edit package.json.
 function checkNativeProject(projectDirectory: string): string[] {
   for (const name of PREBUILD_INPUTS.filter((path) => existsSync(path)))
@@ -84,6 +101,7 @@ function checkNativeProject(projectDirectory: string): string[] {
     ...findInfoPlistProblems(appInfoPlist),
     ...findShareExtensionProblems(shareInfoPlist, appInfoPlist),
     ...readPropertyLists('.entitlements').flatMap(findEntitlementProblems),
+    ...readNativeTargets(projectDirectory).flatMap(findPrivacyManifestProblems),
   ];
 }
 

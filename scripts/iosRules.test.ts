@@ -3,6 +3,7 @@ import {
   findBundleProblems,
   findEntitlementProblems,
   findInfoPlistProblems,
+  findPrivacyManifestProblems,
   findShareExtensionProblems,
 } from './iosRules';
 
@@ -45,5 +46,11 @@ test('reports a share extension that is named after its target', () => {
 test('reports a local module that is not linked', () => {
   expect(findAutolinkingProblems(['document-text', 'native-support'], ['expo', 'document-text'])).toEqual([
     'Autolinking does not find modules/native-support',
+  ]);
+});
+
+test('reports a target without a privacy manifest of its own', () => {
+  expect(findPrivacyManifestProblems({ name: 'Widgets', resourcePaths: ['App/PrivacyInfo.xcprivacy'] })).toEqual([
+    'Target Widgets must have the resource Widgets/PrivacyInfo.xcprivacy',
   ]);
 });

@@ -57,6 +57,15 @@ export function findShareExtensionProblems(extensionInfoPlist: PropertyList, app
   return [`CFBundleDisplayName of the share extension must be ${expectedName}, got ${displayName}`];
 }
 
+/** `resourcePaths` are the existing files that the target copies into its bundle, relative to the ios directory. */
+export type NativeTarget = { name: string; resourcePaths: string[] };
+
+/** App Store Connect requires a manifest in each bundle whose executable uses a required-reason API, as all of ours do. */
+export function findPrivacyManifestProblems({ name, resourcePaths }: NativeTarget): string[] {
+  const expectedPath = `${name}/PrivacyInfo.xcprivacy`;
+  return resourcePaths.includes(expectedPath) ? [] : [`Target ${name} must have the resource ${expectedPath}`];
+}
+
 export function findAutolinkingProblems(localModuleNames: string[], linkedModuleNames: string[]): string[] {
   return localModuleNames
     .filter((name) => !linkedModuleNames.includes(name))
