@@ -6,6 +6,7 @@ import { isInRange } from '../../domain/dates/periods';
 import { formatCents } from '../../domain/money/amounts';
 import type { Figure } from '../../domain/reports/amounts';
 import { Card, StatisticRow } from '../../ui/Card';
+import { OptionChip } from '../../ui/OptionChip';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { type ColorName, SPACING } from '../../ui/theme';
@@ -25,6 +26,10 @@ const SERIES = [
 
 function formatMonth({ range }: MonthTotals): string {
   return `${getMonthName(getMonth(range.startDate))} ${getYear(range.startDate)}`;
+}
+
+function describeTotals({ incomeCents, expenseCents }: MonthTotals): string {
+  return `${formatCents(incomeCents)}\u00a0income, ${formatCents(expenseCents)}\u00a0expenses`;
 }
 
 function LegendEntry({ label, color }: { label: string; color: ColorName }): ReactNode {
@@ -49,7 +54,7 @@ function MonthBars({ month, maxCents, isInPeriod, isSelected, onPress }: MonthBa
   const monthLabel = formatMonth(month);
   return (
     <Touchable
-      aria-label={`${monthLabel}, income ${formatCents(month.incomeCents)}, expenses ${formatCents(month.expenseCents)}`}
+      aria-label={`${monthLabel}, ${describeTotals(month)}`}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.month, isSelected && { backgroundColor: colors.surfaceRaised }]}
@@ -88,15 +93,23 @@ export function MonthlyChart({ overview: { request, report, months } }: { overvi
   const selected = months.find(({ fiscalMonth }) => fiscalMonth === selectedMonth);
   const openMonth = (figure: Figure): void =>
     openFigure({ businessIds: request.businessIds, year: request.year, fiscalMonth: selectedMonth }, { figure });
+  const monthOptions = months.map((month) => ({
+    label: formatMonth(month),
+    subtitle: describeTotals(month),
+    value: month.fiscalMonth,
+  }));
   return (
     <Card>
       <View style={styles.header}>
         <Text role="heading" variant="heading" style={styles.title}>
-          {selected ? formatMonth(selected) : 'By month'}
+          By month
         </Text>
-        {SERIES.map(({ label, color }) => (
-          <LegendEntry key={label} label={label} color={color} />
-        ))}
+        <OptionChip
+          title="Month"
+          options={[{ label: 'All months', value: undefined }, ...monthOptions]}
+          value={selectedMonth}
+          onChange={setSelectedMonth}
+        />
       </View>
       <View style={styles.months}>
         {months.map((month) => (
@@ -108,6 +121,11 @@ export function MonthlyChart({ overview: { request, report, months } }: { overvi
             isSelected={month === selected}
             onPress={() => setSelectedMonth(month === selected ? undefined : month.fiscalMonth)}
           />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {SERIES.map(({ label, color }) => (
+          <LegendEntry key={label} label={label} color={color} />
         ))}
       </View>
       {selected && (
@@ -128,11 +146,18 @@ export function MonthlyChart({ overview: { request, report, months } }: { overvi
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', columnGap: 12, flexDirection: 'row', flexWrap: 'wrap' },
+  header: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: -SPACING.sm,
+  },
   title: { flexGrow: 1 },
+  legend: { columnGap: SPACING.md, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   legendEntry: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
   swatch: { borderRadius: 2, height: 8, width: 8 },
   months: { flexDirection: 'row', marginHorizontal: -SPACING.xs, marginTop: SPACING.xs },
-  // Twelve targets of 44 points do not fit across a phone.
+  // Twelve targets of 44 points do not fit across a phone, so a column is only a shortcut for the Month chip.
   month: { borderRadius: 6, flex: 1, gap: SPACING.xs, minWidth: 0, paddingVertical: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createTestContext,
   insertBusiness,
@@ -31,7 +31,17 @@ describe('Reports', () => {
   test('opens on last year in January, with each month of the chart labelled', async () => {
     await renderApp(services, '/reports');
 
-    expect(screen.getByRole('button', { name: 'June 2026, income $1,000.00, expenses $90.00' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'June 2026, $1,000.00 income, $90.00 expenses' })).toBeVisible();
+  });
+
+  test('lists the records of a month that is chosen from the chart’s list', async () => {
+    await renderApp(services, '/reports');
+
+    await pressButton('Month, All months');
+    await fireEvent.press(screen.getByRole('checkbox', { name: /^May 2026/ }));
+    await pressButton('Expenses $0.00');
+
+    expect(screen.getByText('May 1 – May 31, 2026')).toBeVisible();
   });
 
   test('lists the records behind a figure of the chosen quarter', async () => {
