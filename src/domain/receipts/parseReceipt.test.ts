@@ -33,6 +33,37 @@ test('reads a total on the last page', () => {
   });
 });
 
+describe('a label above its value', () => {
+  test('identifies the date', () => {
+    expect(
+      parseRows([
+        ['Due date', 'Invoice date'],
+        ['04/03/2026', '03/04/2026'],
+      ]).date,
+    ).toBe('2026-03-04');
+  });
+
+  test('identifies the total', () => {
+    expect(
+      parseRows([
+        ['Amount due', 'Credit line'],
+        ['$186.00', '$900.00'],
+      ]).totalCents,
+    ).toBe(18_600);
+  });
+
+  test('is ignored in a table of items', () => {
+    expect(
+      parseRows([
+        ['Item number and unit price', 'Total'],
+        ['3.00', '6.00'],
+        ['4.00', '8.00'],
+        ['Visa', '14.00'],
+      ]).totalCents,
+    ).toBe(1400);
+  });
+});
+
 test('returns an empty proposal for no pages', () => {
   expect(isProposalEmpty(parseReceipt([], TODAY))).toBe(true);
 });

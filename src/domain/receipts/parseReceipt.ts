@@ -2,6 +2,7 @@ import type { CalendarDate } from '../dates/calendarDate';
 import { redactCardNumbers } from '../text/cardNumbers';
 import { findDate } from './date/findDate';
 import { groupRows, type Row } from './layout/groupRows';
+import { prependHeadings } from './layout/prependHeadings';
 import { findMerchant } from './merchant/findMerchant';
 import { findCardLastFour } from './payment/findCardLastFour';
 import { findForeignCurrency } from './payment/findForeignCurrency';
@@ -28,7 +29,7 @@ function normalizeRow({ text, lines }: Row): Row {
 /** Reads the receipt whose OCR lines are `pages`. docs/receipt-reading.md describes each step. */
 export function parseReceipt(pages: TextLine[][], today: CalendarDate): ReceiptProposal {
   const printedRows = pages.flatMap(groupRows);
-  const rows = printedRows.map(normalizeRow);
+  const rows = prependHeadings(printedRows).map(normalizeRow);
   const rowTexts = rows.map((row) => row.text);
 
   const foreignCurrency = findForeignCurrency(rowTexts);

@@ -55,8 +55,24 @@ test.each([
   ['a due date on the same row', ['Due 04/03/2026 Date 03/04/2026']],
   ['an arrival date', ['Arrival 03/01/2026', 'Departure 03/04/2026']],
   ['a billing period', ['Feb 1, 2026 - Feb 28, 2026', 'March 4, 2026']],
+  [
+    'the time at which a browser printed each page',
+    ['6/2/26, 9:14 AM Your order', 'March 4, 2026', '6/2/26, 9:14 AM Your order'],
+  ],
+  ['the time in the footer of a browser', ['March 4, 2026', '1 of 1 6/2/2026, 4:37 PM']],
+  ['the time of the email that reports a payment', ['Date: March 5, 2026 at 6:12 AM', 'Paid on 03/04/2026']],
+  ['the date of a paid invoice', ['Invoice date: 02/20/2026', 'Payment on March 4, 2026: $950.00']],
+  ['the date of an invoice that lists a card payment', ['Invoice date: 02/20/2026', '03/04/2026 Visa 1881 $950.00']],
+  ['the time of a flight', ['Depart Apr 23, 2026 8:05 AM', 'Purchased: 03/04/2026']],
+  ['the start of a rental', ['Rental: 03/01/26 11:40', 'Return: 03/04/26 10:15']],
+  ['a payment of the previous statement', ['Bill date 03/04/2026', 'Previous balance 80.00', 'Paid 02/10/2026 -80.00']],
+  ['another date when its label wraps', ['Apr 23, 2026', 'We charged the card ending', 'in 1881 on Mar 4, 2026.']],
 ])('prefers the transaction date to %s', (_, rows) => {
   expect(findDate(rows, TODAY, false).proposed).toBe('2026-03-04');
+});
+
+test('proposes a sole date that has the format of a print time', () => {
+  expect(findDate(['3/4/26, 9:08 AM Table 10'], TODAY, false).proposed).toBe('2026-03-04');
 });
 
 test('only offers a deadline that is the sole date', () => {

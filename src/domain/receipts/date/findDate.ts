@@ -1,44 +1,60 @@
 import { type CalendarDate, getYear } from '../../dates/calendarDate';
 import { type Candidate, selectCandidate, type Selection, sumWeights } from '../candidates';
+import { classifyDateLabel } from './classifyDateLabel';
 import { type DateMatch, matchDates } from './matchDates';
 
 const MIN_SCORE = 2;
 const REPETITION_WEIGHT = 1;
 
 const WEIGHTS = {
+  hasPaymentLabel: 6,
+  hasIssueLabel: 3.5,
   hasReliableFormat: 3,
   hasTime: 2,
+  endsService: 2,
   hasDateLabel: 1.5,
-  hasPaymentLabel: 2,
   isRecent: 1.5,
-  hasUnrelatedLabel: -5,
   followsUnrelatedLabel: -1,
-  isServiceDate: -2,
+  isSecondary: -2,
+  isPrintTime: -3.5,
+  hasUnrelatedLabel: -5,
 };
 
 const TIME_PATTERN = /\d ?: ?[0-5]\d|\d ?[ap]m\b/i;
-const DATE_LABEL_PATTERN = /date|ordered|placed|issued/i;
-const PAYMENT_LABEL_PATTERN = /paid|payment date|charged|depart|check.?out/i;
-const UNRELATED_LABEL_PATTERN =
-  /\bexp\b|expir|valid|until|through|(?<!drive.?)thru|before|\bby\W*$|\bdue\b|\bends?\b|birth|\bdob\b|since|next|renew|policy|redeem/i;
-const SERVICE_LABEL_PATTERN = /arriv|check.?in|period|deliver|ship|orig|\d ?(-|–|to) ?$/i;
 const RANGE_CONTINUATION_PATTERN = /^ ?(-|–|to) ?(\d\d?\/|[a-z]{3,9} \d)/i;
 const PRECEDING_FIELD_PATTERN = /^.*\d (?=[a-z ]*date)/i;
 const MAX_LABEL_LENGTH = 28;
+const CARD_PAYMENT_PATTERN = /(visa|mastercard|amex|discover|credit card).*\d\.\d\d\)?$/i;
+const PREVIOUS_BALANCE_PATTERN = /(previous|prior|last) (balance|bill)|balance forward/i;
+/** A browser prints the time in this format before the page's title, or after its title, address or number. */
+const BROWSER_TIME = String.raw`\d\d?/\d\d?/\d{2,4}, \d\d?:\d\d ?[AP]M`;
+const BROWSER_MARGIN_PATTERN = new RegExp(String.raw`^${BROWSER_TIME} \S|[^:] ${BROWSER_TIME}$`);
 
-function scoreMatch(match: DateMatch, text: string, previousText: string, today: CalendarDate): number {
-  const label = text
-    .slice(Math.max(0, match.startIndex - MAX_LABEL_LENGTH), match.startIndex)
-    .replace(PRECEDING_FIELD_PATTERN, '');
+type MatchContext = { text: string; previousText: string; today: CalendarDate; isStatement: boolean };
+
+/** Returns the text before `match`. The label of a sentence that ends in "on" can begin in `previousText`. */
+function getLabel({ startIndex }: DateMatch, text: string, previousText: string): string {
+  const precedingText = text.slice(0, startIndex);
+  if (/^[a-z].* on $/.test(precedingText)) return `${previousText} ${precedingText}`;
+  return precedingText.slice(-MAX_LABEL_LENGTH).replace(PRECEDING_FIELD_PATTERN, '');
+}
+
+function scoreMatch(match: DateMatch, { text, previousText, today, isStatement }: MatchContext): number {
+  const kind = classifyDateLabel(getLabel(match, text, previousText));
+  const isPayment = kind === 'payment' || (kind === 'unknown' && CARD_PAYMENT_PATTERN.test(text));
   return sumWeights(WEIGHTS, {
+    // The payment on a statement settled the previous one.
+    hasPaymentLabel: isPayment && !isStatement,
+    hasIssueLabel: kind === 'issue',
     hasReliableFormat: match.isReliable,
     hasTime: TIME_PATTERN.test(text),
-    hasDateLabel: DATE_LABEL_PATTERN.test(label),
-    hasPaymentLabel: PAYMENT_LABEL_PATTERN.test(label),
+    endsService: kind === 'serviceEnd',
+    hasDateLabel: kind === 'date',
     isRecent: getYear(today) - getYear(match.date) <= 1,
-    hasUnrelatedLabel: UNRELATED_LABEL_PATTERN.test(label),
-    followsUnrelatedLabel: UNRELATED_LABEL_PATTERN.test(previousText),
-    isServiceDate: SERVICE_LABEL_PATTERN.test(label) || RANGE_CONTINUATION_PATTERN.test(text.slice(match.endIndex)),
+    followsUnrelatedLabel: kind === 'unknown' && classifyDateLabel(previousText) === 'unrelated',
+    isSecondary: kind === 'secondary' || RANGE_CONTINUATION_PATTERN.test(text.slice(match.endIndex)),
+    isPrintTime: BROWSER_MARGIN_PATTERN.test(text),
+    hasUnrelatedLabel: kind === 'unrelated',
   });
 }
 
@@ -48,11 +64,12 @@ function swapMonthAndDay(date: CalendarDate): string {
 
 /** Selects the transaction date, which is never after `today`. */
 export function findDate(rows: string[], today: CalendarDate, isForeign: boolean): Selection<CalendarDate> {
+  const isStatement = rows.some((text) => PREVIOUS_BALANCE_PATTERN.test(text));
   const scoresByDate = new Map<CalendarDate, number[]>();
   rows.forEach((text, rowIndex) => {
     for (const match of matchDates(text, isForeign).filter(({ date }) => date <= today)) {
       const scores = scoresByDate.get(match.date) ?? [];
-      scores.push(scoreMatch(match, text, rows[rowIndex - 1] ?? '', today));
+      scores.push(scoreMatch(match, { text, previousText: rows[rowIndex - 1] ?? '', today, isStatement }));
       scoresByDate.set(match.date, scores);
     }
   });

@@ -30,7 +30,7 @@ function findSplitIndex(sortedLines: TextLine[]): number {
   return widest.index;
 }
 
-function createRow(lines: TextLine[]): Row {
+export function createRow(lines: TextLine[]): Row {
   const sortedLines = [...lines].sort((first, second) => first.x - second.x);
   return { text: sortedLines.map((line) => line.text.trim()).join(' '), lines: sortedLines };
 }

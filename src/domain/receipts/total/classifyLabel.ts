@@ -27,15 +27,25 @@ const KEYWORDS = [
 
 /** Each pattern is tested against the label without spaces. The first match decides. */
 const LABEL_RULES: [LabelKind, RegExp][] = [
-  ['informational', /suggest|tipguide|ifyou|points|yeartodate|ytd|refundvalue|minimum|creditlimit|pastdue|pergal/],
+  [
+    'informational',
+    /suggest|tipguide|ifyou|points|yeartodate|ytd|refundvalue|minimum|credit(limit|line)|pastdue|pergal/,
+  ],
   [
     'informational',
     /(previous|prior|last|remaining|available|beg|beginning|end|ending|card|rewards?)bal|balanceforward/,
   ],
   ['informational', /(previous|prior|last)(payment|bill|statement)|numberof|itemssold|totalgallons|taxable|eligible/],
+  [
+    'informational',
+    /(due|paid)after(?!discount|tax|credit|deposit)|total(weight|miles|hours|qty|quantity)|declaredvalue/,
+  ],
   ['cashBack', /cashback/],
   ['change', /^(your|cash|total)?change|changedue|change$|^chng/],
-  ['finalTotal', /total(incl|taxincl|with|wtax|wtip|after)|grandtotal|finaltotal|total(amount)?(paid|charged)/],
+  [
+    'finalTotal',
+    /total(incl|taxincl|with|wtax|wtip|after)|dueafter|grandtotal|finaltotal|total(amount)?(paid|charged)/,
+  ],
   ['total', /^totalcharges/],
   ['discount', /saving|saved|yousave|discount|coupon|promo/],
   [

@@ -20,11 +20,16 @@ test.each([
   ['**** BALANCE 12.34', 1234],
   ['Total (incl. tax) 12.34', 1234],
   ['Total charges and fees 12.34', 1234],
+  ['Total due after discount 12.34', 1234],
+  ['- $140', 14000],
 ])('reads "%s"', (row, expectedCents) => {
   expect(readTotal([row]).proposed).toBe(expectedCents);
 });
 
 test.each([
+  ['a late amount', ['Amount due 118.00', 'Amount due after 05/15/2026 130.00'], 11800],
+  ['a weight', ['Total weight: 62.00 lb', 'Visa 48.00'], 4800],
+  ['a year before a time', ['$140', 'October 3, 2025, 11:46 AM'], 14000],
   ['cash tendered', ['Total 8.25', 'Cash 20.00', 'Change 11.75'], 825],
   ['total savings', ['Total 8.25', 'Total savings 14.00'], 825],
   ['a product named Total', ['TOTAL CEREAL 4.00', 'MILK 3.00', 'Subtotal 7.00', 'Tax 0.50', 'Balance 7.50'], 750],

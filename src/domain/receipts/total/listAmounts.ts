@@ -10,9 +10,10 @@ const MAX_DETACHED_LABEL_LENGTH = 24;
 const TIP_PERCENT_PATTERN = /(?<![\d.])([12]\d|30)(\.0+)? ?%/;
 const NOISY_AMOUNT_PATTERN = /(?<![A-Za-z])[\dOoIl][\dOoIilSB]{0,5}[.,][\dOoIilSB]{2}(?![A-Za-z]{2})/g;
 const AMOUNT_PATTERN =
-  /(?<!\d|\d[.,/:])(?:(\d{1,2}(?:,\d{3}){2}|\d{1,3}[,.] ?\d{3}|\d{1,7}) ?[.,] ?|\.)(\d\d)(?!\d|[./]\d| ?%)/g;
-/** Whole dollars, or an amount whose decimal point was misread. Only trusted at the end of a labelled row. */
+  /(?<!\d|\d[.,/:])(?:(\d{1,2}(?:,\d{3}){2}|\d{1,3}[,.] ?\d{3}|\d{1,7}) ?[.,] ?|\.)(\d\d)(?!\d|[./:]\d| ?%)/g;
+/** Whole dollars, or an amount whose decimal point was misread. Only trusted alone or at the end of a labelled row. */
 const IRREGULAR_AMOUNT_PATTERN = /(?:\$ ?(\d{1,3},\d{3}|\d{1,6})(?:[ :-](\d\d))?|(?<=[a-z:] )(\d{1,4})[ -](\d\d))$/i;
+const LONE_DOLLARS_PATTERN = /^[-+]? ?\$[\d,]+$/;
 
 function matchAmounts(text: string): AmountMatch[] {
   const restoredText = text.replace(NOISY_AMOUNT_PATTERN, (token) => (/\d/.test(token) ? restoreDigits(token) : token));
@@ -27,7 +28,8 @@ function matchAmounts(text: string): AmountMatch[] {
 
 function matchIrregularAmount(text: string): AmountMatch[] {
   const match = IRREGULAR_AMOUNT_PATTERN.exec(text);
-  if (!match || match.index > MAX_DETACHED_LABEL_LENGTH || classifyLabel(text) === 'unknown') return [];
+  if (!match || match.index > MAX_DETACHED_LABEL_LENGTH) return [];
+  if (!LONE_DOLLARS_PATTERN.test(text) && classifyLabel(text) === 'unknown') return [];
   const digits = (match[1] ?? match[3] ?? '').replace(',', '') + (match[2] ?? match[4] ?? '00');
   return [{ cents: Number(digits), isNegative: false, startIndex: match.index, endIndex: text.length }];
 }

@@ -1,0 +1,38 @@
+import type { TextLine } from '../textLine';
+import { overlapsHorizontally } from './geometry';
+import { createRow, type Row } from './groupRows';
+
+/** "Date" alone is absent, because it also heads a column of transactions. */
+const HEADING_PATTERN = /^[a-z /-]{0,24}(total|tax|due|paid|\w date|placed|ship by)( on)?:?$|^date [a-z ]{3,12}:?$/i;
+const ITEM_TABLE_PATTERN = /\b(qty|quantity|description|items?|price|rate)\b/i;
+const AMOUNT_PATTERN = /^\$? ?[\d,]+\.\d\d$/;
+const DATE_PATTERN = /^(\d\d?[/-]\d\d?[/-]\d\d|([a-z]{3,9}[.,]? ){1,2}\d\d?, 20\d\d)/i;
+
+/** True for a date, or for an amount without a label of its own in `leftLine`. */
+function isUnlabelledValue({ text }: TextLine, leftLine: TextLine | undefined): boolean {
+  return DATE_PATTERN.test(text) || (AMOUNT_PATTERN.test(text) && !/[a-z]{2}/i.test(leftLine?.text ?? ''));
+}
+
+/** Lists the labels in `row` that have no value to their right. */
+function listHeadings(row: Row | undefined): TextLine[] {
+  if (!row || ITEM_TABLE_PATTERN.test(row.text)) return [];
+  return row.lines.filter(
+    ({ text }, index) => HEADING_PATTERN.test(text) && !/\d/.test(row.lines[index + 1]?.text ?? ''),
+  );
+}
+
+/** An invoice prints a label above its date or amount. Copies it in front of the value, where the later steps read labels. */
+export function prependHeadings(rows: Row[]): Row[] {
+  return rows.map((row, rowIndex) => {
+    const headings = listHeadings(rows[rowIndex - 1]);
+    if (headings.length === 0) return row;
+    return createRow(
+      row.lines.map((line, index) => {
+        const heading = headings.find((candidate) => overlapsHorizontally(candidate, line));
+        return heading && isUnlabelledValue(line, row.lines[index - 1])
+          ? { ...line, text: `${heading.text} ${line.text}` }
+          : line;
+      }),
+    );
+  });
+}
