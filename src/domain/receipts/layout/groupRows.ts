@@ -35,6 +35,11 @@ export function createRow(lines: TextLine[]): Row {
   return { text: sortedLines.map((line) => line.text.trim()).join(' '), lines: sortedLines };
 }
 
+/** Keeps the lines that pass `predicate`, and the rows that still have a line. */
+export function filterLines(rows: Row[], predicate: (line: TextLine) => boolean): Row[] {
+  return rows.map(({ lines }) => createRow(lines.filter(predicate))).filter(({ lines }) => lines.length > 0);
+}
+
 /** Groups the lines of one page into rows, top to bottom, by splitting at the widest gap until each part is a row. */
 export function groupRows(lines: TextLine[]): Row[] {
   const nonBlankLines = lines.filter((line) => line.text.trim() !== '');

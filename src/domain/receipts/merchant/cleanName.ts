@@ -5,9 +5,10 @@ const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|sta
 const WELCOME = '[wuvh]e[l1i] ?c[o0][mnh]e ?t[o0]';
 const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})(?![.!])( ?(at|with|to|by)\b)?`;
 const DOING_BUSINESS_AS = String.raw`\bd[/.]?b[/.]?a\b`;
+const PAYEE = String.raw`\b(payable|remit( payment)?|your payment) to:? `;
 /** The phrases that introduce a trade name. */
 const GREETING_PATTERN = new RegExp(
-  `^.{0,12}?(${WELCOME}|${THANKS})|^(for )?((${VISIT_VERB}) at|choosing) |^.*(${DOING_BUSINESS_AS}|all of us at )`,
+  `^.{0,12}?(${WELCOME}|${THANKS})|^(for )?((${VISIT_VERB}) at|choosing) |^.*(${DOING_BUSINESS_AS}|${PAYEE}|all of us at )`,
   'i',
 );
 const MIN_NAME_LENGTH = 4;

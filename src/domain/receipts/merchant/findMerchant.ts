@@ -6,6 +6,8 @@ import { formatName } from './formatName';
 import { listHeaderNames, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
 import { isConfirmedChain, listMentions } from './listMentions';
 import { createFoldedKey } from './matchKnownMerchant';
+import { removeCustomerText } from './removeCustomerText';
+import { removeViewerText } from './removeViewerText';
 import { resolveName } from './resolveName';
 import { scoreHeaderNames } from './scoreHeaderNames';
 
@@ -22,7 +24,8 @@ function removeRespellings(candidates: Candidate<string>[]): Candidate<string>[]
 }
 
 /** Selects the merchant's name from the header and from mentions elsewhere on the receipt. */
-export function findMerchant(rows: Row[]): Selection<string> {
+export function findMerchant(printedRows: Row[]): Selection<string> {
+  const rows = removeCustomerText(removeViewerText(printedRows));
   const rowTexts = rows.map((row) => row.text);
   const domains = listDomains(rowTexts);
   const mentions = listMentions(rowTexts, domains);

@@ -19,7 +19,6 @@ const COLUMN_GAP_IN_CHARACTERS = 3;
 const MIN_TITLE_HEIGHT_RATIO = 1.3;
 const MAX_TITLE_HEIGHT_DIFFERENCE = 0.15;
 const PRICED_ROW_PATTERN = /(?<![\d.])\d+\.\d\d( ?[A-Z])?$/;
-const CUSTOMER_LABEL_PATTERN = /\b(bill(ed)?|ship|sold|deliver) ?to\b/i;
 
 /** Text near the top that could be the merchant's name. */
 export type HeaderName = {
@@ -94,10 +93,7 @@ function createHeaderName({ text: printedText, firstLine }: Column, rowIndex: nu
 export function listHeaderNames(rows: Row[]): HeaderName[] {
   const bodyHeight = computeMedian(rows.flatMap((row) => row.lines.map((line) => line.height)));
   const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  const endIndex = topRows.findIndex(
-    ({ text }, index) =>
-      (index > 1 && PRICED_ROW_PATTERN.test(text)) || CUSTOMER_LABEL_PATTERN.test(topRows[index - 1]?.text ?? ''),
-  );
+  const endIndex = topRows.findIndex(({ text }, index) => index > 1 && PRICED_ROW_PATTERN.test(text));
   const names = (endIndex < 0 ? topRows : topRows.slice(0, endIndex)).flatMap((row, rowIndex) =>
     splitColumns(row)
       .filter(({ text }) => text.length <= MAX_NAME_LENGTH)

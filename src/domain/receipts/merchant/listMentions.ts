@@ -14,11 +14,12 @@ const SCORES = {
   chainAlias: 9,
   repeatedChain: 9,
   cardSlipChain: 9,
+  senderChain: 9,
+  senderName: 7,
   chain: 6.75,
   spelledDomain: 6,
   greetedName: 6,
   repeatedAmbiguousChain: 5,
-
   cardSlipName: 5,
   footerName: 3,
   otherDomain: 2,
@@ -28,6 +29,8 @@ const PRICE_PATTERN = /\d[.,]\d\d(?!\d)/;
 const EMPLOYEE_PATTERN = /\b(server|cashier)\b/i;
 const UNNAMED_GREETING_PATTERN = /^(our|in|local|small|here|today)\b|^(with|\w+ )?us\b/i;
 const SURVEY_AFFIX_PATTERN = /^(tell|talkto|my)|(listens|feedback|survey|cares|experience)$/g;
+/** "From: Name address", or "Name <address>" without the label. */
+const SENDER_PATTERN = /^(?:from ?: ?"?([^@]+?)"? [<([]?|([^@:]+) <)\S+@/i;
 const CAPITALIZED_WORDS_PATTERN = /^([A-Z&][A-Za-z'’.]* ){1,4}[A-Z][A-Za-z]+$/;
 
 export type Mention = Candidate<string> & { kind: keyof typeof SCORES; isChain: boolean };
@@ -47,6 +50,23 @@ export function isConfirmedChain({ isChain, kind }: Mention): boolean {
 
 function isPlausibleName(text: string): boolean {
   return /^[A-Z]\D{2,}$/.test(text) && !isSentence(text) && !isTransactionText(text) && !hasWebAddress(text);
+}
+
+/** Returns the mention of `name` as a chain or as any other business, or none if it cannot be a name. */
+function listNameMentions(name: string, chainKind: Mention['kind'], nameKind: Mention['kind']): Mention[] {
+  const spelling = matchKnownName(name);
+  if (spelling) return [createChainMention(spelling, chainKind)];
+  return isPlausibleName(name) ? [createNameMention(name, nameKind)] : [];
+}
+
+/** The last sender of an email is the merchant. Any earlier one forwarded it. */
+function listSenderMentions(rows: string[]): Mention[] {
+  const match = rows
+    .map((text) => SENDER_PATTERN.exec(text))
+    .filter((result) => result !== null)
+    .at(-1);
+  const name = cleanName(match?.[1] ?? match?.[2] ?? '').replace(/ via .*/i, '');
+  return name === '' || isThirdParty(name) ? [] : listNameMentions(name, 'senderChain', 'senderName');
 }
 
 function listGreetingMentions(rows: string[]): Mention[] {
@@ -109,11 +129,7 @@ function listCardSlipMentions(footerRows: string[]): Mention[] {
   return footerRows
     .filter((_, index) => isStreetAddress(footerRows[index + 1] ?? ''))
     .map(cleanName)
-    .flatMap((name) => {
-      const spelling = matchKnownName(name);
-      if (spelling) return [createChainMention(spelling, 'cardSlipChain')];
-      return isPlausibleName(name) ? [createNameMention(name, 'cardSlipName')] : [];
-    });
+    .flatMap((name) => listNameMentions(name, 'cardSlipChain', 'cardSlipName'));
 }
 
 function listFooterNames(footerRows: string[]): Mention[] {
@@ -132,6 +148,7 @@ export function listMentions(rows: string[], domains: string[]): Mention[] {
   const footerRows = rows.slice(Math.max(firstPriceIndex, totalIndex) + 1).filter((text) => !PRICE_PATTERN.test(text));
   return [
     ...listGreetingMentions(rows),
+    ...listSenderMentions(rows),
     ...domains.map((domain) => createDomainMention(domain, rows)),
     ...listChainMentions(firstPriceIndex < 0 ? rows : [...headerRows, ...footerRows]),
     ...(firstPriceIndex < 0 ? [] : [...listCardSlipMentions(footerRows), ...listFooterNames(footerRows)]),

@@ -11,7 +11,8 @@ const AMBIGUOUS_LABEL = [
 const HEADING = [
   'dine.?in|take.?out|carry.?out|drive.?thru|to.?go|(for )?here|eat.?in|walk.?in|pick.?up|delivery|self.?checkout',
   '(online|phone|mobile) order|(guest )?(folio|check)|sales? (draft|slip)|(credit card )?voucher|(store )?copy',
-  'signature|approved|hello|bienvenidos( a)?',
+  'signature|approved|hello|bienvenidos( a)?|claim (check|ticket)|status|(payment|shipping) method',
+  String.raw`\w+ (details|summary|history|confirmation|info(rmation)?)`,
 ].join('|');
 const MONTH = MONTH_NAMES.map((name) => `${name.slice(0, 3)}(${name.slice(3)})?`).join('|');
 
