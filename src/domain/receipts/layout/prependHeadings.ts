@@ -13,12 +13,11 @@ function isUnlabelledValue({ text }: TextLine, leftLine: TextLine | undefined): 
   return DATE_PATTERN.test(text) || (AMOUNT_PATTERN.test(text) && !/[a-z]{2}/i.test(leftLine?.text ?? ''));
 }
 
-/** Lists the labels in `row` that have no value to their right. */
+/** Lists the labels in `row` that have no value to their right, if one of them names a date or a total. */
 function listHeadings(row: Row | undefined): TextLine[] {
   if (!row || ITEM_TABLE_PATTERN.test(row.text)) return [];
-  return row.lines.filter(
-    ({ text }, index) => HEADING_PATTERN.test(text) && !/\d/.test(row.lines[index + 1]?.text ?? ''),
-  );
+  const labels = row.lines.filter(({ text }, index) => !/\d/.test(text + (row.lines[index + 1]?.text ?? '')));
+  return labels.some(({ text }) => HEADING_PATTERN.test(text)) ? labels : [];
 }
 
 /** An invoice prints a label above its date or amount. Copies it in front of the value, where the later steps read labels. */

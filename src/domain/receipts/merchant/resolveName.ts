@@ -2,7 +2,7 @@ import type { MerchantSpelling } from '../../merchants/merchantIndex';
 import { isAddress } from './addresses';
 import { endsWithBusinessType, hasBusinessType, isOnlyBusinessType } from './businessTypes';
 import { hasIrregularCase } from './formatName';
-import { type HeaderName, LOGO_HEIGHT_RATIO } from './listHeaderNames';
+import { type HeaderName, LOGO_HEIGHT_RATIO } from './headerName';
 import { isConfirmedChain, type Mention } from './listMentions';
 import { areKeysSimilar, createFoldedKey, getChainName } from './matchKnownMerchant';
 

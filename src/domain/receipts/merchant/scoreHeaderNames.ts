@@ -6,13 +6,13 @@ import { endsWithBusinessType, hasBusinessType, isOnlyBusinessType } from './bus
 import { cleanName, hasGreeting } from './cleanName';
 import { isThirdParty } from './domains';
 import { hasIrregularCase } from './formatName';
-import { type HeaderName, LOGO_HEIGHT_RATIO, MAX_HEADER_ROW_COUNT } from './listHeaderNames';
+import { type HeaderName, LARGE_HEIGHT_RATIO, LOGO_HEIGHT_RATIO } from './headerName';
+import { MAX_HEADER_ROW_COUNT } from './listHeaderNames';
 import { areKeysSimilar, createFoldedKey, listCommonWords } from './matchKnownMerchant';
 import { isSentence, isTransactionText } from './textPatterns';
 
 const BASE_SCORE = 2;
 const FINE_PRINT_HEIGHT_RATIO = 0.7;
-const LARGE_HEIGHT_RATIO = 1.3;
 const STYLIZED_LOGO_HEIGHT_RATIO = 2.5;
 const MAX_ROWS_ABOVE_ADDRESS = 5;
 const MAX_FRAGMENT_LENGTH = 4;
@@ -140,8 +140,7 @@ export function scoreHeaderNames(names: HeaderName[], rows: Row[], domains: stri
       isStreet: repetitions.some(isStreetAddress),
       isCity: repetitions.some((text) => isAddress(text) && createFoldedKey(text).startsWith(key)),
       isDescriptor: headerName !== firstName && isOnlyBusinessType(name),
-      isSecondLine:
-        names[index - 1]?.firstRowIndex !== firstRowIndex && names[index - 1]?.lastRowIndex === firstRowIndex,
+      isSecondLine: headerName.isSecondLine,
       restatesLogo: isAboveAddress && names.some((logo) => restatesLogo(logo, headerName)),
       isRestatedBelow: names.some((other) => other.firstRowIndex <= addressIndex && restatesLogo(headerName, other)),
       isSentence: knownSpelling === null && isSentence(name),
