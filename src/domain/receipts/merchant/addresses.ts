@@ -12,7 +12,7 @@ const STREET_TYPE = [
 const ADDRESS_PATTERNS = [
   // 214 Alder St, with and without spaces, but not "21st Street Optical"
   new RegExp(String.raw`^(?!\d+(st|nd|rd|th) \w+ [a-z]{3})\W?\d.*\b(${STREET_TYPE})\b`, 'i'),
-  /^\d+.*(street|ave|avenue|blvd|road|rd|drive|lane|way|hwy|pkwy|st|dr)\.?$/i,
+  /^\d+.*(street|ave|avenue|blvd|road|rd|drive|lane|way|hwy|pkwy|st|dr)\.?$|^\d{3}.*(street|avenue|blvd|pkwy|hwy)/i,
   // Suite 4, P.O. Box
   /\b(suite|ste)\b\W*(\w*\d|[a-z]\b)|\bp\.? ?o\.? box\b/i,
   // Next to the library

@@ -2,7 +2,7 @@ import { PHONE_PATTERN, STREET_SUFFIX_PATTERN } from './addresses';
 import { correctTypeWords } from './correctTypeWords';
 
 const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying|supporting';
-const WELCOME = '[wuvh]e[l1i] ?c[o0][mnh]e ?t[o0]';
+const WELCOME = String.raw`[wuvh]?e[l1i] ?c[o0](rn|[mnh])[ec] ?(t[o0]|fo\b)`;
 const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})(?![.!])( ?(at|with|to|by)\b)?`;
 const DOING_BUSINESS_AS = String.raw`\bd[/.]?b[/.]?a\b`;
 const PAYEE = String.raw`\b(payable|remit( payment)?|your payment) to:? `;
@@ -16,7 +16,7 @@ const MIN_NAME_LENGTH = 4;
 const PREFIX_PATTERNS = [
   GREETING_PATTERN,
   /^(thank you|welcome)[!,.]+ (?=[A-Z])|^(your )?(receipt|invoice) from|^(sold by|from|vendor|seller) ?:/i,
-  /^(store ?#? ?|# ?|0)\d+[ -]+(?=[a-z]{3})/i,
+  /^(store ?#? ?|# ?|0|\d{5})\d+[ -]+(?=[a-z]{3})/i,
   /^[^\p{L}\d#]+/u,
 ];
 const SUFFIX_PATTERNS = [
@@ -34,14 +34,19 @@ export function hasGreeting(text: string): boolean {
   return GREETING_PATTERN.test(text);
 }
 
-/** Restores a letter that OCR read as 0 or 1 inside a word: "Gri11", "C0FFEE". */
+/** Restores a letter that OCR read as a similar glyph inside a word: "Gri11", "C0FFEE", "DlNER", "BREVV". */
 function restoreWord(word: string): string {
   if (/[2-9]/.test(word) || word.replace(/[^a-z]/gi, '').length < 3) return word;
-  const isUpperCase = word === word.toUpperCase();
+  const isUpperCase = /^[A-Z01l]*[A-Z]{2}[A-Z01l]*$|^[A-Z01]+$/.test(word);
+  if (isUpperCase)
+    return word
+      .replaceAll('0', 'O')
+      .replace(/l|(?!^)1/g, 'I')
+      .replaceAll('VV', 'W');
   return word
     .replace(/^0/, 'O')
-    .replace(/0/g, isUpperCase ? 'O' : 'o')
-    .replace(/(?!^)1/g, isUpperCase ? 'I' : 'l');
+    .replaceAll('0', 'o')
+    .replace(/(?!^)1/g, 'l');
 }
 
 function removeBranchSuffix(name: string, pattern: RegExp): string {

@@ -48,6 +48,10 @@ test.each([
   ['COSTCO E WHOLESALE', 'Costco Wholesale'],
   ['KENTUCKY FRIED CHICKEN', 'Kentucky Fried Chicken'],
   ['CHINA WOK II', 'China Wok II'],
+  ['FERNVVOOD DlNER', 'Fernwood Diner'],
+  ['410062 Fernwood', 'Fernwood'],
+  ['Welcorne fo Fernwood', 'Fernwood'],
+  ["Denny'sRestaurant", "Denny's"],
   ['Studio 54', 'Studio 54'],
   ['Back Porch', 'Back Porch'],
   ['Phone Repair Pros', 'Phone Repair Pros'],
@@ -75,6 +79,9 @@ test.each([
   ['a name on two rows', ['JUNIPER', 'CAFE']],
   ['a slogan', ['Juniper Cafe', 'Good food is good for the soul']],
   ['a slogan above it', ['Family Owned and Operated', 'Juniper Cafe', 'Eastside']],
+  ['plain text above its logo', ['Farm Fresh', { text: 'Juniper Cafe', scale: 2 }, 'Eastside']],
+  ['a misread logo of its last word', [{ text: 'Cofe', scale: 2 }, 'Juniper Cafe', 'Eastside']],
+  ['its social media handle', ['Juniper Cafe', '@juniperolympia']],
   ['a fragment above it', ['Aewl', 'Juniper Cafe', 'Eastside']],
   ['a misread copy above it', ['Junlpor Cafe', 'Juniper Cafe']],
   ['a logo with one legible word', [{ text: 'Wxmbo CAFE', scale: 2 }, 'Juniper Cafe']],
@@ -130,6 +137,22 @@ test.each([
 test.each([
   [['FERNWOOD', 'Irish Pub'], 'Fernwood Irish Pub'],
   [["Oma's", 'Country Kitchen'], "Oma's Country Kitchen"],
+  [['BASKIN-', 'ROBBINS'], 'Baskin-Robbins'],
+  [['FERNWOOD', 'C0FFEE'], 'Fernwood Coffee'],
+  [
+    [
+      { text: 'The Blue', scale: 2 },
+      { text: 'Heron', scale: 2 },
+    ],
+    'The Blue Heron',
+  ],
+  [
+    [
+      ['FERNWOOD', 'Work Order'],
+      ['LUMBER', 'Page 1'],
+    ],
+    'Fernwood Lumber',
+  ],
 ])('joins the rows %j', (header, expected) => {
   expect(readMerchant([...header, ...BODY]).proposed).toBe(expected);
 });
@@ -168,6 +191,25 @@ test('corrects a garbled logo from the greeting', () => {
   expect(readMerchant(rows).proposed).toBe('Fernwood');
 });
 
+test('corrects a garbled logo from a longer name in the footer', () => {
+  expect(readMerchant([{ text: 'Fcrnwoad', scale: 2 }, ...BODY, 'Fernwood Supermarket']).proposed).toBe(
+    'Fernwood Supermarket',
+  );
+});
+
+test('prefers the header name that the footer greets', () => {
+  const rows = ['Harbor Hotel', 'The Blue Heron', ...BODY, 'Thank you for dining at The Blue Heron'];
+  expect(readMerchant(rows).proposed).toBe('The Blue Heron');
+});
+
+test('ignores the name of a chain as a lower-case word', () => {
+  expect(readMerchant(['Fernwood', ...BODY, 'League sign-ups are open']).proposed).toBe('Fernwood');
+});
+
+test('proposes nothing when the header names only the city', () => {
+  expect(readMerchant([{ text: 'Olympia', scale: 1.4 }, ...BODY]).proposed).toBeNull();
+});
+
 test('ignores a brand among the products', () => {
   const rows = ['Fernwood', '214 Alder Street', ['Wrap', '6.00'], 'chipotle mayo', 'chipotle dip', ['Total', '6.00']];
   expect(readMerchant(rows).proposed).toBe('Fernwood');
@@ -175,6 +217,14 @@ test('ignores a brand among the products', () => {
 
 test('does not propose the customer of an invoice', () => {
   expect(readMerchant(['INVOICE', 'Bill to', 'Maple Studio', ...BODY]).proposed).toBeNull();
+});
+
+test.each([
+  [['OUTBACK', 'STEAKHOUSE'], 'Outback Steakhouse'],
+  [['FERNWOOD', 'Irish Pub'], 'Fernwood'],
+  [[{ text: 'FERNWOOD', scale: 2 }, 'Pub'], 'Fernwood Pub'],
+])('offers the other length of the name %j as the first runner-up', (header, expected) => {
+  expect(readMerchant([...header, ...BODY]).runnerUps[0]).toBe(expected);
 });
 
 test('offers another header row as a runner-up', () => {

@@ -36,9 +36,12 @@ export function findMerchant(printedRows: Row[]): Selection<string> {
     domains,
     mentions,
   };
-  const headerCandidates = scoreHeaderNames(headerNames, rows, domains)
-    .filter(({ score }) => score > 0)
-    .map(({ value, score }) => ({ value: resolveName(value, context), score }));
+  const scoredNames = scoreHeaderNames(headerNames, rows, domains).filter(({ score }) => score > 0);
+  const headerCandidates = scoredNames.map(({ value, score }) => ({ value: resolveName(value, context), score }));
+  // With an equal score and a later index, each becomes the runner-up of its header name.
+  const otherNames = scoredNames.flatMap(({ value: { otherName }, score }) =>
+    otherName ? [{ value: otherName, score }] : [],
+  );
 
   // A mention that is only part of a header name would displace the complete name.
   const headerKeys = headerCandidates
@@ -47,7 +50,7 @@ export function findMerchant(printedRows: Row[]): Selection<string> {
   const newMentions = mentions.filter(
     (mention) => isConfirmedChain(mention) || !headerKeys.some((key) => key.includes(createFoldedKey(mention.value))),
   );
-  const candidates = [...headerCandidates, ...newMentions]
+  const candidates = [...headerCandidates, ...otherNames, ...newMentions]
     .map(({ value, score }) => ({ value: formatName(value), score }))
     .filter(({ value }) => value.length <= MAX_MERCHANT_LENGTH);
   return selectCandidate(removeRespellings(candidates), MIN_SCORE);

@@ -9,6 +9,8 @@ export const LOGO_HEIGHT_RATIO = 1.5;
 /** Text near the top that could be the merchant's name. */
 export type HeaderName = {
   name: string;
+  /** `name` with or without the descriptor beneath it, whichever `name` is not. */
+  otherName: string | null;
   printedText: string;
   firstRowIndex: number;
   lastRowIndex: number;
@@ -16,7 +18,7 @@ export type HeaderName = {
   /** The text height divided by that of the body text. */
   heightRatio: number;
   knownSpelling: MerchantSpelling | null;
-  /** True when this text is also the end of a name that begins on the row above. */
+  /** True when this text continues or describes the name on the row above. */
   isSecondLine: boolean;
 };
 
@@ -29,6 +31,7 @@ export function createHeaderName(
   const name = cleanName(printedText);
   return {
     name,
+    otherName: null,
     printedText,
     firstRowIndex: rowIndex,
     lastRowIndex: rowIndex,

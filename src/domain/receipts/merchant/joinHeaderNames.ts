@@ -33,27 +33,37 @@ function continuesName(upper: HeaderName, lower: HeaderName): boolean {
   return isOnlyBusinessType(lower.name) || isOneTitle(upper, lower);
 }
 
-/** Returns the name that `upper` and `lower` form together, or null. */
-function joinPair(upper: HeaderName, lower: HeaderName): HeaderName | null {
+function joinPair(upper: HeaderName, lower: HeaderName): HeaderName {
   const separator = /\w-$/.test(upper.printedText) ? '' : ' ';
   const text = formatName(upper.printedText) + separator + formatName(lower.printedText);
-  const joined = createHeaderName(text, upper.firstLine, upper.firstRowIndex, upper.heightRatio);
-  const chain = joined.knownSpelling?.merchant;
-  // Below a row that names the chain by itself, the rest is a descriptor.
-  const isOneName = chain
-    ? [upper, lower].every(({ knownSpelling }) => knownSpelling?.merchant !== chain)
-    : continuesName(upper, lower);
-  return isOneName ? { ...joined, lastRowIndex: lower.lastRowIndex } : null;
+  return {
+    ...createHeaderName(text, upper.firstLine, upper.firstRowIndex, upper.heightRatio),
+    lastRowIndex: lower.lastRowIndex,
+  };
 }
 
-/** Extends each of `names` that continues on the next row, and marks the continuation. */
+/** Returns the name that begins with `upper`, or null if `lower` neither continues nor describes it. */
+function combinePair(upper: HeaderName, lower: HeaderName): HeaderName | null {
+  const joined = joinPair(upper, lower);
+  const spelling = joined.knownSpelling;
+  if (spelling) {
+    if (spelling === upper.knownSpelling || spelling === lower.knownSpelling) return null;
+    // Below a row that names the chain by itself, the rest is a descriptor.
+    return spelling.merchant === upper.knownSpelling?.merchant ? { ...upper, otherName: spelling.text } : joined;
+  }
+  const isDescriptor = isOnlyBusinessType(lower.name) && !hasBusinessType(upper.name);
+  if (continuesName(upper, lower)) return { ...joined, otherName: isDescriptor ? upper.name : null };
+  return isDescriptor ? { ...upper, otherName: joined.name } : null;
+}
+
+/** Extends each of `names` that continues on the next row, and marks that row. */
 export function joinHeaderNames(names: HeaderName[]): HeaderName[] {
   const secondLines = new Set<HeaderName>();
   return names.map((upper) => {
     const nextRowNames = names.filter(({ firstRowIndex }) => firstRowIndex === upper.lastRowIndex + 1);
     const lower = nextRowNames.find(({ firstLine }) => overlapsHorizontally(firstLine, upper.firstLine));
-    const joined = lower ? joinPair(upper, lower) : null;
-    if (lower && joined) secondLines.add(lower);
-    return { ...(joined ?? upper), isSecondLine: secondLines.has(upper) };
+    const combined = lower ? combinePair(upper, lower) : null;
+    if (lower && combined) secondLines.add(lower);
+    return { ...(combined ?? upper), isSecondLine: secondLines.has(upper) };
   });
 }

@@ -30,7 +30,7 @@ function splitColumns({ lines }: Row): Column[] {
 }
 
 function canBeName({ name, printedText, knownSpelling }: HeaderName): boolean {
-  if (hasWebAddress(name)) return false;
+  if (hasWebAddress(name) || printedText.startsWith('@')) return false;
   if (knownSpelling) return true;
   if (printedText.endsWith(':')) return false;
   const letterCount = name.replace(/[^\p{L}]/gu, '').length;

@@ -97,8 +97,9 @@ function createDomainMention(domain: string, rows: string[]): Mention {
   return createNameMention(domain.charAt(0).toUpperCase() + domain.slice(1), 'otherDomain');
 }
 
+/** Ignores a word in lower case, which is not a name: "sign-ups", "no staples". */
 function listWordsAndPairs(text: string): string[] {
-  const words = splitNameWords(text);
+  const words = splitNameWords(text.replace(/(?<![\w'’])[a-z]+\b/g, ''));
   const pairs = words.slice(1).map((word, index) => `${words[index]}${word}`);
   return [
     ...words.filter((word) => word.length >= MIN_WORD_LENGTH),
@@ -149,7 +150,7 @@ export function listMentions(rows: string[], domains: string[]): Mention[] {
   return [
     ...listGreetingMentions(rows),
     ...listSenderMentions(rows),
-    ...domains.map((domain) => createDomainMention(domain, rows)),
+    ...domains.map((domain) => createDomainMention(domain, rows)).filter(({ value }) => !isThirdParty(value)),
     ...listChainMentions(firstPriceIndex < 0 ? rows : [...headerRows, ...footerRows]),
     ...(firstPriceIndex < 0 ? [] : [...listCardSlipMentions(footerRows), ...listFooterNames(footerRows)]),
   ];

@@ -93,7 +93,7 @@ function findSpelling(name: string): MerchantSpelling | undefined {
 /** Returns the known spelling that `name` begins with or is a misreading of, or null. */
 export function matchKnownName(name: string): MerchantSpelling | null {
   // OCR reads the emblem beside a logo as a single character.
-  const coreName = name.replace(/^\S | (\S|restaurant|store|pharmacy|supermarket|supercenter)$/gi, '');
+  const coreName = name.replace(/^\S | \S$| ?(restaurant|store|pharmacy|supermarket|supercenter)$/gi, '');
   return findSpelling(name) ?? (coreName === name ? undefined : findSpelling(coreName)) ?? null;
 }
 

@@ -29,7 +29,8 @@ function isBranchName(head: string, separator: string, tail: string, context: Na
   const { headerNames, headerRows, domains } = context;
   if (hasBusinessType(tail) || isOnlyBusinessType(head)) return false;
   const standaloneKeys = [...domains, ...headerNames.map(({ name }) => name)].map(createFoldedKey);
-  if (tail.length <= head.length && standaloneKeys.includes(createFoldedKey(head))) return true;
+  const canBeBranch = tail.length <= head.length || / at /i.test(separator);
+  if (canBeBranch && standaloneKeys.includes(createFoldedKey(head))) return true;
 
   const tailKey = createFoldedKey(tail);
   if (tailKey.length < MIN_PLACE_KEY_LENGTH) return false;
@@ -55,6 +56,8 @@ function isBetterReading(mention: Mention, { name, heightRatio }: HeaderName): b
   if (mention.kind === 'otherDomain') return hasIrregularCase(name) && areKeysSimilar(key, mentionKey);
   // A mention that ends with the name restores a start that OCR dropped.
   if (mentionKey.includes(key)) return mention.isChain || mentionKey.endsWith(key);
+  // A logo often omits the last words of the name.
+  if (heightRatio >= LOGO_HEIGHT_RATIO && areKeysSimilar(key, mentionKey.slice(0, key.length))) return true;
   const canCorrect = mention.isChain || mention.kind === 'spelledDomain' || heightRatio >= LOGO_HEIGHT_RATIO;
   return canCorrect && areKeysSimilar(key, mentionKey);
 }

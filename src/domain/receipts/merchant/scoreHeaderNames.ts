@@ -40,8 +40,8 @@ const WEIGHTS = {
   isStreet: -2.5,
   isSecondLine: -3,
   isRestatedBelow: -3.5,
-  isCity: -4,
   isSentence: -4,
+  isCity: -5,
 };
 
 /**
@@ -62,7 +62,8 @@ function restatesLogo(logo: HeaderName, other: HeaderName): boolean {
   if (isSentence(other.name) || (hasBusinessType(logo.name) && !hasBusinessType(other.name))) return false;
   const logoKey = createFoldedKey(logo.name);
   const otherKey = createFoldedKey(other.name);
-  if (otherKey.includes(logoKey) || areKeysSimilar(logoKey, otherKey.slice(0, logoKey.length))) return true;
+  const otherEnds = [otherKey.slice(0, logoKey.length), otherKey.slice(-logoKey.length)];
+  if (otherKey.includes(logoKey) || otherEnds.some((end) => areKeysSimilar(logoKey, end))) return true;
   const sharesWord = listCommonWords(logo.name, other.name).some((word) => word.length >= MIN_DISTINCTIVE_KEY_LENGTH);
   return (
     sharesWord &&
@@ -84,7 +85,10 @@ function isPlainName({ name, heightRatio }: HeaderName): boolean {
   return heightRatio < LOGO_HEIGHT_RATIO && /^[A-Z]\S+ .*[A-Z]\S+$/.test(name) && !isOnlyBusinessType(name);
 }
 
-/** Returns the name that begins the block above the address. Text farther up belongs to a survey or an offer. */
+/**
+ * Returns the logo of the block above the address, or else the name that begins the block. Text farther up belongs to a
+ * survey or an offer.
+ */
 function findFirstName(names: HeaderName[], rows: Row[], addressIndex: number): HeaderName | undefined {
   const blockNames = names.filter(
     ({ name, lastRowIndex }) =>
@@ -92,9 +96,11 @@ function findFirstName(names: HeaderName[], rows: Row[], addressIndex: number): 
       name.length >= MIN_DISTINCTIVE_KEY_LENGTH &&
       !isSentence(name),
   );
-  const legibleName = blockNames.find(
-    (name) => name.firstRowIndex <= addressIndex && !isNoise(name, rows[addressIndex]),
+  const legibleNames = blockNames.filter(
+    (name) => name.firstRowIndex <= addressIndex && !name.isSecondLine && !isNoise(name, rows[addressIndex]),
   );
+  const minLogoHeightRatio = LOGO_HEIGHT_RATIO * Math.max(1, legibleNames[0]?.heightRatio ?? 1);
+  const legibleName = legibleNames.find(({ heightRatio }) => heightRatio >= minLogoHeightRatio) ?? legibleNames[0];
   return legibleName && !isOnlyBusinessType(legibleName.name) ? legibleName : blockNames[0];
 }
 
@@ -123,7 +129,8 @@ export function scoreHeaderNames(names: HeaderName[], rows: Row[], domains: stri
     const score = sumWeights(WEIGHTS, {
       isKnown: leadsHeader ? knownSpelling !== null : isDistinctiveChain(headerName, firstName),
       isGreeted:
-        hasGreeting(printedText) || (isAboveAddress && hasGreeting(previousRow) && cleanName(previousRow) === ''),
+        [printedText, ...repetitions].some(hasGreeting) ||
+        (isAboveAddress && hasGreeting(previousRow) && cleanName(previousRow) === ''),
       matchesDomain: !isShort && domainKeys.some((domainKey) => domainKey.includes(key) || key.startsWith(domainKey)),
       isFirstName: headerName === firstName || (index === 0 && isShort && precedesAddress),
       isPlainTopRow: headerName === firstName && firstRowIndex === 0 && isPlainName(headerName),
@@ -134,7 +141,7 @@ export function scoreHeaderNames(names: HeaderName[], rows: Row[], domains: stri
       isUnconfirmedLogo: heightRatio >= STYLIZED_LOGO_HEIGHT_RATIO && repetitions.length === 0,
       isBranch: BRANCH_PATTERN.test(name),
       followsTransactionText: !isAboveAddress && transactionIndex >= 0 && firstRowIndex > transactionIndex,
-      startsInLowerCase: /^[a-z]/.test(name),
+      startsInLowerCase: /^[a-z]/.test(name) && repetitions.length === 0,
       isShort,
       followsAddress: !isAboveAddress && addressIndex >= 0 && !hasGreeting(printedText),
       isStreet: repetitions.some(isStreetAddress),

@@ -11,7 +11,7 @@ const TIP_PERCENT_PATTERN = /(?<![\d.])([12]\d|30)(\.0+)? ?%/;
 const NOISY_AMOUNT_PATTERN = /(?<![A-Za-z])[\dOoIl][\dOoIilSB]{0,5}[.,][\dOoIilSB]{2}(?![A-Za-z]{2})/g;
 const AMOUNT_PATTERN =
   /(?<!\d|\d[.,/:])(?:(\d{1,2}(?:,\d{3}){2}|\d{1,3}[,.] ?\d{3}|\d{1,7}) ?[.,] ?|\.)(\d\d)(?!\d|[./:]\d| ?%)/g;
-/** Whole dollars, or an amount whose decimal point was misread. Only trusted alone or at the end of a labelled row. */
+/** Whole dollars, or an amount whose decimal point was misread. Only trusted at the end of a row. */
 const IRREGULAR_AMOUNT_PATTERN = /(?:\$ ?(\d{1,3},\d{3}|\d{1,6})(?:[ :-](\d\d))?|(?<=[a-z:] )(\d{1,4})[ -](\d\d))$/i;
 const LONE_DOLLARS_PATTERN = /^[-+]? ?\$[\d,]+$/;
 
@@ -26,10 +26,10 @@ function matchAmounts(text: string): AmountMatch[] {
   });
 }
 
-function matchIrregularAmount(text: string): AmountMatch[] {
+function matchIrregularAmount(text: string, requiresLabel: boolean): AmountMatch[] {
   const match = IRREGULAR_AMOUNT_PATTERN.exec(text);
   if (!match || match.index > MAX_DETACHED_LABEL_LENGTH) return [];
-  if (!LONE_DOLLARS_PATTERN.test(text) && classifyLabel(text) === 'unknown') return [];
+  if (classifyLabel(text) === 'unknown' && (requiresLabel || !LONE_DOLLARS_PATTERN.test(text))) return [];
   const digits = (match[1] ?? match[3] ?? '').replace(',', '') + (match[2] ?? match[4] ?? '00');
   return [{ cents: Number(digits), isNegative: false, startIndex: match.index, endIndex: text.length }];
 }
@@ -54,10 +54,12 @@ function classifyDetachedLabel(rows: string[], matchesByRow: AmountMatch[][], ro
 
 /** Lists every amount in `rows`, in reading order, with the kind of its label. */
 export function listAmounts(rows: string[]): PrintedAmount[] {
-  const matchesByRow = rows.map((text) => {
-    const matches = matchAmounts(text);
-    return matches.length > 0 ? matches : matchIrregularAmount(text);
-  });
+  const regularMatches = rows.map(matchAmounts);
+  // A payment app shows one amount, without a label or cents.
+  const requiresLabel = regularMatches.some((matches) => matches.length > 0);
+  const matchesByRow = regularMatches.map((matches, rowIndex) =>
+    matches.length > 0 ? matches : matchIrregularAmount(rows[rowIndex] ?? '', requiresLabel),
+  );
 
   return rows.flatMap((text, rowIndex) => {
     const matches = matchesByRow[rowIndex] ?? [];
