@@ -2,9 +2,10 @@ import { router, Stack, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { ScreenScrollView } from './ScreenScrollView';
 import { ToastOutlet } from './Toast';
 import { SPACING } from './theme';
 import { useColors } from './uiContext';
@@ -65,14 +66,7 @@ export function Screen({
         />
       )}
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.xl}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+        <ScreenScrollView bottomOffset={footerHeight + SPACING.xl}>{children}</ScreenScrollView>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
@@ -90,7 +84,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scrollContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
   filledFooter: { borderTopWidth: StyleSheet.hairlineWidth, paddingVertical: SPACING.sm },
   toastWithoutFooter: { paddingVertical: SPACING.sm },

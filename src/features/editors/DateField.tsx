@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useImperativeHandle, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { addToDate, type CalendarDate, formatDate } from '../../domain/dates/calendarDate';
 import { Chip, ChipRow } from '../../ui/Chip';
+import { ScrollToViewContext, type ViewInstance } from '../../ui/ScreenScrollView';
 import type { FieldProps } from '../../ui/fields/FieldRow';
 import { PickerRow } from '../../ui/fields/PickerRow';
 import type { FormBinding } from '../../ui/fields/TextField';
@@ -29,12 +30,27 @@ export function DateField<Values extends FieldValues>({
   const [isOpen, setIsOpen] = useState(false);
   const date: CalendarDate | null = field.value;
 
+  // react-hook-form focuses the first invalid field on Save. Without a scroll, its error could be out of view.
+  const scrollToView = use(ScrollToViewContext);
+  const containerView = useRef<ViewInstance>(null);
+  useImperativeHandle(
+    field.ref,
+    () => ({
+      focus() {
+        Keyboard.dismiss();
+        setIsOpen(true);
+        if (containerView.current) scrollToView(containerView.current);
+      },
+    }),
+    [scrollToView],
+  );
+
   function selectAndClose(selectedDate: CalendarDate | null): void {
     field.onChange(selectedDate);
     setIsOpen(false);
   }
   return (
-    <>
+    <View ref={containerView}>
       <PickerRow
         label={label}
         valueLabel={date && formatDate(date)}
@@ -57,7 +73,7 @@ export function DateField<Values extends FieldValues>({
           <DatePicker date={date ?? today} onChange={field.onChange} accentColor={accent} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 

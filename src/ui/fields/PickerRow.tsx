@@ -25,7 +25,7 @@ export function PickerRow({
   caption,
   onPress,
 }: PickerRowProps): ReactNode {
-  const proposed = useProposedValueProps(isProposed);
+  const proposed = useProposedValueProps(isProposed && valueLabel !== null);
   const isStacked = useIsStackedLayout();
   return (
     <FieldRow label={label} errorMessage={errorMessage}>
