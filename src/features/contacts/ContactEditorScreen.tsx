@@ -104,6 +104,7 @@ function ContactEditor({
           name="name"
           label="Name"
           isProposed={isProposed('name')}
+          isWrapping
           autoCapitalize="words"
           autoCorrect={false}
           autoFocus={source === 'keyboard'}
@@ -113,6 +114,7 @@ function ContactEditor({
           name="company"
           label="Company"
           isProposed={isProposed('company')}
+          isWrapping
           placeholder="Optional"
           autoCapitalize="words"
         />
@@ -129,6 +131,7 @@ function ContactEditor({
           name="email"
           label="Email"
           isProposed={isProposed('email')}
+          isWrapping
           placeholder="Optional"
           inputMode="email"
           autoCapitalize="none"
