@@ -76,10 +76,13 @@ export async function convertFile(
   const declaredType = getDeclaredFileType(source.uri);
   if (declaredType === 'audio') return keepUnchanged(source, 'audio', null);
 
+  // A fax or an office scanner puts several pages in one TIFF, of which a JPEG would keep only the first.
+  if (source.origin === 'file' && /\.tiff?$/i.test(source.uri)) return keepUnchanged(source, 'other', 'unknownType');
+
   const pdf = source.origin === 'file' ? await convertPdf(services, source.uri, outputDirectoryUri) : null;
   return (
     pdf ??
     (await convertImage(services, source)) ??
-    keepUnchanged(source, 'other', declaredType === null ? 'unknownType' : 'damaged')
+    keepUnchanged(source, 'other', declaredType === 'image' || declaredType === 'pdf' ? 'damaged' : 'unknownType')
   );
 }

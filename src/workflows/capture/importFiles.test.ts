@@ -80,6 +80,7 @@ test.each([
   ['an undecodable photo', buildTextFile('photo.jpg'), 'other', 'damaged', 'jpg'],
   ['an encrypted PDF', buildPdf({ isEncrypted: true }), 'pdf', 'passwordProtected', 'pdf'],
   ['a Word document', buildTextFile('100% café #2?.docx'), 'other', 'unknownType', 'docx'],
+  ['a decodable file named as a TIFF', buildReceiptPhoto({ name: 'fax.TIF' }), 'other', 'unknownType', 'tif'],
   ['a file with an unsafe extension', buildTextFile('notes.a b'), 'other', 'unknownType', 'bin'],
 ])('identifies and keeps %s', async (_description, file, type, problem, extension) => {
   const [attachment] = await insertCapture(createTestServices(), file);
@@ -134,6 +135,17 @@ describe('a statement', () => {
       expect(await importPickedFiles(services)).toMatchObject({ captureIds: [], statements: [{ fileName: name }] });
     },
   );
+
+  test('is stored as a capture with shouldStoreStatements', async () => {
+    const services = createTestServices();
+    services.filesToChoose.push(buildTextFile('payout.csv'));
+
+    await importPickedFiles(services, { shouldStoreStatements: true });
+
+    expect(await listLiveRecords(services.database, 'attachment')).toMatchObject([
+      { fileName: 'payout.csv', problem: 'unknownType' },
+    ]);
+  });
 
   test('is dequeued to the temporary directory under a name that needs no percent-encoding', async () => {
     const services = createTestServices();

@@ -16,6 +16,8 @@ export type ImportOptions = {
   /** Aborting discards the files that are not yet stored, so pass it only for copies. */
   signal?: AbortSignal;
   onProgress?(progress: ImportProgress): void;
+  /** Stores a CSV or OFX file as a capture, instead of queueing it for the import screen. */
+  shouldStoreStatements?: boolean;
 };
 
 const TOO_LARGE_MESSAGE = `Files over ${MAX_FILE_SIZE_BYTES / 1e6} MB can’t be added. The original is untouched.`;
@@ -30,7 +32,7 @@ async function refuseOversizedFile({ fileStorage }: CaptureServices, uri: string
 export async function importFiles(
   services: CaptureServices,
   sources: SourceFile[],
-  { signal, onProgress }: ImportOptions = {},
+  { signal, onProgress, shouldStoreStatements }: ImportOptions = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { captureIds: [], statements: [], failures: [] };
   for (const [index, source] of sources.entries()) {
@@ -41,7 +43,7 @@ export async function importFiles(
     onProgress?.({ completedCount: index, totalCount: sources.length });
     try {
       await refuseOversizedFile(services, source.uri);
-      if (getDeclaredFileType(source.uri) === 'statement') {
+      if (getDeclaredFileType(source.uri) === 'statement' && !shouldStoreStatements) {
         result.statements.push(await enqueueStatement(services, source.uri));
       } else {
         result.captureIds.push(await storeCapture(services, [source]));
