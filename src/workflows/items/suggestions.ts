@@ -1,3 +1,4 @@
+import { countRecentCardUses } from '../../database/cardUseRepository';
 import { loadCategoryCatalog } from '../../database/categoryRepository';
 import { listLatestMerchantItems } from '../../database/itemRepository';
 import { listLiveRecords } from '../../database/recordStore';
@@ -8,71 +9,74 @@ import { getCategoryKind } from '../../domain/categories/categoryCatalog';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { ItemKind } from '../../domain/items/item';
 import type { ItemFormValues } from '../../domain/items/itemForm';
+import { listNameVariants } from '../../domain/items/nameVariants';
 import { findKnownMerchant } from '../../domain/merchants/knownMerchants';
-import { type AccessServices } from '../businesses/businessAccess';
+import { compareText } from '../../domain/text/compareText';
+import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
 import { assignVehicles } from '../vehicles/assignVehicles';
 
 const HISTORY_ITEM_COUNT = 20;
+const CARD_HISTORY_ITEM_COUNT = 200;
+const MIN_CARD_USE_COUNT = 3;
 
 export type SuggestionRequest = {
   kind: ItemKind;
   merchant: string;
   /** The digits printed on the receipt. */
   cardLastFour: string | null;
-  /** The business that the owner chose in the editor. */
+  /** The business in the editor, unless that is itself a suggestion. */
   businessId: string | null;
   date?: CalendarDate | null;
+  hasReceipt?: boolean;
 };
 
 /** An absent field has no suggestion. */
 export type Suggestions = Partial<Pick<ItemFormValues, 'businessId' | 'categoryId' | 'paymentLabelId' | 'vehicleId'>>;
 
-/** Returns how the owner last filed this merchant, preferring the chosen or selected business. */
-async function suggestFromHistory(
-  services: AccessServices,
-  { kind, merchant, businessId }: SuggestionRequest,
-): Promise<Suggestions> {
-  if (merchant === '') return {};
-  const { visibleBusinesses, selectedBusiness } = await loadBusinessScope(services);
-  const visibleBusinessIds = visibleBusinesses.map(({ id }) => id);
-  const filings = (await listLatestMerchantItems(services.database, visibleBusinessIds, merchant, HISTORY_ITEM_COUNT))
+/** Lists how the owner has filed this merchant, newest first. */
+async function listFilings(services: AccessServices, { kind, merchant }: SuggestionRequest): Promise<Suggestions[]> {
+  if (merchant === '') return [];
+  const visibleBusinessIds = await listVisibleBusinessIds(services);
+  const itemsByVariant = await Promise.all(
+    listNameVariants(merchant).map((name) =>
+      listLatestMerchantItems(services.database, visibleBusinessIds, name, HISTORY_ITEM_COUNT),
+    ),
+  );
+  return itemsByVariant
+    .flat()
     .filter((item) => getCategoryKind(item.kind) === getCategoryKind(kind))
+    .sort((first, second) => compareText(second.date, first.date))
     .flatMap(({ allocations, paymentLabelId, vehicleId }) =>
-      allocations.map((part) => ({
-        businessId: part.businessId,
-        categoryId: part.categoryId,
-        paymentLabelId,
-        vehicleId,
-      })),
+      allocations.map(({ businessId, categoryId }) => ({ businessId, categoryId, paymentLabelId, vehicleId })),
     )
     .filter((filing) => visibleBusinessIds.includes(filing.businessId));
-  return filings.find((filing) => filing.businessId === (businessId ?? selectedBusiness?.id)) ?? filings[0] ?? {};
+}
+
+/** Returns the business that regularly uses a card, provided that no other visible business uses it. */
+async function findCardBusinessId(services: AccessServices, paymentLabelId: string): Promise<string | undefined> {
+  const uses: { businessId: string; useCount: number }[] = [];
+  for (const businessId of await listVisibleBusinessIds(services)) {
+    const filter = { businessId, paymentLabelId, itemCount: CARD_HISTORY_ITEM_COUNT };
+    const useCount = await countRecentCardUses(services.database, filter);
+    if (useCount > 0) uses.push({ businessId, useCount });
+  }
+  return uses.length === 1 ? uses.find(({ useCount }) => useCount >= MIN_CARD_USE_COUNT)?.businessId : undefined;
 }
 
 async function suggestCategoryId(
   database: Database,
-  { kind, merchant }: SuggestionRequest,
-  history: Suggestions,
+  { kind, merchant, hasReceipt }: SuggestionRequest,
+  filings: Suggestions[],
 ): Promise<string | undefined> {
   const catalog = await loadCategoryCatalog(database);
-  return [history.categoryId, findKnownMerchant(merchant)?.categoryId]
-    .map((categoryId) => catalog.get(categoryId ?? ''))
-    .find(
-      (category) =>
-        category?.kind === getCategoryKind(kind) && !category.isArchived && category.id !== UNCATEGORIZED.id,
-    )?.id;
-}
-
-// Printed digits that match no label show that another card was used, so the history is no guide then.
-async function suggestPaymentLabelId(
-  database: Database,
-  { cardLastFour }: SuggestionRequest,
-  history: Suggestions,
-): Promise<string | undefined> {
-  const labels = await listLiveRecords(database, 'payment_label');
-  return labels.find(({ id, lastFour }) => (cardLastFour ? lastFour === cardLastFour : id === history.paymentLabelId))
-    ?.id;
+  const categories = [...filings.map((filing) => filing.categoryId), findKnownMerchant(merchant)?.categoryId]
+    .flatMap((categoryId) => catalog.get(categoryId ?? '') ?? [])
+    .filter(
+      (category) => category.kind === getCategoryKind(kind) && !category.isArchived && category.id !== UNCATEGORIZED.id,
+    );
+  // The merchant on a receipt is the seller, even one who was once refunded as a customer.
+  return categories.find(({ taxTreatment }) => !hasReceipt || taxTreatment !== 'customerRefund')?.id;
 }
 
 /** An old receipt belongs to the vehicle that was driven on its date, even one that has been archived since. */
@@ -97,11 +101,22 @@ async function suggestVehicleId(
 
 /** Suggests how to file an item, from the owner's history, the receipt's card digits and the list of known chains. */
 export async function suggestFiling(services: AccessServices, request: SuggestionRequest): Promise<Suggestions> {
-  const history = await suggestFromHistory(services, request);
+  const { database } = services;
+  const labels = await listLiveRecords(database, 'payment_label');
+  const printedLabel = labels.find(({ lastFour }) => lastFour === request.cardLastFour);
+  const cardBusinessId = printedLabel && (await findCardBusinessId(services, printedLabel.id));
+
+  const preferredBusinessId =
+    request.businessId ?? cardBusinessId ?? (await loadBusinessScope(services)).selectedBusiness?.id;
+  const allFilings = await listFilings(services, request);
+  const filings = [...allFilings.filter(({ businessId }) => businessId === preferredBusinessId), ...allFilings];
+  const history = { ...filings[0], businessId: cardBusinessId ?? filings[0]?.businessId };
+  // Printed digits that match no label show that another card was used, so the history is no guide then.
+  const label = request.cardLastFour ? printedLabel : labels.find(({ id }) => id === history.paymentLabelId);
   return {
     businessId: history.businessId,
-    categoryId: await suggestCategoryId(services.database, request, history),
-    paymentLabelId: await suggestPaymentLabelId(services.database, request, history),
+    categoryId: await suggestCategoryId(database, request, filings),
+    paymentLabelId: label?.id,
     vehicleId: await suggestVehicleId(services, request, history),
   };
 }
