@@ -5,8 +5,14 @@ function mergeAllocations(existing: ItemFields, duplicate: ItemFields): Allocati
   const [firstPart, secondPart] = existing.allocations;
   if (secondPart) return existing.allocations;
   if (duplicate.allocations.length > 1 && duplicate.amountCents === existing.amountCents) return duplicate.allocations;
-  if (firstPart.categoryId !== UNCATEGORIZED.id) return existing.allocations;
-  return [{ ...firstPart, categoryId: duplicate.allocations[0].categoryId }];
+  const [{ businessId, categoryId, eventId }] = duplicate.allocations;
+  return [
+    {
+      ...firstPart,
+      categoryId: firstPart.categoryId === UNCATEGORIZED.id ? categoryId : firstPart.categoryId,
+      eventId: firstPart.eventId ?? (businessId === firstPart.businessId ? eventId : null),
+    },
+  ];
 }
 
 /** Adds to `existing` the details that only `duplicate` has. It keeps its own amount, date and merchant. */
@@ -18,6 +24,10 @@ export function mergeDuplicate(existing: ItemFields, duplicate: ItemFields): Ite
     attendees: existing.attendees || duplicate.attendees,
     businessPurpose: existing.businessPurpose || duplicate.businessPurpose,
     paymentLabelId: existing.paymentLabelId ?? duplicate.paymentLabelId,
+    // The vehicle is chosen together with the category.
+    vehicleId: existing.allocations.every(({ categoryId }) => categoryId === UNCATEGORIZED.id)
+      ? duplicate.vehicleId
+      : existing.vehicleId,
     contactIds: [...new Set([...existing.contactIds, ...duplicate.contactIds])],
   };
 }

@@ -8,8 +8,11 @@ import {
   insertRecord,
 } from '../../../test/records';
 import { listLiveRecords } from '../../database/recordStore';
+import { parseReceipt } from '../../domain/receipts/parseReceipt';
 import { BusinessLockedError } from '../businesses/businessAccess';
+import { listRecentlyDeleted } from '../recentlyDeleted/listRecentlyDeleted';
 import { undoChanges } from '../records/undoChanges';
+import { applyOwnerSpelling } from './merchantNames';
 import { attachCaptures, saveItem } from './saveItem';
 
 test('two fast taps on Save store one item', async () => {
@@ -91,6 +94,8 @@ describe('adding a receipt to an existing item', () => {
     [{}, { attendees: 'Pat' }, { attendees: 'Pat' }],
     [{ categoryId: 'uncategorized' }, { categoryId: 'meals' }, { allocations: [{ categoryId: 'meals' }] }],
     [{ categoryId: 'travel' }, { categoryId: 'meals' }, { allocations: [{ categoryId: 'travel' }] }],
+    [{}, { eventId: 'fair' }, { allocations: [{ eventId: 'fair' }] }],
+    [{ categoryId: 'uncategorized' }, { categoryId: 'fuel', vehicleId: 'van' }, { vehicleId: 'van' }],
     [{ amountCents: 9_600 }, { amountCents: 8_000 }, { amountCents: 9_600 }],
   ])('with %j from a form with %j gives %j', async (existingFields, duplicateFields, expectedFields) => {
     expect(await attachDuplicate(await createTestContext(), existingFields, duplicateFields)).toMatchObject(
@@ -165,4 +170,26 @@ describe('duplicates', () => {
 
     expect(result.status).toBe(expectedStatus);
   });
+});
+
+test('a receipt that was removed before the save is hidden with its locked item', async () => {
+  const { services } = await createTestContext();
+  const business = await insertBusiness(services, { isLocked: true });
+  const { captureId } = await insertReceipt(services, { deletedAt: services.clock.getNowMs() });
+  const unlockedServices = { ...services, unlockedBusinessIds: new Set([business.id]) };
+
+  await saveItem(unlockedServices, buildExpense(services, { business }), { captureIds: [captureId] });
+
+  expect((await listRecentlyDeleted(services)).entries).toEqual([]);
+});
+
+test('a corrected merchant name is remembered when its receipt is added to an existing item', async () => {
+  const { services, business } = await createTestContext();
+  const proposal = { ...parseReceipt([], '2026-10-15'), merchant: 'Jnpr Cafe' };
+  const { captureId } = await insertReceipt(services, { proposal });
+  const { id } = await insertExpense(services, { business });
+
+  await attachCaptures(services, [captureId], id, buildExpense(services, { business, merchant: 'Juniper Cafe' }));
+
+  expect((await applyOwnerSpelling(services, proposal)).merchant).toBe('Juniper Cafe');
 });

@@ -1,5 +1,5 @@
-import { listCaptureAttachments } from '../../database/attachmentRepository';
 import { loadCategoryCatalog } from '../../database/categoryRepository';
+import { listRecordsByColumn } from '../../database/purgeRepository';
 import { findLiveRecord, writeRecord } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
 import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
@@ -42,18 +42,21 @@ async function assertNotCustomerRefund(database: Database, fields: ItemFields): 
   }
 }
 
-/** Returns the merchant that OCR read from the first capture. */
+/**
+ * Returns the first merchant that OCR read. A page that was removed in the editor moves too, and stays deleted, so that
+ * the item's lock covers it in Recently Deleted.
+ */
 async function moveCapturesToItem(
   transaction: WriteTransaction,
   captureIds: string[],
   itemId: string,
 ): Promise<string | null> {
   const captures = await Promise.all(
-    captureIds.map((captureId) => listCaptureAttachments(transaction.database, captureId)),
+    captureIds.map((captureId) => listRecordsByColumn(transaction.database, 'attachment', 'captureId', [captureId])),
   );
   const pages = captures.flat().filter((page) => page.itemId === null);
   for (const page of pages) await writeRecord(transaction, 'attachment', { ...page, itemId });
-  return pages[0]?.proposal?.merchant ?? null;
+  return pages.find((page) => page.deletedAt === null && page.proposal?.merchant)?.proposal?.merchant ?? null;
 }
 
 /** Creates or edits an item, unless it duplicates another. Saving the same `fields.id` twice stores one item. */
@@ -92,7 +95,12 @@ export function attachCaptures(
     const item = await loadRecord({ ...services, database: transaction.database }, 'item', itemId);
     // Adding a receipt is an edit of the item, so that both outlast a concurrent purge on another phone.
     await writeItem(transaction, duplicate ? mergeDuplicate(item, duplicate) : item);
-    await moveCapturesToItem(transaction, captureIds, itemId);
+    const recognizedName = await moveCapturesToItem(transaction, captureIds, itemId);
+    if (duplicate && recognizedName)
+      await rememberMerchantCorrection(transaction, services, recognizedName, {
+        ...item,
+        merchant: duplicate.merchant,
+      });
     await assertChangesUnlocked(transaction, services.unlockedBusinessIds);
     return { message: `Receipt added to ${getItemTitle(item)}`, changes: transaction.changes };
   });
