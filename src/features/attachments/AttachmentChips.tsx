@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { DialogAction } from '../../services/dialogs';
 import { Chip } from '../../ui/Chip';
 import { CaptureProgress } from '../capture/CaptureProgress';
-import { type CaptureSource, useCaptureMutation } from '../capture/useCaptureMutation';
+import type { CaptureMutation, CaptureSource } from '../capture/useCaptureMutation';
 import { useServices } from '../shell/servicesContext';
 import { VoiceMemoChip } from '../voiceMemos/VoiceMemoChip';
 
@@ -12,10 +12,11 @@ const SOURCE_ACTIONS: DialogAction<CaptureSource>[] = [
   { label: 'Choose files', value: 'files' },
 ];
 
-/** The editor's chips that add an attachment. `onCapture` is called for each one, once it is stored. */
-export function AttachmentChips({ onCapture }: { onCapture(captureId: string): void }): ReactNode {
+type AttachmentChipsProps = { captureMutation: CaptureMutation; onMemoStored(captureId: string): void };
+
+/** The editor's chips that add a receipt or a voice memo. */
+export function AttachmentChips({ captureMutation, onMemoStored }: AttachmentChipsProps): ReactNode {
   const { dialogs } = useServices();
-  const captureMutation = useCaptureMutation(onCapture, { isForOneItem: true });
 
   async function chooseSource(): Promise<void> {
     if (captureMutation.isPending) return;
@@ -35,7 +36,7 @@ export function AttachmentChips({ onCapture }: { onCapture(captureId: string): v
         symbol="paperclip"
         onPress={chooseSource}
       />
-      <VoiceMemoChip onCapture={onCapture} />
+      <VoiceMemoChip onCapture={onMemoStored} />
       <CaptureProgress mutation={captureMutation} />
     </>
   );

@@ -61,6 +61,27 @@ test('removes an attachment', async () => {
   expect(screen.queryByLabelText('Open receipt page 1')).toBeNull();
 });
 
+test('the values of a removed receipt give way to those of its replacement', async () => {
+  const { services } = await openEditor(buildReceiptPhoto({ merchant: 'Harbor Hardware', totalCents: 4_200 }));
+  for (const name of ['Open receipt page 1', 'Remove']) await pressButton(name);
+  services.filesToChoose.push(buildReceiptPhoto({ merchant: 'Juniper Cafe', totalCents: 900 }));
+
+  for (const name of ['Add receipt', 'Choose photos']) await pressButton(name);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('9.00');
+  expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Juniper Cafe');
+});
+
+test('Save is disabled while a receipt is being stored', async () => {
+  const { services } = await openEditor();
+  services.filesToChoose.push(buildReceiptPhoto());
+  jest.spyOn(services.imageProcessor, 'convertToJpeg').mockReturnValue(new Promise(() => {}));
+
+  for (const name of ['Add receipt', 'Choose photos']) await pressButton(name);
+
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
 test('opens an unknown file in the system viewer', async () => {
   await openEditor(buildTextFile('invoice.docx'));
   await pressButton('Open receipt page 1, Not a photo or PDF');
@@ -102,6 +123,17 @@ test('a memo that a full disk rejects is stored by Try again', async () => {
   await pressButton('Try again');
 
   expect(screen.getByLabelText('Play voice memo')).toBeVisible();
+});
+
+test('playback stops when a recording starts', async () => {
+  const { services } = await openEditor(buildTextFile('memo.m4a'));
+  const stopPlayback = jest.fn();
+  jest.spyOn(services.audioPlayer, 'startPlayback').mockReturnValue(stopPlayback);
+  await pressButton('Play voice memo');
+
+  await pressButton('Record voice memo');
+
+  expect(stopPlayback).toHaveBeenCalled();
 });
 
 test('deletes a voice memo', async () => {

@@ -11,6 +11,7 @@ import { useFinishImport } from './useFinishImport';
 export type CaptureSource = 'camera' | 'photos' | 'files';
 
 export type CaptureMutation = {
+  /** Does nothing while `isPending`. */
   mutate(source: CaptureSource): void;
   isPending: boolean;
   /** Set while several files are being stored. */
@@ -51,7 +52,11 @@ export function useCaptureMutation(
       });
     }
     abortController.current = new AbortController();
-    const options = { signal: abortController.current.signal, onProgress: setProgress };
+    const options = {
+      signal: abortController.current.signal,
+      onProgress: setProgress,
+      shouldStoreStatements: isForOneItem,
+    };
     return source === 'photos' ? importPickedPhotos(services, options) : importPickedFiles(services, options);
   }
 
@@ -72,7 +77,9 @@ export function useCaptureMutation(
   });
 
   return {
-    mutate,
+    mutate(newSource) {
+      if (!isPending) mutate(newSource);
+    },
     isPending,
     progress: progress !== null && progress.totalCount > 1 ? progress : null,
     cancelImport: source === 'camera' ? undefined : () => abortController.current?.abort(),

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { useHiddenBusinesses } from '../lock/queries';
 import { useServices } from '../shell/servicesContext';
 import { useDraftsQuery } from './queries';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -60,6 +61,8 @@ export function useEditor<Values extends FieldValues, Output>(
     const formValues = pickEditedValues(form.getValues(), storedValues);
     return { ...options.draft, id: recordId, businessIds, formValues };
   });
-  const closeEditor = useDiscardGuard(hasChanges, closeDraft);
+  // Leaving a locked form keeps its draft. Discarding it would need no Face ID, and would release its captures to the Inbox.
+  const isLocked = Boolean(useHiddenBusinesses(businessIds)?.length);
+  const closeEditor = useDiscardGuard(hasChanges && !(isLocked && options.draft), closeDraft);
   return { form, recordId, businessIds, isDraftRestored: restoredDraft !== undefined, closeEditor };
 }

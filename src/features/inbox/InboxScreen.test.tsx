@@ -59,6 +59,16 @@ test('lists a library photo that follows a damaged one', async () => {
   expect(screen.getByText('Juniper Cafe')).toBeVisible();
 });
 
+test('a second tap does not open a second picker', async () => {
+  const services = await openInbox();
+  const pickPhotos = jest.spyOn(services.photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Add from Photos');
+  await pressButton('Add from Photos');
+
+  expect(pickPhotos).toHaveBeenCalledTimes(1);
+});
+
 test('says why a password-protected PDF from Files is not read', async () => {
   const services = await openInbox();
   services.filesToChoose.push(buildPdf({ isEncrypted: true }));

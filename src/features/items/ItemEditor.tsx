@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
+import { getDefaultCategoryId } from '../../domain/categories/categoryCatalog';
 import { getItemBusinessIds, type Item, ITEM_KIND_NAMES, itemKindSchema } from '../../domain/items/item';
 import { getFormBusinessIds, itemFormSchema, type ItemFormValues } from '../../domain/items/itemForm';
 import { joinCaption } from '../../domain/text/formatting';
 import type { WriteLinkedRecords } from '../../workflows/items/saveItem';
 import { AttachmentChips } from '../attachments/AttachmentChips';
 import { ReceiptPreview } from '../attachments/ReceiptPreview';
+import { useCaptureMutation } from '../capture/useCaptureMutation';
 import { EditorScreen } from '../editors/EditorScreen';
 import { useEditor } from '../editors/useEditor';
 import { VoiceMemoSection } from '../voiceMemos/VoiceMemoSection';
@@ -15,7 +17,8 @@ import { LinkedPurchaseField } from './LinkedPurchaseField';
 import { ReceiptNotices } from './ReceiptNotices';
 import { SavedItemSections } from './SavedItemSections';
 import { ProposalContext, useProposedFields } from './proposedFields';
-import { useFilingSuggestions, useReceiptReading, useSuggestedBusinessName } from './useProposals';
+import { useFilingSuggestions, useSuggestedBusinessName } from './useFilingSuggestions';
+import { useReceiptProposals, useReceiptReading } from './useReceiptReading';
 import { useSaveItem } from './useSaveItem';
 
 /** What a caller may change about the editor's frame. */
@@ -42,6 +45,18 @@ type ItemEditorProps = ItemEditorFrame & {
 
 const FIELD_NAMES = itemFormSchema.keyof().options;
 
+/** A draft does not record which values the owner touched, so only its blank fields are open to proposals. */
+function listDraftFixedNames({ kind, amountCents, merchant, date, categoryId }: ItemFormValues): typeof FIELD_NAMES {
+  const isBlankByName: Partial<Record<keyof ItemFormValues, boolean>> = {
+    kind: kind === 'expense' && amountCents === '',
+    amountCents: amountCents === '',
+    merchant: merchant === '',
+    date: date === null,
+    categoryId: categoryId === getDefaultCategoryId('expense'),
+  };
+  return FIELD_NAMES.filter((name) => !isBlankByName[name]);
+}
+
 /** The editor of an expense, income or refund. Render it beneath an `EditorLoader`. */
 export function ItemEditor({
   item,
@@ -64,11 +79,13 @@ export function ItemEditor({
   const { form, recordId, closeEditor } = editor;
   const [kind, captureIds] = useWatch({ control: form.control, name: ['kind', 'captureIds'] });
 
-  // A form that opens with an amount or a draft already holds the owner's values, and gets no proposals.
-  const isFilled = defaultValues.amountCents !== '' || editor.isDraftRestored;
-  const proposedFields = useProposedFields(form, isFilled ? FIELD_NAMES : presetNames);
-  const reading = useReceiptReading(form, proposedFields);
-  useFilingSuggestions(form, proposedFields, reading.receipt?.cardLastFour ?? null);
+  // A form that opens with an amount already holds the owner's values, and gets no proposals.
+  const isFilled = defaultValues.amountCents !== '';
+  const draftFixedNames = editor.isDraftRestored ? listDraftFixedNames(form.getValues()) : [];
+  const proposedFields = useProposedFields(form, isFilled ? FIELD_NAMES : [...presetNames, ...draftFixedNames]);
+  const reading = useReceiptReading({ itemId: recordId, captureIds });
+  useReceiptProposals(form, proposedFields, reading.receipt);
+  useFilingSuggestions(form, proposedFields, reading.receipt);
   // The keyboard can cover the business field, but never the Save button.
   const suggestedBusinessName = useSuggestedBusinessName(form, proposedFields);
   const { isSaving, submitForm, duplicateWarning } = useSaveItem(editor, {
@@ -80,6 +97,7 @@ export function ItemEditor({
   function addCapture(captureId: string): void {
     form.setValue('captureIds', [...form.getValues('captureIds'), captureId], { shouldDirty: true });
   }
+  const captureMutation = useCaptureMutation(addCapture, { isForOneItem: true });
 
   return (
     <FormProvider {...form}>
@@ -88,7 +106,8 @@ export function ItemEditor({
           editor={editor}
           title={ITEM_KIND_NAMES[kind]}
           saveLabel={joinCaption(saveLabel, suggestedBusinessName)}
-          isSaving={isSaving}
+          // A receipt that is still being stored would miss the save and stay in the Inbox.
+          isSaving={isSaving || captureMutation.isPending}
           onSave={submitForm}
           footer={duplicateWarning}
           {...frame}
@@ -98,13 +117,14 @@ export function ItemEditor({
           <ItemMainFields
             kinds={itemKindSchema.options}
             dateLabel="Date"
-            shouldFocusAmount={!isFilled && captureIds.length === 0}
+            isKindLast={defaultValues.captureIds.length > 0 && !reading.receipt?.isReturn}
+            shouldFocusAmount={!isFilled && !editor.isDraftRestored && captureIds.length === 0}
           >
             <LinkedPurchaseField refundId={recordId} />
           </ItemMainFields>
           <VoiceMemoSection itemId={recordId} captureIds={captureIds} />
           <ItemExtraFields>
-            <AttachmentChips onCapture={addCapture} />
+            <AttachmentChips captureMutation={captureMutation} onMemoStored={addCapture} />
           </ItemExtraFields>
           {item && <SavedItemSections item={item} onDeleted={closeEditor} />}
         </EditorScreen>

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildPdf } from '../../../test/captureFixtures';
 import { createTestServices } from '../../../test/createTestServices';
+import { setAppStatuses } from '../../../test/privacy/screenInspection';
 import {
   createTestContext,
   insertBusiness,
@@ -9,6 +11,7 @@ import {
   insertRefund,
 } from '../../../test/records';
 import { fillField, pressButton, renderApp, waitUntilSettled } from '../../../test/renderApp';
+import { listDrafts, writeDraft } from '../../database/draftRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import { parseReceipt } from '../../domain/receipts/parseReceipt';
 import { selectBusiness } from '../../workflows/businesses/businessScope';
@@ -56,6 +59,18 @@ test('keeps the image of an unreadable receipt, and proposes no date', async () 
   expect(screen.getByText(/^Couldn't read this receipt/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Open receipt page 1' })).toBeVisible();
   expect(screen.getByLabelText('Date, Choose')).toBeVisible();
+});
+
+test('Save without a date opens the calendar', async () => {
+  const { services } = await createTestContext();
+  const { captureId } = await insertReceipt(services, {
+    proposal: { ...parseReceipt([], '2026-10-15'), totalCents: 500 },
+  });
+  await renderApp(services, `/item?captureId=${captureId}`);
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Yesterday')).toBeVisible();
 });
 
 test('a late OCR result fills only the fields that the owner has not typed in', async () => {
@@ -245,6 +260,16 @@ describe('suggestions', () => {
     expect(screen.getByLabelText(/^Date, Sep 30, 2026/)).toBeVisible();
   });
 
+  test('a receipt without a date that is added to a blank form is not dated today', async () => {
+    const { services } = await createTestContext();
+    services.filesToChoose.push(buildPdf({ pages: [['Summit Print Shop', 'Total $270.00']] }));
+    await renderApp(services, '/item');
+
+    for (const name of ['Add receipt', 'Choose files']) await pressButton(name);
+
+    expect(screen.getByLabelText('Date, Choose')).toBeVisible();
+  });
+
   test('the category picker lists the most used category first', async () => {
     const { services, business } = await createTestContext();
     for (const categoryId of ['office', 'wages', 'wages']) await insertExpense(services, { business, categoryId });
@@ -276,6 +301,18 @@ describe('drafts', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Card •••• 1111');
   });
 
+  test('a restored draft still gets a suggestion for a blank field', async () => {
+    const { services } = await createTestContext();
+    const draft = { id: 'draft', href: '/item?', title: 'expense', businessIds: [], formValues: { amountCents: '12' } };
+    await writeDraft(services.database, draft);
+    await renderApp(services, '/item');
+
+    await fillField('Merchant', 'Chevron');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
+    expect(screen.getByLabelText(/^Category, Gas/)).toBeVisible();
+  });
+
   test('a draft counts in no total', async () => {
     await killAppWhileTyping('Flour');
 
@@ -290,6 +327,38 @@ describe('drafts', () => {
 
     expect(screen.getByRole('button', { name: 'Scan' })).toBeVisible();
     expect(screen.queryByText('Unsaved expense')).toBeNull();
+  });
+});
+
+describe('after a relock', () => {
+  async function insertUnlockedClinic() {
+    const { services } = await createTestContext();
+    const clinic = await insertBusiness(services, { name: 'Clinic', isLocked: true });
+    services.unlockedBusinessIds.add(clinic.id);
+    return { services: { ...services, authenticator: { authenticate: async () => 'cancelled' } }, clinic };
+  }
+
+  test('the form stays behind the gate of its suggested business', async () => {
+    const { services, clinic } = await insertUnlockedClinic();
+    await insertExpense(services, { business: clinic, merchant: 'Cascade Medical' });
+    await renderApp(services, '/item');
+    await fillField('Merchant', 'Cascade Medical');
+
+    await setAppStatuses(services, 'background', 'active');
+
+    expect(screen.getByText('Clinic is locked')).toBeVisible();
+  });
+
+  test('Cancel keeps the draft, and does not offer to discard it', async () => {
+    const { services, clinic } = await insertUnlockedClinic();
+    await renderApp(services, `/item?businessId=${clinic.id}`);
+    await fillField('Amount', '12');
+    await setAppStatuses(services, 'background', 'active');
+
+    await pressButton('Cancel');
+
+    expect(screen).toHavePathname('/');
+    expect(await listDrafts(services.database, [clinic.id])).toMatchObject([{ formValues: { amountCents: '12' } }]);
   });
 });
 

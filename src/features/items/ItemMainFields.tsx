@@ -78,18 +78,26 @@ type ItemMainFieldsProps = {
   kinds: readonly ItemKind[];
   dateLabel: string;
   shouldFocusAmount?: boolean;
+  /** Puts the kind beneath the other fields, so that the amount, merchant and date are in view with a receipt. */
+  isKindLast?: boolean;
   /** Rows between the date and the business. */
   children?: ReactNode;
 };
 
 /** The kind, amount, merchant, date and filing of an item or a recurring template. It needs a `FormProvider`. */
-export function ItemMainFields({ kinds, dateLabel, shouldFocusAmount, children }: ItemMainFieldsProps): ReactNode {
+export function ItemMainFields({
+  kinds,
+  dateLabel,
+  shouldFocusAmount,
+  isKindLast,
+  children,
+}: ItemMainFieldsProps): ReactNode {
   const { control } = useItemForm();
   const { isProposed, markTouched, receipt } = use(ProposalContext);
   const amounts = listCandidates(receipt?.totalCents, receipt?.otherTotalsCents).map(formatDecimalCents);
   return (
     <>
-      <KindControl kinds={kinds} />
+      {!isKindLast && <KindControl kinds={kinds} />}
       <View>
         <FigureField
           control={control}
@@ -115,6 +123,7 @@ export function ItemMainFields({ kinds, dateLabel, shouldFocusAmount, children }
         {children}
         <FilingFields />
       </ListSection>
+      {isKindLast && <KindControl kinds={kinds} />}
     </>
   );
 }

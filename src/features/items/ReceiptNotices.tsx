@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { isProposalEmpty } from '../../domain/receipts/receiptProposal';
 import { Banner } from '../../ui/Banner';
-import type { ReceiptReading } from './useProposals';
+import type { ReceiptReading } from './useReceiptReading';
 
 const UNREADABLE_MESSAGE = "Couldn't read this receipt. It is kept, so just type the details.";
 

@@ -53,7 +53,8 @@ export function useProposedFields(form: ItemForm, fixedNames: FieldName[]): Prop
     proposeValue(name, value, fallback) {
       if (touchedNames.current.has(name)) return;
       const newValue = value === undefined && proposedNames.includes(name) ? fallback : value;
-      if (newValue !== undefined) form.setValue<FieldName>(name, newValue, { shouldValidate: true });
+      // A field that is emptied is reported on Save.
+      if (newValue !== undefined) form.setValue<FieldName>(name, newValue, { shouldValidate: Boolean(newValue) });
       setProposed(name, value !== undefined);
     },
   };

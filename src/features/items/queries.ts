@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { assertBusinessesUnlocked } from '../../workflows/businesses/businessAccess';
 import {
   listRefundablePurchases,
   loadPurchaseWithRefunds,
@@ -26,11 +27,19 @@ export function useRefundablePurchasesQuery(searchText: string): UseQueryResult<
   });
 }
 
-export function useSuggestionsQuery(request: SuggestionRequest, isEnabled: boolean): UseQueryResult<Suggestions> {
+/** Has no data while `formBusinessId` is locked. A suggestion without its history would move the form out of its gate. */
+export function useSuggestionsQuery(
+  request: SuggestionRequest,
+  formBusinessId: string,
+  isEnabled: boolean,
+): UseQueryResult<Suggestions> {
   const services = useServices();
   return useQuery({
-    queryKey: ['suggestions', request],
-    queryFn: () => suggestFiling(services, request),
+    queryKey: ['suggestions', request, formBusinessId],
+    async queryFn() {
+      await assertBusinessesUnlocked(services.database, services.unlockedBusinessIds, [formBusinessId]);
+      return suggestFiling(services, request);
+    },
     enabled: isEnabled,
   });
 }

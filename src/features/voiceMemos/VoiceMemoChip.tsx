@@ -16,6 +16,8 @@ import { recordVoiceMemo } from '../../workflows/voiceMemos/recordVoiceMemo';
 import { useServices } from '../shell/servicesContext';
 import { useAbortController } from '../shell/useAbortController';
 
+export const RECORDING_MUTATION_KEY = ['recordVoiceMemo'];
+
 /** `recording` has no other copy, so a failure is retried until the owner discards it, which returns null. */
 async function storeWithRetry(services: Services, recording: SourceFile): Promise<string | null> {
   try {
@@ -38,6 +40,7 @@ export function VoiceMemoChip({ onCapture }: { onCapture(captureId: string): voi
   const { createSignal, abortOperation: stopRecording } = useAbortController();
 
   const { mutate, isPending } = useMutation({
+    mutationKey: RECORDING_MUTATION_KEY,
     mutationFn: async (stopSignal: AbortSignal) =>
       storeWithRetry(services, await recordVoiceMemo(services, { stopSignal, onProgress: setDurationMs })),
     onSuccess(captureId) {

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ABSENT_FILE_LABELS, getAttachmentTitle } from '../../domain/attachments/describeAttachment';
 import { formatMemoDuration } from '../../domain/voiceMemos/voiceMemo';
@@ -12,6 +13,7 @@ import {
   useEditorAttachmentsQuery,
 } from '../attachments/queries';
 import { useServices } from '../shell/servicesContext';
+import { RECORDING_MUTATION_KEY } from './VoiceMemoChip';
 
 /** Plays the file at `filePath` while it is not null, and returns the position. `setPlayingPath` must be stable. */
 function usePlayback(filePath: string | null, setPlayingPath: (filePath: null) => void): number {
@@ -67,10 +69,12 @@ function VoiceMemoRow({ memo, isPlaying, setPlayingPath }: VoiceMemoRowProps): R
   );
 }
 
-/** The voice memos of an editor. One plays at a time. */
+/** The voice memos of an editor. One plays at a time, and none during a recording. */
 export function VoiceMemoSection(props: EditorAttachmentProps): ReactNode {
   const memos = (useEditorAttachmentsQuery(props).data ?? []).filter(({ type }) => type === 'audio');
   const [playingPath, setPlayingPath] = useState<string | null>(null);
+  const isRecording = useIsMutating({ mutationKey: RECORDING_MUTATION_KEY }) > 0;
+  if (isRecording && playingPath !== null) setPlayingPath(null);
   if (memos.length === 0) return null;
   return (
     <ListSection>

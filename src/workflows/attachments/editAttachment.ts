@@ -1,6 +1,7 @@
+import { listCaptureAttachments } from '../../database/attachmentRepository';
 import { insertPendingFiles, listAttachmentFiles } from '../../database/pendingFileRepository';
 import { markRecordDeleted, purgeRecords, writeRecord } from '../../database/recordStore';
-import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
+import { runWriteTransaction, type WriteServices, type WriteTransaction } from '../../database/writeTransaction';
 import type { Services } from '../../services/services';
 import type { AccessServices } from '../businesses/businessAccess';
 import { THUMBNAIL_BOUNDS } from '../capture/convertFile';
@@ -10,11 +11,19 @@ import type { UndoableResult } from '../records/undoChanges';
 import { loadEditableAttachment } from './attachmentAccess';
 import { buildFilePath, buildThumbnailPath, locateAttachmentFile, measureFile } from './attachmentFiles';
 
+/** A proposal covers every page of its capture, so a change to the set of pages outdates it. */
+async function markCaptureUnread(transaction: WriteTransaction, captureId: string): Promise<void> {
+  for (const page of await listCaptureAttachments(transaction.database, captureId)) {
+    if (page.proposal) await writeRecord(transaction, 'attachment', { ...page, proposal: null });
+  }
+}
+
 /** Moves one attachment to Recently Deleted. */
 export function deleteAttachment(services: WriteServices & AccessServices, id: string): Promise<UndoableResult> {
   return runWriteTransaction(services, async (transaction) => {
     const attachment = await loadEditableAttachment(transaction.database, services.unlockedBusinessIds, id);
     await markRecordDeleted(transaction, 'attachment', attachment);
+    if (attachment.itemId === null) await markCaptureUnread(transaction, attachment.captureId);
     return { message: 'Moved to Recently Deleted', changes: transaction.changes };
   });
 }

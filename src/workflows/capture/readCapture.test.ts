@@ -2,10 +2,12 @@ import { buildPdf, buildReceiptPhoto, buildTextFile, insertCapture } from '../..
 import { createTestServices } from '../../../test/createTestServices';
 import { createTestContext, insertExpense, insertReceipt } from '../../../test/records';
 import { findRecord } from '../../database/recordStore';
+import { deleteAttachment } from '../attachments/editAttachment';
 import { getStoredFileUri } from '../files/storedFiles';
 import { deleteCapture, separateCapturePages } from '../inbox/editCapture';
 import { loadInbox } from '../inbox/loadInbox';
-import { readCapture, readInbox } from './readCapture';
+import { undoChanges } from '../records/undoChanges';
+import { readCapture, readCaptures, readInbox } from './readCapture';
 
 function runDuringFirstOcr({ textRecognizer }, operation) {
   const { recognizeText } = textRecognizer;
@@ -72,6 +74,39 @@ test('reads the other pages of a capture whose first page is damaged', async () 
   );
 
   expect((await readCapture(services, captureId)).totalCents).toBe(4_200);
+});
+
+test('reads the other captures of an item whose first capture is damaged', async () => {
+  const services = createTestServices();
+  const [damagedFile] = await insertCapture(services, buildTextFile('photo.jpg'));
+  const [receipt] = await insertCapture(services, buildReceiptPhoto({ totalCents: 900 }));
+
+  expect(await readCaptures(services, [damagedFile.captureId, receipt.captureId])).toMatchObject({ totalCents: 900 });
+});
+
+describe('removing the page that holds the total', () => {
+  async function removeTotalPage(services) {
+    const pages = [buildPdf({ pages: [['Summit Print Shop']] }), buildPdf({ pages: [['Total $270.00']] })];
+    const [{ captureId }, totalPage] = await insertCapture(services, ...pages);
+    await readCapture(services, captureId);
+    const { changes } = await deleteAttachment(services, totalPage.id);
+    return { captureId, changes, proposal: await readCapture(services, captureId) };
+  }
+
+  test('withdraws that total', async () => {
+    const { proposal } = await removeTotalPage(createTestServices());
+
+    expect(proposal.totalCents).toBeNull();
+  });
+
+  test('is undone together with the total', async () => {
+    const services = createTestServices();
+    const { captureId, changes } = await removeTotalPage(services);
+
+    await undoChanges(services, changes);
+
+    expect(await readCapture(services, captureId)).toMatchObject({ totalCents: 27_000 });
+  });
 });
 
 test('returns null for a voice memo', async () => {

@@ -3,6 +3,7 @@ import { writeRecord } from '../../database/recordStore';
 import { runWriteTransaction, type WriteServices } from '../../database/writeTransaction';
 import { type Attachment, isViewable } from '../../domain/attachments/attachment';
 import { PROBLEM_MESSAGES } from '../../domain/attachments/describeAttachment';
+import { mergeProposals } from '../../domain/capture/mergeProposals';
 import { runExclusively } from '../../domain/concurrency/runExclusively';
 import { UserFacingError } from '../../domain/errors/userFacingError';
 import { buildRows } from '../../domain/receipts/buildRows';
@@ -60,6 +61,23 @@ export async function readCapture(services: ReadingServices, captureId: string):
     const currentAttachments = await listCaptureAttachments(services.database, captureId);
     return currentAttachments[0]?.proposal ?? recognizeCapture(services, captureId, currentAttachments);
   });
+}
+
+/** Reads the captures of one item as one receipt. Throws the first failure only when no capture was read. */
+export async function readCaptures(services: ReadingServices, captureIds: string[]): Promise<ReceiptProposal | null> {
+  const proposals: ReceiptProposal[] = [];
+  const errors: unknown[] = [];
+  for (const captureId of captureIds) {
+    try {
+      const proposal = await readCapture(services, captureId);
+      if (proposal) proposals.push(proposal);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (proposals.length > 0) return proposals.reduce(mergeProposals);
+  if (errors.length > 0) throw errors[0];
+  return null;
 }
 
 /** Reads the unread captures in the Inbox one at a time, so that an editor's own read waits for at most one. */
