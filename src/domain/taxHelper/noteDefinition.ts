@@ -23,6 +23,8 @@ export type NoteDefinition = {
   source: NoteSource;
   /** Comma-separated words and phrases, any one of which puts a question on this topic. */
   keywords: string;
+  /** Comma-separated things, brands and phrases by which an owner names this topic. Together they count as one keyword. */
+  everydayTerms: string;
   /** Comma-separated words and phrases that only hint at the topic. */
   weakKeywords: string;
   buildText(context: NoteContext): string;

@@ -1,3 +1,4 @@
+import { EVERYDAY_QUESTIONS } from '../../../test/everydayTaxQuestions';
 import { DEVELOPMENT_QUESTIONS, HOLDOUT_QUESTIONS } from '../../../test/taxQuestions';
 import { selectNotes } from './selectNotes';
 
@@ -5,14 +6,14 @@ function selectNoteIds(question, previousNoteId) {
   return selectNotes(question, { previousNoteId }).map(({ id }) => id);
 }
 
-test.each(DEVELOPMENT_QUESTIONS)('"%s" selects %s first', (question, expectedId) => {
+test.each([...DEVELOPMENT_QUESTIONS, ...EVERYDAY_QUESTIONS])('"%s" selects %s first', (question, expectedId) => {
   expect(selectNoteIds(question)[0]).toBe(expectedId);
 });
 
-test('keywords alone select the expected note for at least 8 of the 20 holdout questions', () => {
+test('keywords alone select the expected note for at least 18 of the 20 holdout questions', () => {
   const matches = HOLDOUT_QUESTIONS.filter(([question, expectedId]) => selectNoteIds(question).includes(expectedId));
 
-  expect(matches.length).toBeGreaterThanOrEqual(8);
+  expect(matches.length).toBeGreaterThanOrEqual(18);
 });
 
 test.each([
@@ -28,7 +29,15 @@ test('selects a note for each topic of a question', () => {
   expect(selectNoteIds('Can I deduct the hotel and the tolls?').sort()).toEqual(['parkingAndTolls', 'travel']);
 });
 
-test.each(['What is the capital of France?', 'carpet', 'I plan to take care and save', '🙂', ''])(
+test('a list of everyday terms does not outrank what is asked about them', () => {
+  expect(selectNoteIds('I lost the receipt for flour, sugar and eggs')).toEqual(['receipts', 'inventory']);
+});
+
+test('a note with a keyword is selected beside one with several', () => {
+  expect(selectNoteIds('Can I deduct the flight, the hotel, a taxi and lunch?')).toEqual(['travel', 'meals']);
+});
+
+test.each(['What is the capital of France?', 'carpet', 'I added it up', 'I plan to take care and save', '🙂', ''])(
   'selects nothing for "%s"',
   (question) => {
     expect(selectNoteIds(question)).toEqual([]);
