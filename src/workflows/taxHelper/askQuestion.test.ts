@@ -47,7 +47,7 @@ test('asks the model for the topic of a question without a keyword', async () =>
     .spyOn(services.languageModel, 'streamReply')
     .mockImplementationOnce(async ({ onText }) => onText('Topic: business meals.'));
 
-  const { notes } = await sendQuestion('We had dumplings with a prospect');
+  const { notes } = await sendQuestion('We had dumplings with a buyer');
 
   expect(notes).toMatchObject([{ id: 'meals' }]);
 });
@@ -55,7 +55,7 @@ test('asks the model for the topic of a question without a keyword', async () =>
 test('still answers when the request for a topic fails', async () => {
   services.languageModel.failNextRequest('GenerationError error -1');
 
-  expect(await sendQuestion('We had dumplings with a prospect')).toMatchObject({ answer: SAMPLE_REPLY, notes: [] });
+  expect(await sendQuestion('We had dumplings with a buyer')).toMatchObject({ answer: SAMPLE_REPLY, notes: [] });
 });
 
 test('uses a mileage rate that the owner entered', async () => {
