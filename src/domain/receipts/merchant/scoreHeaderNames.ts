@@ -141,7 +141,7 @@ export function scoreHeaderNames(names: HeaderName[], rows: Row[], domains: stri
       isUnconfirmedLogo: heightRatio >= STYLIZED_LOGO_HEIGHT_RATIO && repetitions.length === 0,
       isBranch: BRANCH_PATTERN.test(name),
       followsTransactionText: !isAboveAddress && transactionIndex >= 0 && firstRowIndex > transactionIndex,
-      startsInLowerCase: /^[a-z]/.test(name) && repetitions.length === 0,
+      startsInLowerCase: /^[a-z]/.test(name),
       isShort,
       followsAddress: !isAboveAddress && addressIndex >= 0 && !hasGreeting(printedText),
       isStreet: repetitions.some(isStreetAddress),
