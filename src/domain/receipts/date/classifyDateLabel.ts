@@ -4,10 +4,12 @@ export type DateLabelKind = 'unrelated' | 'payment' | 'issue' | 'serviceEnd' | '
 const LABEL_RULES: [DateLabelKind, RegExp][] = [
   ['unrelated', /\bexp\b|expir|valid|until|through|(?<!drive.?)thru|before|\bby\W*$|\bdue\b|\bends?\b/i],
   ['unrelated', /birth|\bdob\b|since|next|renew|policy|redeem|(last|previous) (payment|bill|statement)/i],
+  // The purchase that a return receipt refers to
+  ['secondary', /\borig/i],
   ['payment', /paid|payment (date|on|received|made)|charged|purchased( on)?\W*$/i],
   ['issue', /(invoice|bill|billing|statement|order|issue|purchase|transaction) date|date of (issue|purchase)/i],
-  ['serviceEnd', /depart|check.?out|^return(ed)?\W*$/i],
-  ['secondary', /arriv|check.?in|period|deliver|ship|orig|event|(generated|printed) on/i],
+  ['serviceEnd', /depart|check.?out|drop.?off|^return(ed)?\W*$/i],
+  ['secondary', /arriv|check.?in|period|deliver|ship|event|service date|(generated|printed) on/i],
   // Either end of a range
   ['secondary', /^from\W*$|\d ?([ap]m )?(-|–|to) ?$/i],
   ['date', /date|ordered|placed|issued/i],

@@ -64,6 +64,7 @@ test.each([
   ['the date of a paid invoice', ['Invoice date: 02/20/2026', 'Payment on March 4, 2026: $950.00']],
   ['the date of an invoice that lists a card payment', ['Invoice date: 02/20/2026', '03/04/2026 Visa 1881 $950.00']],
   ['the time of a flight', ['Depart Apr 23, 2026 8:05 AM', 'Purchased: 03/04/2026']],
+  ['the purchase that is returned', ['3/4/2026 12:44 PM', 'Orig purchase date 02/17/2026']],
   ['the start of a rental', ['Rental: 03/01/26 11:40', 'Return: 03/04/26 10:15']],
   ['a payment of the previous statement', ['Bill date 03/04/2026', 'Previous balance 80.00', 'Paid 02/10/2026 -80.00']],
   ['another date when its label wraps', ['Apr 23, 2026', 'We charged the card ending', 'in 1881 on Mar 4, 2026.']],

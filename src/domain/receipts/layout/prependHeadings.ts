@@ -2,11 +2,10 @@ import type { TextLine } from '../textLine';
 import { overlapsHorizontally } from './geometry';
 import { createRow, type Row } from './groupRows';
 
-/** "Date" alone is absent, because it also heads a column of transactions. */
-const HEADING_PATTERN = /^[a-z /-]{0,24}(total|tax|due|paid|\w date|placed|ship by)( on)?:?$|^date [a-z ]{3,12}:?$/i;
+const HEADING_PATTERN = /^[a-z /-]{0,24}(total|tax|due|paid|date|placed|ship by|check.?out|drop.?off)( on)?:?$|^date /i;
 const ITEM_TABLE_PATTERN = /\b(qty|quantity|description|items?|price|rate)\b/i;
 const AMOUNT_PATTERN = /^\$? ?[\d,]+\.\d\d$/;
-const DATE_PATTERN = /^(\d\d?[/-]\d\d?[/-]\d\d|([a-z]{3,9}[.,]? ){1,2}\d\d?, 20\d\d)/i;
+const DATE_PATTERN = /^(\d\d?[/-]\d\d?[/-]\d\d|([a-z]{3,9}[.,]? ){1,2}\d\d?, ?20\d\d)/i;
 
 /** True for a date, or for an amount without a label of its own in `leftLine`. */
 function isUnlabelledValue({ text }: TextLine, leftLine: TextLine | undefined): boolean {

@@ -4,7 +4,7 @@ const TYPE_STEMS = [
   'seafood|cuisine|kitchen|gril+e?|taverna?|saloon|brew(ery|ing)|winery|bakery|creamery|delicatessen|coffee|caf+[eé]',
   'sushi|burger|barbe[cq]ue|buffet|lounge|eatery|noodle|donut|bagel|catering|roaster[sy]|patisserie|gelateria|izakaya',
   'distillery|vineyard|taproom|mercado|carniceria|panaderia|tortilleria|bookstore|booksellers|cinema|theat(er|re)',
-  'jewelers|furniture|appliance|laundry|laundromat|locksmith|towing|photography|equipment',
+  'jewelers|furniture|appliance|laundry|laundromat|locksmith|towing|photography|equipment|general store|garden center|clinic',
   '(super)?market|grocery|foods|pharmacy|hardware|lumber|supply|supplies|liquor|boutique|nursery|florist|outlet',
   'car ?wash|automotive|motors|cleaners|printing|plumbing|electric|roofing|landscaping|construction|rental|storage',
   'hotel|motel|resort|suites|parking|garage|company|studio|services|associates|consulting|insurance|realty',

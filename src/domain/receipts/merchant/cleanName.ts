@@ -1,9 +1,9 @@
 import { PHONE_PATTERN, STREET_SUFFIX_PATTERN } from './addresses';
 import { correctTypeWords } from './correctTypeWords';
 
-const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying|supporting';
+const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying|supporting|ordering';
 const WELCOME = String.raw`[wuvh]?e[l1i] ?c[o0](rn|[mnh])[ec] ?(t[o0]|fo\b)`;
-const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})(?![.!])( ?(at|with|to|by)\b)?`;
+const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})(?![.!])( ?(at|with|to|by|from)\b)?`;
 const DOING_BUSINESS_AS = String.raw`\bd[/.]?b[/.]?a\b`;
 const PAYEE = String.raw`\b(payable|remit( payment)?|your payment) to:? `;
 /** The phrases that introduce a trade name. */
@@ -11,11 +11,14 @@ const GREETING_PATTERN = new RegExp(
   `^.{0,12}?(${WELCOME}|${THANKS})|^(for )?((${VISIT_VERB}) at|choosing) |^.*(${DOING_BUSINESS_AS}|${PAYEE}|all of us at )`,
   'i',
 );
+/** "Store" before a number is a label, except in a name such as "The UPS Store" or "Fernwood General Store". */
+const STORE_LABEL = String.raw`(?<!^the \w+ |(general|country|corner|drug|liquor|dollar|thrift) )store`;
 const MIN_NAME_LENGTH = 4;
 
 const PREFIX_PATTERNS = [
   GREETING_PATTERN,
-  /^(thank you|welcome)[!,.]+ (?=[A-Z])|^(your )?(receipt|invoice) from|^(sold by|from|vendor|seller) ?:/i,
+  /^(thank you|welcome)[!,.]+ (?=[A-Z])|^(your )?(receipt|invoice) from/i,
+  /^(sold by|received by|paid to|from|vendor|seller|(merchant|store|business) name) ?:/i,
   /^(store ?#? ?|# ?|0|\d{5})\d+[ -]+(?=[a-z]{3})/i,
   /^[^\p{L}\d#]+/u,
 ];
@@ -24,8 +27,8 @@ const SUFFIX_PATTERNS = [
   STREET_SUFFIX_PATTERN,
   / sales (receipt|invoice)$/i,
   /(?<=.{4}) restaurant ?# ?\d{3}.*$/i,
-  /(\b(store|unit|no\.?|location) ?)?#.*$| (store|unit|no\.) ?\d+.*$/i,
-  /[ ,.]+(inc|llc|l\.l\.c|ltd|corp)\W*$/i,
+  new RegExp(String.raw`(\b(${STORE_LABEL}|unit|no\.?|location) ?)?#.*$| (${STORE_LABEL}|unit|no\.) ?\d+.*$`, 'i'),
+  /[ ,.]+(inc|p?llc|l\.l\.c|llp|ltd|corp)\W*$/i,
 ];
 /** A branch or a number is part of a short name, as in "Pho 888". */
 const BRANCH_SUFFIX_PATTERNS = [/( [-–|@] ?|- | \().*$/, /( |(?<=[a-z]))\d{3,}$/i];

@@ -13,6 +13,14 @@ test.each([
   ['a page that a browser printed', [['Firefox', 'about:blank'], 'Fernwood']],
   ['an email', ['From: Fernwood <billing@mailer.net>', 'To: Ana <ana@maple.com>', 'Dear Ana Maple,']],
   ['an email that Gmail printed', [['Gmail', 'Maple <ana@maple.com>'], 'Fernwood <billing@mailer.net>']],
+  ['an email that Outlook printed', ['Outlook', 'From Fernwood <billing@mailer.net>', 'To Ana Maple <ana@maple.com>']],
+  [
+    'a form with labelled values',
+    [
+      ['Customer name:', 'Maple Studio'],
+      ['Received by:', 'Fernwood LLC'],
+    ],
+  ],
   ['a forwarded email', ['From: Ana Maple <ana@yahoo.com>', 'From: Fernwood via Square <receipts@squareup.com>']],
   ['an invoice with the domain of its customer', ['Fernwood', 'Bill to', 'Maple Studio', 'ana@maplestudio.com']],
   [

@@ -23,7 +23,8 @@ function splitColumns({ lines }: Row): Column[] {
     const previous = lines[index - 1];
     const column = columns.at(-1);
     const gapInCharacters = previous ? ((x - previous.x - previous.width) * previous.text.length) / previous.width : 0;
-    if (column && gapInCharacters < COLUMN_GAP_IN_CHARACTERS) column.text += ` ${text.trim()}`;
+    if (column && (gapInCharacters < COLUMN_GAP_IN_CHARACTERS || column.text.endsWith(':')))
+      column.text += ` ${text.trim()}`;
     else columns.push({ text: text.trim(), firstLine: line });
   });
   return columns.slice(0, MAX_COLUMN_COUNT);

@@ -30,7 +30,7 @@ const EMPLOYEE_PATTERN = /\b(server|cashier)\b/i;
 const UNNAMED_GREETING_PATTERN = /^(our|in|local|small|here|today)\b|^(with|\w+ )?us\b/i;
 const SURVEY_AFFIX_PATTERN = /^(tell|talkto|my)|(listens|feedback|survey|cares|experience)$/g;
 /** "From: Name address", or "Name <address>" without the label. */
-const SENDER_PATTERN = /^(?:from ?: ?"?([^@]+?)"? [<([]?|([^@:]+) <)\S+@/i;
+const SENDER_PATTERN = /^(?:from\b ?:? ?"?([^@]+?)"? [<([]?|([^@:]+) <)\S+@/i;
 const CAPITALIZED_WORDS_PATTERN = /^([A-Z&][A-Za-z'’.]* ){1,4}[A-Z][A-Za-z]+$/;
 
 export type Mention = Candidate<string> & { kind: keyof typeof SCORES; isChain: boolean };

@@ -4,7 +4,7 @@ import type { TextLine } from '../textLine';
 
 const BLOCK_LABEL_PATTERN =
   /^((bill(ed)?|ship(ped)?|sold|deliver|invoice) ?to|(billing|shipping|service) address|(service|prepared) for|recipient)\b/i;
-const RECIPIENT_PATTERN = /^(to|cc|received from|client) ?:|^(dear|hi|hello) .*,$/i;
+const RECIPIENT_PATTERN = /^(to|cc|received from|client) ?:|^(to|cc) .*<\S+@|^(dear|hi|hello) .*,$/i;
 const MAX_BLOCK_ROW_COUNT = 4;
 const MAX_LINE_SPACING = 2.5;
 const PRICE_PATTERN = /\d\.\d\d$|total/i;

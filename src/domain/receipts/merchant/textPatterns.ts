@@ -12,7 +12,8 @@ const HEADING = [
   'dine.?in|take.?out|carry.?out|drive.?thru|to.?go|(for )?here|eat.?in|walk.?in|pick.?up|delivery|self.?checkout',
   '(online|phone|mobile) order|(guest )?(folio|check)|sales? (draft|slip)|(credit card )?voucher|(store )?copy',
   'signature|approved|hello|bienvenidos( a)?|claim (check|ticket)|status|(payment|shipping) method',
-  String.raw`\w+ (details|summary|history|confirmation|info(rmation)?)`,
+  String.raw`(\w+ ){1,2}(details|summary|history|confirmation|info(rmation)?)|original|inbox|\d messages?`,
+  'good (morning|afternoon|evening)',
 ].join('|');
 const MONTH = MONTH_NAMES.map((name) => `${name.slice(0, 3)}(${name.slice(3)})?`).join('|');
 
@@ -29,7 +30,7 @@ const TRANSACTION_PATTERNS = [
 ];
 
 const PROMOTIONAL_WORD_PATTERN =
-  /thank|survey|feedback|chance|sweepstake|coupon|please|purchase|shopping$| us$|prices|to win|details|\b(you|your|we|visit|again|hours)\b/i;
+  /thank|survey|feedback|chance|sweepstake|coupon|please|purchase|shopping$| us$|prices|to win|details|refund|sales final|\b(you|your|we|visit|again|hours)\b/i;
 const FUNCTION_WORD_PATTERN = /\b(our|us|win|free|save|get|will|with|for|or|is|are|to|this|open|back|see|have)\b/i;
 const TAGLINE_PATTERNS = [
   /^(since|est(ablished)?)\b\W*(\d+)?$|^(home of|voted|serving|featuring|specializing|celebrating|our) /i,

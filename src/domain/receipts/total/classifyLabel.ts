@@ -27,21 +27,13 @@ const KEYWORDS = [
 
 /** Each pattern is tested against the label without spaces. The first match decides. */
 const LABEL_RULES: [LabelKind, RegExp][] = [
-  [
-    'informational',
-    /suggest|tipguide|ifyou|points|yeartodate|ytd|refundvalue|minimum|credit(limit|line)|pastdue|pergal/,
-  ],
-  [
-    'informational',
-    /(previous|prior|last|remaining|available|beg|beginning|end|ending|card|rewards?)bal|balanceforward/,
-  ],
-  ['informational', /(previous|prior|last)(payment|bill|statement)|numberof|itemssold|totalgallons|taxable|eligible/],
-  [
-    'informational',
-    /(due|paid)after(?!discount|tax|credit|deposit)|total(weight|miles|hours|qty|quantity)|declaredvalue/,
-  ],
+  ['informational', /suggest|tipguide|ifyou|points|yeartodate|ytd|(refund|declared)value|minimum|credit(limit|line)/],
+  ['informational', /(remaining|available|beg|beginning|end|ending|card|rewards?)bal|balanceforward/],
+  ['informational', /(previous|prior|last)(bal|payment|bill|statement)|previous(amount|total|charges)/],
+  ['informational', /pastdue|(due|paid)after(?!discount|tax|credit|deposit)/],
+  ['informational', /numberof|itemssold|pergal|total(gallons|weight$|miles$)|taxable|eligible/],
   ['cashBack', /cashback/],
-  ['change', /^(your|cash|total)?change|changedue|change$|^chng/],
+  ['change', /^(your|cash|total)?change|changedue|change$|^chng|^cg$/],
   [
     'finalTotal',
     /total(incl|taxincl|with|wtax|wtip|after)|dueafter|grandtotal|finaltotal|total(amount)?(paid|charged)/,
@@ -56,13 +48,19 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
   ['tax', /tax(?!i)|^(vat|gst|hst|tx)$/],
   ['fee', /(?<!cof)fees?$|surcharge|(service|svc|delivery)(charge|chg)|shipping|freight/],
   ['cash', /cash(?!less|ier|ew|mere)|^(total|amount|amt)?tender/],
-  ['amountDue', /(amount|amt|total|balance|bal|payment)due|balance|^bal$|^due$|pleasepay|paythis|topay|youowe/],
-  ['total', /total|^tot$|^totl|ttl$/],
+  [
+    'amountDue',
+    /(amount|amt|total|balance|bal|payment)due|balance|^bal$|^due$|pleasepay|paythis|(^|amount|total)topay|youowe/,
+  ],
+  ['total', /total|^(tot|tl)$|^totl|ttl$/],
   [
     'payment',
     /visa|master|amex|americanexpress|discover|credit|debit|^mc|card$|tend$|cashless|(apple|google)pay|paypal/,
   ],
-  ['payment', /amount|^amt|amt$|payment|paid|purchase|sale$|^charged?$|^usd$|approved|^refund/],
+  [
+    'payment',
+    /amount|^amt|amt$|payment|paid|purchase|sale$|^charged?$|^(net|new|current)charges?$|^usd$|approved|^refund/,
+  ],
   ['orderType', /^(dinein|eatin|takeout|carryout|togo|drivethru|forhere)$/],
 ];
 
