@@ -1,15 +1,15 @@
 import type { SFSymbol } from 'expo-symbols';
 import { getAttachmentTitle } from '../attachments/describeAttachment';
 import { formatDate } from '../dates/calendarDate';
+import { formatItemAmount } from '../items/formatItemAmount';
 import { getItemTitle, ITEM_KIND_NAMES } from '../items/item';
 import { formatDistance } from '../mileage/miles';
-import { formatCents } from '../money/amounts';
 import { formatPaymentLabel } from '../paymentLabels/paymentLabel';
 import { joinCaption } from '../text/formatting';
 import { getTripTitle } from '../trips/trip';
 import type { RecordOf } from './recordTypes';
 
-type Description = { title: string; caption: string; symbol: SFSymbol; value?: string };
+type Description = { title: string; caption: string; symbol: SFSymbol; value?: string; isIncome?: boolean };
 
 /** The record types that an owner can delete. Each precedes the types that it depends on. */
 export const LISTED_RECORD_TYPES = [
@@ -32,7 +32,8 @@ const DESCRIBERS: { [Type in ListedRecordType]: (record: RecordOf<Type>) => Desc
     title: getItemTitle(item),
     caption: joinCaption(ITEM_KIND_NAMES[item.kind], formatDate(item.date)),
     symbol: 'doc.text',
-    value: formatCents(item.amountCents),
+    value: formatItemAmount(item),
+    isIncome: item.kind === 'income',
   }),
   trip: (trip) => ({
     title: getTripTitle(trip),
@@ -50,9 +51,10 @@ const DESCRIBERS: { [Type in ListedRecordType]: (record: RecordOf<Type>) => Desc
   }),
   recurring_template: (template) => ({
     title: getItemTitle(template),
-    caption: 'Recurring',
+    caption: template.kind === 'income' ? 'Recurring income' : 'Recurring bill',
     symbol: 'repeat',
-    value: formatCents(template.amountCents),
+    value: formatItemAmount(template),
+    isIncome: template.kind === 'income',
   }),
   payment_label: (label) => ({ title: formatPaymentLabel(label), caption: 'Card or account', symbol: 'creditcard' }),
 };

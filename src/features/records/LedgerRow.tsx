@@ -2,17 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getCategory } from '../../domain/categories/categoryCatalog';
 import { formatDate, formatMonthDay } from '../../domain/dates/calendarDate';
+import { formatItemAmount } from '../../domain/items/formatItemAmount';
 import { getItemTitle } from '../../domain/items/item';
 import type { LedgerEntry } from '../../domain/items/ledger';
-import { formatCents } from '../../domain/money/amounts';
 import { joinCaption } from '../../domain/text/formatting';
 import { ListRow } from '../../ui/ListRow';
 import { Thumbnail } from '../../ui/Thumbnail';
 import { getStoredFileUri } from '../../workflows/files/storedFiles';
 import { useCategoryCatalog } from '../categories/queries';
 import { useServices } from '../shell/servicesContext';
-
-const AMOUNT_PREFIXES = { expense: '', income: '+', refund: '−' };
 
 type LedgerRowProps = {
   entry: LedgerEntry;
@@ -43,7 +41,7 @@ export function LedgerRow({ entry, hasYear, isChecked, onPress, onLongPress }: L
         entry.allocationCount > 1 && 'Split',
         category.name,
       )}
-      value={AMOUNT_PREFIXES[entry.kind] + formatCents(entry.amountCents)}
+      value={formatItemAmount(entry)}
       valueColor={entry.kind === 'income' ? 'income' : 'textPrimary'}
       isChecked={isChecked}
       isMultiSelect

@@ -12,6 +12,7 @@ export function RecordSummaryRow({ summary, thumbnailUri = null, onPress }: Reco
       title={summary.title}
       subtitle={summary.caption}
       value={summary.value}
+      valueColor={summary.isIncome ? 'income' : undefined}
       onPress={onPress}
     />
   );

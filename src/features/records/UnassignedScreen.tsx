@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getSummaryKey, type RecordSummary } from '../../domain/records/recordSummary';
+import { formatCount } from '../../domain/text/formatting';
 import type { DialogAction } from '../../services/dialogs';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,6 +22,7 @@ import { useUnassignedRecordsQuery } from './queries';
 export function UnassignedScreen(): ReactNode {
   const services = useServices();
   const query = useUnassignedRecordsQuery();
+  const recordCount = query.data?.length ?? 0;
   const { visibleBusinesses = [], lockedBusinesses = [] } = useBusinessScopeQuery().data ?? {};
   const { mutate: runEdit, isPending } = useMutation({
     mutationFn: (edit: () => Promise<UndoableResult>) => edit(),
@@ -40,7 +42,7 @@ export function UnassignedScreen(): ReactNode {
       actions.push({ label: 'Delete', value, isDestructive: true });
     }
     const runAction = await services.dialogs.showActionSheet({
-      title: summary?.title ?? 'Move all',
+      title: summary?.title ?? formatCount(recordCount, 'record'),
       actions,
       cancelLabel: 'Cancel',
     });
@@ -52,7 +54,7 @@ export function UnassignedScreen(): ReactNode {
       title="Without a business"
       isScrollable={false}
       footer={
-        Boolean(query.data?.length) && (
+        recordCount > 0 && (
           <Button variant="filled" label="Move all" isBusy={isPending} onPress={() => showActions(null)} />
         )
       }
@@ -68,8 +70,7 @@ export function UnassignedScreen(): ReactNode {
               renderRow={(summary) => <RecordSummaryRow summary={summary} onPress={() => showActions(summary)} />}
               header={
                 <Text variant="secondary">
-                  These were saved to a business that has been deleted for good. They’re in no report until you move
-                  them.
+                  Their business was deleted for good, so these are in no report. Tap one to move or delete it.
                 </Text>
               }
             />

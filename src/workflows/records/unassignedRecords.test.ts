@@ -26,6 +26,24 @@ test('does not list a record whose business has not arrived yet', async () => {
   expect(await listUnassignedSummaries(services)).toEqual([]);
 });
 
+test('lists items and trips together by date, before undated records', async () => {
+  const event = await insertRecord(services, 'event', { businessId: purgedBusiness.id, name: 'Shoot', year: 2026 });
+  const expense = await insertExpense(services, { business: purgedBusiness, date: '2026-03-01' });
+  const trip = await insertTrip(services, { business: purgedBusiness, date: '2026-04-01' });
+
+  expect((await listUnassignedSummaries(services)).map(({ id }) => id)).toEqual([trip.id, expense.id, event.id]);
+});
+
+test.each([
+  ['expense', '$42.00'],
+  ['income', '+$42.00'],
+  ['refund', '−$42.00'],
+])('formats the amount of kind %s as %s', async (kind, expectedValue) => {
+  await insertExpense(services, { business: purgedBusiness, kind });
+
+  expect(await listUnassignedSummaries(services)).toMatchObject([{ value: expectedValue }]);
+});
+
 test('reassigns only the chosen record', async () => {
   await insertExpense(services, { business: purgedBusiness });
   const trip = await insertTrip(services, { business: purgedBusiness });

@@ -13,14 +13,20 @@ import type { UndoableResult } from './undoChanges';
 
 type Destination = { businessId: string; eventIds: string[] };
 
-/** Lists the records that another phone filed under a business that has since been purged. */
+/** Lists the records that another phone filed under a business that has since been purged, newest first and undated last. */
 export async function listUnassignedSummaries({ database }: Pick<Services, 'database'>): Promise<RecordSummary[]> {
-  const summaries = await Promise.all(
+  const entries = await Promise.all(
     ASSIGNABLE_RECORD_TYPES.map(async (recordType) =>
-      (await listUnassignedRecords(database, recordType)).map((record) => summarizeRecord(recordType, record)),
+      (await listUnassignedRecords(database, recordType)).map((record) => ({
+        date: 'date' in record ? record.date : '',
+        summary: summarizeRecord(recordType, record),
+      })),
     ),
   );
-  return summaries.flat();
+  return entries
+    .flat()
+    .sort((first, second) => Number(first.date < second.date) - Number(first.date > second.date))
+    .map(({ summary }) => summary);
 }
 
 function moveAllocations(allocations: Allocations, { businessId, eventIds }: Destination): Allocations {

@@ -24,12 +24,12 @@ type Entry =
 
 const SECTION_TITLES: Record<Entry['status'], string> = {
   tip: 'Did you add a tip?',
-  missing: 'On the statement, not recorded',
+  missing: 'Not in your records',
   personal: 'Dismissed as personal',
   transfer: 'Card payments and transfers',
   proposed: 'Matched',
   confirmed: 'Reconciled',
-  extra: 'Recorded, not on the statement',
+  extra: 'Not on the statement',
 };
 
 const EMPTY_STATES: Record<ListName, { title: string; message: string }> = {
