@@ -66,6 +66,15 @@ test('completes each matching merchant once', async () => {
   expect(await completeMerchant(services, 'har')).toEqual(['Harbor Foods', 'Harbor Hardware']);
 });
 
+test.each([
+  ['Otto’', "Otto's Garage"],
+  ['home', 'The Home Depot'],
+])('completes %s to %s', async (prefix, merchant) => {
+  await insertExpense(services, { business, merchant });
+
+  expect(await completeMerchant(services, prefix)).toEqual([merchant]);
+});
+
 test('completes no merchant of a locked business', async () => {
   await insertExpense(services, { business: await insertBusiness(services, { isLocked: true }) });
 

@@ -6,6 +6,7 @@ import type { WriteTransaction } from '../../database/writeTransaction';
 import type { Item } from '../../domain/items/item';
 import { getMerchantAliasId } from '../../domain/items/merchantAlias';
 import { getMerchantKey } from '../../domain/items/merchantKey';
+import { listNameVariants } from '../../domain/items/nameVariants';
 import type { ReceiptProposal } from '../../domain/receipts/receiptProposal';
 import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
 import { loadBusinessScope } from '../businesses/businessScope';
@@ -14,7 +15,13 @@ const COMPLETION_COUNT = 3;
 
 export async function completeMerchant(services: AccessServices, prefix: string): Promise<string[]> {
   if (prefix === '') return [];
-  return listMerchantsWithPrefix(services.database, await listVisibleBusinessIds(services), prefix, COMPLETION_COUNT);
+  const businessIds = await listVisibleBusinessIds(services);
+  const merchantsByVariant = await Promise.all(
+    listNameVariants(prefix).map((variant) =>
+      listMerchantsWithPrefix(services.database, businessIds, variant, COMPLETION_COUNT),
+    ),
+  );
+  return [...new Set(merchantsByVariant.flat())].slice(0, COMPLETION_COUNT);
 }
 
 /** A form keeps a proposed name after a relock, and only the lock of its own business hides the form. */
