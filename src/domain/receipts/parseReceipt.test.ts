@@ -46,7 +46,7 @@ describe('a label above its value', () => {
   test('identifies the total', () => {
     expect(
       parseRows([
-        ['Amount due', 'Credit line'],
+        ['Amount due', 'Remaining credit line'],
         ['$186.00', '$900.00'],
       ]).totalCents,
     ).toBe(18_600);

@@ -35,9 +35,10 @@ export function parseReceipt(pages: TextLine[][], today: CalendarDate): ReceiptP
   const foreignCurrency = findForeignCurrency(rowTexts);
   const isForeign = foreignCurrency !== null;
   const merchant = findMerchant(rows);
-  const date = findDate(rowTexts, today, isForeign);
   const amounts = listAmounts(rowTexts);
   const total = findTotal(amounts);
+  const isReturn = isReturnReceipt(rowTexts, amounts, total.proposed);
+  const date = findDate(rowTexts, today, { isForeign, isReturn });
 
   return {
     merchant: merchant.proposed,
@@ -47,7 +48,7 @@ export function parseReceipt(pages: TextLine[][], today: CalendarDate): ReceiptP
     otherDates: date.runnerUps,
     otherTotalsCents: isForeign ? [] : total.runnerUps,
     cardLastFour: findCardLastFour(rowTexts),
-    isReturn: isReturnReceipt(rowTexts, amounts, total.proposed),
+    isReturn,
     foreignCurrency,
     showsCardNumber: showsCardNumber(printedRows.map((row) => row.text)),
   };

@@ -3,15 +3,17 @@ export type DateLabelKind = 'unrelated' | 'payment' | 'issue' | 'serviceEnd' | '
 /** The first match decides. */
 const LABEL_RULES: [DateLabelKind, RegExp][] = [
   ['unrelated', /\bexp\b|expir|valid|until|through|(?<!drive.?)thru|before|\bby\W*$|\bdue\b|\bends?\b/i],
-  ['unrelated', /birth|\bdob\b|since|next|renew|policy|redeem|(last|previous) (payment|bill|statement)/i],
-  // The purchase that a return receipt refers to
-  ['secondary', /\borig/i],
-  ['payment', /paid|payment (date|on|received|made)|charged|purchased( on)?\W*$/i],
-  ['issue', /(invoice|bill|billing|statement|order|issue|purchase|transaction) date|date of (issue|purchase)/i],
-  ['serviceEnd', /depart|check.?out|drop.?off|^return(ed)?\W*$/i],
-  ['secondary', /arriv|check.?in|period|deliver|ship|event|service date|(generated|printed) on/i],
+  [
+    'unrelated',
+    /birth|\bdob\b|since|next|renew|policy|redeem|(last|previous) (paid|payment|bill|statement|service)|paid to\W*$/i,
+  ],
+  ['unrelated', /will be|scheduled|automatic|unpaid|paid after/i],
+  ['payment', /(?<!deposit )paid|payment (date|on|received|made)|charged|purchased( on)?\W*$/i],
+  ['issue', /(?<!orig.*)(invoice|bill|billing|statement|issue|transaction) date|date of issue/i],
+  ['serviceEnd', /depart|check.?out|^return(ed)?\W*$/i],
+  ['secondary', /arriv|check.?in|period|deliver|ship|orig|event|(generated|printed) on/i],
   // Either end of a range
-  ['secondary', /^from\W*$|\d ?([ap]m )?(-|–|to) ?$/i],
+  ['secondary', /^(from|to)\W*$|\d ?([ap]m )?(-|–|to) ?$/i],
   ['date', /date|ordered|placed|issued/i],
 ];
 

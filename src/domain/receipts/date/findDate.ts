@@ -15,7 +15,7 @@ const WEIGHTS = {
   hasDateLabel: 1.5,
   isRecent: 1.5,
   followsUnrelatedLabel: -1,
-  isSecondary: -2,
+  isSecondary: -1,
   isPrintTime: -3.5,
   hasUnrelatedLabel: -5,
 };
@@ -24,13 +24,14 @@ const TIME_PATTERN = /\d ?: ?[0-5]\d|\d ?[ap]m\b/i;
 const RANGE_CONTINUATION_PATTERN = /^ ?(-|–|to) ?(\d\d?\/|[a-z]{3,9} \d)/i;
 const PRECEDING_FIELD_PATTERN = /^.*\d (?=[a-z ]*date)/i;
 const MAX_LABEL_LENGTH = 28;
-const CARD_PAYMENT_PATTERN = /(visa|mastercard|amex|discover|credit card).*\d\.\d\d\)?$/i;
-const PREVIOUS_BALANCE_PATTERN = /(previous|prior|last) (balance|bill)|balance forward/i;
+const CARD_PAYMENT_PATTERN = /^(?!.*deposit).*(visa|mastercard|amex|discover|credit card).*\d\.\d\d\)?$/i;
+const PREVIOUS_BALANCE_PATTERN =
+  /(previous|prior|last|beginning|opening) (balance|bill|statement|amount|charges)|balance forward/i;
 /** A browser prints the time in this format before the page's title, or after its title, address or number. */
 const BROWSER_TIME = String.raw`\d\d?/\d\d?/\d{2,4}, \d\d?:\d\d ?[AP]M`;
 const BROWSER_MARGIN_PATTERN = new RegExp(String.raw`^${BROWSER_TIME} \S|[^:] ${BROWSER_TIME}$`);
 
-type MatchContext = { text: string; previousText: string; today: CalendarDate; isStatement: boolean };
+type MatchContext = { text: string; previousText: string; today: CalendarDate; citesEarlierPayment: boolean };
 
 /** Returns the text before `match`. The label of a sentence that ends in "on" can begin in `previousText`. */
 function getLabel({ startIndex }: DateMatch, text: string, previousText: string): string {
@@ -39,12 +40,12 @@ function getLabel({ startIndex }: DateMatch, text: string, previousText: string)
   return precedingText.slice(-MAX_LABEL_LENGTH).replace(PRECEDING_FIELD_PATTERN, '');
 }
 
-function scoreMatch(match: DateMatch, { text, previousText, today, isStatement }: MatchContext): number {
+function scoreMatch(match: DateMatch, { text, previousText, today, citesEarlierPayment }: MatchContext): number {
   const kind = classifyDateLabel(getLabel(match, text, previousText));
   const isPayment = kind === 'payment' || (kind === 'unknown' && CARD_PAYMENT_PATTERN.test(text));
   return sumWeights(WEIGHTS, {
-    // The payment on a statement settled the previous one.
-    hasPaymentLabel: isPayment && !isStatement,
+    // On a return, or beside a previous balance, the payment belongs to an earlier transaction.
+    hasPaymentLabel: isPayment && !citesEarlierPayment,
     hasIssueLabel: kind === 'issue',
     hasReliableFormat: match.isReliable,
     hasTime: TIME_PATTERN.test(text),
@@ -63,13 +64,17 @@ function swapMonthAndDay(date: CalendarDate): string {
 }
 
 /** Selects the transaction date, which is never after `today`. */
-export function findDate(rows: string[], today: CalendarDate, isForeign: boolean): Selection<CalendarDate> {
-  const isStatement = rows.some((text) => PREVIOUS_BALANCE_PATTERN.test(text));
+export function findDate(
+  rows: string[],
+  today: CalendarDate,
+  { isForeign = false, isReturn = false }: { isForeign?: boolean; isReturn?: boolean } = {},
+): Selection<CalendarDate> {
+  const citesEarlierPayment = isReturn || rows.some((text) => PREVIOUS_BALANCE_PATTERN.test(text));
   const scoresByDate = new Map<CalendarDate, number[]>();
   rows.forEach((text, rowIndex) => {
     for (const match of matchDates(text, isForeign).filter(({ date }) => date <= today)) {
       const scores = scoresByDate.get(match.date) ?? [];
-      scores.push(scoreMatch(match, { text, previousText: rows[rowIndex - 1] ?? '', today, isStatement }));
+      scores.push(scoreMatch(match, { text, previousText: rows[rowIndex - 1] ?? '', today, citesEarlierPayment }));
       scoresByDate.set(match.date, scores);
     }
   });

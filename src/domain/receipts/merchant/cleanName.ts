@@ -1,14 +1,14 @@
 import { PHONE_PATTERN, STREET_SUFFIX_PATTERN } from './addresses';
 import { correctTypeWords } from './correctTypeWords';
 
-const VISIT_VERB = 'shopping|dining|choosing|visiting|eating|coming|stopping|staying|supporting|ordering';
+const VISIT_VERB =
+  'shopping|dining|choosing|visiting|eating|coming|stopping|staying|supporting|ordering(?= (from|at|with))';
 const WELCOME = String.raw`[wuvh]?e[l1i] ?c[o0](rn|[mnh])[ec] ?(t[o0]|fo\b)`;
 const THANKS = String.raw`thanks? ?(you)? ?f[o0]r ?(${VISIT_VERB})(?![.!])( ?(at|with|to|by|from)\b)?`;
 const DOING_BUSINESS_AS = String.raw`\bd[/.]?b[/.]?a\b`;
-const PAYEE = String.raw`\b(payable|remit( payment)?|your payment) to:? `;
 /** The phrases that introduce a trade name. */
 const GREETING_PATTERN = new RegExp(
-  `^.{0,12}?(${WELCOME}|${THANKS})|^(for )?((${VISIT_VERB}) at|choosing) |^.*(${DOING_BUSINESS_AS}|${PAYEE}|all of us at )`,
+  `^.{0,12}?(${WELCOME}|${THANKS})|^(for )?((${VISIT_VERB}) at|choosing) |^.*(${DOING_BUSINESS_AS}|all of us at )`,
   'i',
 );
 /** "Store" before a number is a label, except in a name such as "The UPS Store" or "Fernwood General Store". */
@@ -45,7 +45,7 @@ function restoreWord(word: string): string {
     return word
       .replaceAll('0', 'O')
       .replace(/l|(?!^)1/g, 'I')
-      .replaceAll('VV', 'W');
+      .replace(/VV(?![YI])/g, 'W');
   return word
     .replace(/^0/, 'O')
     .replaceAll('0', 'o')

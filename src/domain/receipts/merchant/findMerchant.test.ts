@@ -49,6 +49,7 @@ test.each([
   ['KENTUCKY FRIED CHICKEN', 'Kentucky Fried Chicken'],
   ['CHINA WOK II', 'China Wok II'],
   ['FERNVVOOD DlNER', 'Fernwood Diner'],
+  ['SAVVY SALON', 'Savvy Salon'],
   ['410062 Fernwood', 'Fernwood'],
   ['Welcorne fo Fernwood', 'Fernwood'],
   ["Denny'sRestaurant", "Denny's"],
@@ -84,7 +85,9 @@ test.each([
   ['a slogan above it', ['Family Owned and Operated', 'Juniper Cafe', 'Eastside']],
   ['plain text above its logo', ['Farm Fresh', { text: 'Juniper Cafe', scale: 2 }, 'Eastside']],
   ['a misread logo of its last word', [{ text: 'Cofe', scale: 2 }, 'Juniper Cafe', 'Eastside']],
-  ['its social media handle', ['Juniper Cafe', '@juniperolympia']],
+  ['its social media handle', ['@OlympiaEats', 'Juniper Cafe']],
+  ['an amount due beside it', [['Juniper Cafe', 'Amount due $6.00']]],
+  ['the customer in large type', ['Juniper Cafe', { text: 'Sarah', scale: 2 }]],
   ['a fragment above it', ['Aewl', 'Juniper Cafe', 'Eastside']],
   ['a misread copy above it', ['Junlpor Cafe', 'Juniper Cafe']],
   ['a logo with one legible word', [{ text: 'Wxmbo CAFE', scale: 2 }, 'Juniper Cafe']],
@@ -151,8 +154,8 @@ test.each([
   ],
   [
     [
-      ['FERNWOOD', 'Work Order'],
-      ['LUMBER', 'Page 1'],
+      ['Invoice', 'FERNWOOD'],
+      ['Net thirty', 'LUMBER'],
     ],
     'Fernwood Lumber',
   ],
@@ -160,7 +163,7 @@ test.each([
   expect(readMerchant([...header, ...BODY]).proposed).toBe(expected);
 });
 
-test.each(['We proudly serve Starbucks coffee', 'Thanks for visiting! Drive Safely'])(
+test.each(['We proudly serve Starbucks coffee', 'Thanks for visiting! Drive Safely', 'Thanks for ordering, Sarah'])(
   'prefers a plain header name to the footer "%s"',
   (footer) => {
     expect(readMerchant(['Cedar Sage', ...BODY, footer]).proposed).toBe('Cedar Sage');
@@ -226,7 +229,7 @@ test.each([
   [['OUTBACK', 'STEAKHOUSE'], 'Outback Steakhouse'],
   [['FERNWOOD', 'Irish Pub'], 'Fernwood'],
   [[{ text: 'FERNWOOD', scale: 2 }, 'Pub'], 'Fernwood Pub'],
-])('offers the other length of the name %j as the first runner-up', (header, expected) => {
+])('offers for the header %j the runner-up "%s"', (header, expected) => {
   expect(readMerchant([...header, ...BODY]).runnerUps[0]).toBe(expected);
 });
 

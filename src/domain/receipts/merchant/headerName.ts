@@ -9,7 +9,7 @@ export const LOGO_HEIGHT_RATIO = 1.5;
 /** Text near the top that could be the merchant's name. */
 export type HeaderName = {
   name: string;
-  /** `name` with or without the descriptor beneath it, whichever `name` is not. */
+  /** The alternative when the next row is a descriptor: "Fernwood" for "Fernwood Irish Pub", or the reverse. */
   otherName: string | null;
   printedText: string;
   firstRowIndex: number;

@@ -39,17 +39,23 @@ function canBeName({ name, printedText, knownSpelling }: HeaderName): boolean {
   return isMostlyLetters && !isAddress(printedText) && !isAddressOrPhone(name) && !isTransactionText(name);
 }
 
+/** True when only a price follows a text that is not a chain's name. */
+function isPricedItem({ knownSpelling, printedText }: HeaderName, { text }: Row): boolean {
+  const remainder = text.slice(text.indexOf(printedText) + printedText.length);
+  return !knownSpelling && PRICED_ROW_PATTERN.test(remainder) && !/[a-z]{3}/i.test(remainder);
+}
+
 /** Lists the possible names above the first price. A name on two rows is joined. */
 export function listHeaderNames(rows: Row[]): HeaderName[] {
   const bodyHeight = computeMedian(rows.flatMap((row) => row.lines.map((line) => line.height)));
   const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  // A price in the first rows belongs to another receipt in the photograph.
+  // The header never ends in the first rows, where an email or an invoice can show its total.
   const endIndex = topRows.findIndex(({ text }, index) => index > 1 && PRICED_ROW_PATTERN.test(text));
   const names = (endIndex < 0 ? topRows : topRows.slice(0, endIndex)).flatMap((row, rowIndex) =>
-    (PRICED_ROW_PATTERN.test(row.text) ? [] : splitColumns(row))
+    splitColumns(row)
       .filter(({ text }) => text.length <= MAX_NAME_LENGTH)
       .map(({ text, firstLine }) => createHeaderName(text, firstLine, rowIndex, firstLine.height / bodyHeight))
-      .filter(canBeName),
+      .filter((name) => canBeName(name) && !isPricedItem(name, row)),
   );
   return joinHeaderNames(names);
 }

@@ -21,6 +21,8 @@ const SCORES = {
   greetedName: 6,
   repeatedAmbiguousChain: 5,
   cardSlipName: 5,
+  payeeChain: 3,
+  payeeName: 3,
   footerName: 3,
   otherDomain: 2,
 };
@@ -31,6 +33,8 @@ const UNNAMED_GREETING_PATTERN = /^(our|in|local|small|here|today)\b|^(with|\w+ 
 const SURVEY_AFFIX_PATTERN = /^(tell|talkto|my)|(listens|feedback|survey|cares|experience)$/g;
 /** "From: Name address", or "Name <address>" without the label. */
 const SENDER_PATTERN = /^(?:from\b ?:? ?"?([^@]+?)"? [<([]?|([^@:]+) <)\S+@/i;
+const GENERIC_SENDER_PATTERN = /reply|^(billing|orders?|support|notifications?|customer (care|service)|)$/i;
+const PAYEE_PATTERN = /\b(?:payable|remit(?: payment)?|your payment) to:? ([^,]+)/i;
 const CAPITALIZED_WORDS_PATTERN = /^([A-Z&][A-Za-z'’.]* ){1,4}[A-Z][A-Za-z]+$/;
 
 export type Mention = Candidate<string> & { kind: keyof typeof SCORES; isChain: boolean };
@@ -66,7 +70,15 @@ function listSenderMentions(rows: string[]): Mention[] {
     .filter((result) => result !== null)
     .at(-1);
   const name = cleanName(match?.[1] ?? match?.[2] ?? '').replace(/ via .*/i, '');
-  return name === '' || isThirdParty(name) ? [] : listNameMentions(name, 'senderChain', 'senderName');
+  return GENERIC_SENDER_PATTERN.test(name) || isThirdParty(name)
+    ? []
+    : listNameMentions(name, 'senderChain', 'senderName');
+}
+
+function listPayeeMentions(rows: string[]): Mention[] {
+  return rows
+    .flatMap((text) => PAYEE_PATTERN.exec(text)?.[1] ?? [])
+    .flatMap((payee) => listNameMentions(cleanName(payee), 'payeeChain', 'payeeName'));
 }
 
 function listGreetingMentions(rows: string[]): Mention[] {
@@ -150,6 +162,7 @@ export function listMentions(rows: string[], domains: string[]): Mention[] {
   return [
     ...listGreetingMentions(rows),
     ...listSenderMentions(rows),
+    ...listPayeeMentions(rows),
     ...domains.map((domain) => createDomainMention(domain, rows)).filter(({ value }) => !isThirdParty(value)),
     ...listChainMentions(firstPriceIndex < 0 ? rows : [...headerRows, ...footerRows]),
     ...(firstPriceIndex < 0 ? [] : [...listCardSlipMentions(footerRows), ...listFooterNames(footerRows)]),

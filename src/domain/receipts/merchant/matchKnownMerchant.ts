@@ -9,7 +9,7 @@ const MIN_UNIQUE_KEY_LENGTH = 8;
 const MIN_PREFIX_KEY_LENGTH = 7;
 const MIN_EMBEDDED_KEY_LENGTH = 9;
 const MAX_EDIT_RATIO = 0.4;
-const POSSESSIVE_PATTERN = /['’]s\b/i;
+export const POSSESSIVE_PATTERN = /['’]s\b/i;
 
 type FoldedSpelling = { key: string; spelling: MerchantSpelling };
 

@@ -7,15 +7,15 @@ const BLOCK_LABEL_PATTERN =
 const RECIPIENT_PATTERN = /^(to|cc|received from|client) ?:|^(to|cc) .*<\S+@|^(dear|hi|hello) .*,$/i;
 const MAX_BLOCK_ROW_COUNT = 4;
 const MAX_LINE_SPACING = 2.5;
-const PRICE_PATTERN = /\d\.\d\d$|total/i;
+const BLOCK_END_PATTERN = /\d\.\d\d$|total/i;
 
-/** Lists `label` and the lines that follow it in its column, up to a blank or a price. */
+/** Lists `label` and the lines that follow it in its column, up to a blank, a price or a total. */
 function listBlockLines(label: TextLine, rowsBelow: Row[]): TextLine[] {
   const blockLines = [label];
   for (const row of rowsBelow) {
     const line = row.lines.find((candidate) => overlapsHorizontally(label, candidate));
     const { y, height } = blockLines.at(-1) ?? label;
-    if (!line || line.y - y > height * MAX_LINE_SPACING || PRICE_PATTERN.test(line.text)) break;
+    if (!line || line.y - y > height * MAX_LINE_SPACING || BLOCK_END_PATTERN.test(line.text)) break;
     blockLines.push(line);
   }
   return blockLines;

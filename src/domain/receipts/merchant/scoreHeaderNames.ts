@@ -8,7 +8,7 @@ import { isThirdParty } from './domains';
 import { hasIrregularCase } from './formatName';
 import { type HeaderName, LARGE_HEIGHT_RATIO, LOGO_HEIGHT_RATIO } from './headerName';
 import { MAX_HEADER_ROW_COUNT } from './listHeaderNames';
-import { areKeysSimilar, createFoldedKey, listCommonWords } from './matchKnownMerchant';
+import { areKeysSimilar, createFoldedKey, listCommonWords, POSSESSIVE_PATTERN } from './matchKnownMerchant';
 import { isSentence, isTransactionText } from './textPatterns';
 
 const BASE_SCORE = 2;
@@ -85,6 +85,13 @@ function isPlainName({ name, heightRatio }: HeaderName): boolean {
   return heightRatio < LOGO_HEIGHT_RATIO && /^[A-Z]\S+ .*[A-Z]\S+$/.test(name) && !isOnlyBusinessType(name);
 }
 
+/** True when `lower` is much larger than `upper`, and reads like a business, unlike "Past Due" or a customer's name. */
+function isLogoBelow(lower: HeaderName, upper: HeaderName): boolean {
+  const text = `${lower.name} ${lower.otherName ?? ''}`;
+  const isBusiness = hasBusinessType(text) || POSSESSIVE_PATTERN.test(text);
+  return isBusiness && lower.heightRatio >= LOGO_HEIGHT_RATIO * Math.max(1, upper.heightRatio);
+}
+
 /**
  * Returns the logo of the block above the address, or else the name that begins the block. Text farther up belongs to a
  * survey or an offer.
@@ -99,8 +106,8 @@ function findFirstName(names: HeaderName[], rows: Row[], addressIndex: number): 
   const legibleNames = blockNames.filter(
     (name) => name.firstRowIndex <= addressIndex && !name.isSecondLine && !isNoise(name, rows[addressIndex]),
   );
-  const minLogoHeightRatio = LOGO_HEIGHT_RATIO * Math.max(1, legibleNames[0]?.heightRatio ?? 1);
-  const legibleName = legibleNames.find(({ heightRatio }) => heightRatio >= minLogoHeightRatio) ?? legibleNames[0];
+  const [topName] = legibleNames;
+  const legibleName = topName && (legibleNames.find((name) => isLogoBelow(name, topName)) ?? topName);
   return legibleName && !isOnlyBusinessType(legibleName.name) ? legibleName : blockNames[0];
 }
 

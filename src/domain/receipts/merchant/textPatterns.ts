@@ -12,7 +12,7 @@ const HEADING = [
   'dine.?in|take.?out|carry.?out|drive.?thru|to.?go|(for )?here|eat.?in|walk.?in|pick.?up|delivery|self.?checkout',
   '(online|phone|mobile) order|(guest )?(folio|check)|sales? (draft|slip)|(credit card )?voucher|(store )?copy',
   'signature|approved|hello|bienvenidos( a)?|claim (check|ticket)|status|(payment|shipping) method',
-  String.raw`(\w+ ){1,2}(details|summary|history|confirmation|info(rmation)?)|original|inbox|\d messages?`,
+  String.raw`(\w+ ){1,2}(details|summary|confirmation|info(rmation)?)|\w+ history|original|inbox|\d messages?`,
   'good (morning|afternoon|evening)',
 ].join('|');
 const MONTH = MONTH_NAMES.map((name) => `${name.slice(0, 3)}(${name.slice(3)})?`).join('|');

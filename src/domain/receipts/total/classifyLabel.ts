@@ -30,14 +30,11 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
   ['informational', /suggest|tipguide|ifyou|points|yeartodate|ytd|(refund|declared)value|minimum|credit(limit|line)/],
   ['informational', /(remaining|available|beg|beginning|end|ending|card|rewards?)bal|balanceforward/],
   ['informational', /(previous|prior|last)(bal|payment|bill|statement)|previous(amount|total|charges)/],
-  ['informational', /pastdue|(due|paid)after(?!discount|tax|credit|deposit)/],
+  ['informational', /pastdue|(due|paid)after($|due|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/],
   ['informational', /numberof|itemssold|pergal|total(gallons|weight$|miles$)|taxable|eligible/],
   ['cashBack', /cashback/],
   ['change', /^(your|cash|total)?change|changedue|change$|^chng|^cg$/],
-  [
-    'finalTotal',
-    /total(incl|taxincl|with|wtax|wtip|after)|dueafter|grandtotal|finaltotal|total(amount)?(paid|charged)/,
-  ],
+  ['finalTotal', /total(incl|taxincl|with|wtax|wtip|(due)?after)|grandtotal|finaltotal|total(amount)?(paid|charged)/],
   ['total', /^totalcharges/],
   ['discount', /saving|saved|yousave|discount|coupon|promo/],
   [
@@ -50,7 +47,7 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
   ['cash', /cash(?!less|ier|ew|mere)|^(total|amount|amt)?tender/],
   [
     'amountDue',
-    /(amount|amt|total|balance|bal|payment)due|balance|^bal$|^due$|pleasepay|paythis|(^|amount|total)topay|youowe/,
+    /(amount|amt|total|balance|bal|payment)due|balance|^bal$|^due$|pleasepay|paythis|(?<!ways)topay|youowe/,
   ],
   ['total', /total|^(tot|tl)$|^totl|ttl$/],
   [

@@ -26,10 +26,10 @@ function matchAmounts(text: string): AmountMatch[] {
   });
 }
 
-function matchIrregularAmount(text: string, requiresLabel: boolean): AmountMatch[] {
+function matchIrregularAmount(text: string, allowsLoneDollars: boolean): AmountMatch[] {
   const match = IRREGULAR_AMOUNT_PATTERN.exec(text);
   if (!match || match.index > MAX_DETACHED_LABEL_LENGTH) return [];
-  if (classifyLabel(text) === 'unknown' && (requiresLabel || !LONE_DOLLARS_PATTERN.test(text))) return [];
+  if (classifyLabel(text) === 'unknown' && !(allowsLoneDollars && LONE_DOLLARS_PATTERN.test(text))) return [];
   const digits = (match[1] ?? match[3] ?? '').replace(',', '') + (match[2] ?? match[4] ?? '00');
   return [{ cents: Number(digits), isNegative: false, startIndex: match.index, endIndex: text.length }];
 }
@@ -56,9 +56,9 @@ function classifyDetachedLabel(rows: string[], matchesByRow: AmountMatch[][], ro
 export function listAmounts(rows: string[]): PrintedAmount[] {
   const regularMatches = rows.map(matchAmounts);
   // A payment app shows one amount, without a label or cents.
-  const requiresLabel = regularMatches.some((matches) => matches.length > 0);
+  const allowsLoneDollars = regularMatches.every((matches) => matches.length === 0);
   const matchesByRow = regularMatches.map((matches, rowIndex) =>
-    matches.length > 0 ? matches : matchIrregularAmount(rows[rowIndex] ?? '', requiresLabel),
+    matches.length > 0 ? matches : matchIrregularAmount(rows[rowIndex] ?? '', allowsLoneDollars),
   );
 
   return rows.flatMap((text, rowIndex) => {
