@@ -19,7 +19,7 @@ const allocationSchema = z.object({
 });
 export type Allocation = z.infer<typeof allocationSchema>;
 
-const allocationsSchema = z.tuple([allocationSchema], allocationSchema).check(z.maxLength(2));
+export const allocationsSchema = z.tuple([allocationSchema], allocationSchema).check(z.maxLength(2));
 export type Allocations = z.infer<typeof allocationsSchema>;
 
 /** The fields that an item shares with a recurring template. */

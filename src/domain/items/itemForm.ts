@@ -4,7 +4,16 @@ import { dateFieldSchema } from '../dates/calendarDate';
 import { formatDecimalCents, parseAmount } from '../money/amounts';
 import { createLimitedTextSchema, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '../records/recordMetadata';
 import { createTextFieldSchema } from '../text/parseResult';
-import { type Allocations, ITEM_DEFAULTS, type ItemFields, itemKindSchema } from './item';
+import {
+  type Allocation,
+  type Allocations,
+  allocationsSchema,
+  getItemBusinessIds,
+  ITEM_DEFAULTS,
+  type ItemFields,
+  itemKindSchema,
+} from './item';
+import { apportionRefund } from './refunds';
 import { formatSplitShare, parseSplitShare } from './splits';
 
 /** The fields named `split…` describe the second part, and count only while `isSplit` is true. */
@@ -25,6 +34,8 @@ export const itemFormSchema = z
     splitEventId: z.string().nullable(),
     paymentLabelId: z.string().nullable(),
     linkedPurchaseId: z.string().nullable(),
+    /** The parts whose proportions a linked refund follows, also after its purchase is deleted. */
+    linkedAllocations: allocationsSchema.nullable(),
     vehicleId: z.string().nullable(),
     attendees: createLimitedTextSchema(MAX_LINE_LENGTH),
     businessPurpose: createLimitedTextSchema(MAX_LINE_LENGTH),
@@ -55,6 +66,7 @@ export function createItemFormValues(values: Pick<ItemFormValues, 'kind' | 'date
     splitBusinessId: values.businessId,
     splitCategoryId: categoryId,
     splitEventId: null,
+    linkedAllocations: null,
     captureIds: [],
   };
 }
@@ -67,35 +79,58 @@ function pickSharedFields(fields: SharedFields): SharedFields {
   return { kind, date, merchant, note, attendees, businessPurpose, paymentLabelId, vehicleId, contactIds };
 }
 
-export function getItemFormValues(item: Omit<ItemFields, 'id'>): ItemFormValues {
-  const { kind, date, linkedPurchaseId } = item;
-  const [{ businessId, categoryId, eventId }, secondPart] = item.allocations;
-  const values = {
-    ...createItemFormValues({ kind, date, businessId }),
-    ...pickSharedFields(item),
-    categoryId,
-    eventId,
-    linkedPurchaseId,
-    amountCents: formatDecimalCents(item.amountCents),
-  };
-  // The split of a linked refund is its purchase's, and is not edited here.
-  if (!secondPart || linkedPurchaseId !== null) return values;
+function getUnsplitValues({ businessId, categoryId, eventId }: Allocation): Partial<ItemFormValues> {
+  return { businessId, categoryId, eventId, isSplit: false };
+}
+
+/** Omits a part of zero cents, which a small refund can have and the form rejects. */
+export function getAllocationValues([firstPart, secondPart]: Allocations): Partial<ItemFormValues> {
+  if (!secondPart || secondPart.amountCents === 0) return getUnsplitValues(firstPart);
+  if (firstPart.amountCents === 0) return getUnsplitValues(secondPart);
   return {
-    ...values,
+    ...getUnsplitValues(firstPart),
     isSplit: true,
-    ...formatSplitShare(secondPart.amountCents, item.amountCents),
+    ...formatSplitShare(secondPart.amountCents, firstPart.amountCents + secondPart.amountCents),
     splitBusinessId: secondPart.businessId,
     splitCategoryId: secondPart.categoryId,
     splitEventId: secondPart.eventId,
   };
 }
 
-export function getFormBusinessIds({ businessId, isSplit, splitBusinessId }: ItemFormValues): string[] {
+/** The split of a linked refund is its purchase's, and is not editable. */
+export function getLinkedAllocationValues(linkedAllocations: Allocations): Partial<ItemFormValues> {
+  return { ...getUnsplitValues(linkedAllocations[0]), linkedAllocations };
+}
+
+export function getItemFormValues(item: Omit<ItemFields, 'id'>): ItemFormValues {
+  const { kind, date, allocations, linkedPurchaseId } = item;
+  return {
+    ...createItemFormValues({ kind, date, businessId: allocations[0].businessId }),
+    ...pickSharedFields(item),
+    ...(linkedPurchaseId === null ? getAllocationValues(allocations) : getLinkedAllocationValues(allocations)),
+    linkedPurchaseId,
+    amountCents: formatDecimalCents(item.amountCents),
+  };
+}
+
+/** Returns null unless the form holds a linked refund. */
+export function getLinkedAllocations(
+  form: Pick<ItemFormValues, 'linkedPurchaseId' | 'linkedAllocations'>,
+): Allocations | null {
+  return form.linkedPurchaseId === null ? null : form.linkedAllocations;
+}
+
+export function getFormBusinessIds(values: ItemFormValues): string[] {
+  const { businessId, isSplit, splitBusinessId } = values;
+  const linkedAllocations = getLinkedAllocations(values);
+  if (linkedAllocations) return getItemBusinessIds({ allocations: linkedAllocations });
   return isSplit ? [businessId, splitBusinessId] : [businessId];
 }
 
 function buildAllocations(form: ItemFormOutput): Allocations {
   const { businessId, categoryId, eventId, amountCents } = form;
+  const linkedAllocations = getLinkedAllocations(form);
+  if (linkedAllocations) return apportionRefund({ allocations: linkedAllocations }, 0, amountCents);
   const share = parseSplitShare(form.splitMode, form.splitShare, amountCents);
   if (!form.isSplit || !share.isValid) return [{ businessId, categoryId, eventId, amountCents }];
   return [

@@ -13,7 +13,7 @@ export function computeRefundableCents(purchase: ItemAmount, refunds: ItemAmount
  * itself, so that refunds that add up to the purchase cancel each part exactly.
  */
 export function apportionRefund(
-  purchase: Pick<Item, 'amountCents' | 'allocations'>,
+  purchase: Pick<Item, 'allocations'>,
   earlierRefundsCents: number,
   amountCents: number,
 ): Allocations {
@@ -21,7 +21,7 @@ export function apportionRefund(
   if (!secondPart) return [{ ...firstPart, amountCents }];
 
   const computeFirstShare = (cents: number): number =>
-    multiplyByRatio(cents, firstPart.amountCents, purchase.amountCents);
+    multiplyByRatio(cents, firstPart.amountCents, firstPart.amountCents + secondPart.amountCents);
   const firstCents = computeFirstShare(earlierRefundsCents + amountCents) - computeFirstShare(earlierRefundsCents);
   return [
     { ...firstPart, amountCents: firstCents },

@@ -11,6 +11,7 @@ import { CategoryField } from '../categories/CategoryField';
 import { useCategoryCatalog } from '../categories/queries';
 import { usePaymentLabelsQuery } from '../paymentLabels/queries';
 import { useVehiclesQuery } from '../vehicles/queries';
+import { listVehicleOptions } from '../vehicles/vehicleOptions';
 import { EventField } from './EventField';
 import { ProposalContext, useItemForm } from './proposedFields';
 
@@ -45,9 +46,7 @@ function CategoryDetailFields(): ReactNode {
   });
   const catalog = useCategoryCatalog();
   const categories = (isSplit ? [categoryId, splitCategoryId] : [categoryId]).map((id) => getCategory(catalog, id));
-  const vehicles = (useVehiclesQuery().data ?? []).filter(
-    ({ id, isArchived }) => !isArchived || id === (vehicleId ?? DEFAULT_VEHICLE.id),
-  );
+  const vehicles = useVehiclesQuery().data ?? [];
   return (
     <>
       {categories.some(isVehicleCost) && vehicles.length > 1 && (
@@ -55,10 +54,9 @@ function CategoryDetailFields(): ReactNode {
           control={control}
           name="vehicleId"
           label="Vehicle"
-          options={vehicles.map(({ id, name }) => ({
-            label: name,
-            value: id === DEFAULT_VEHICLE.id && vehicleId === null ? null : id,
-          }))}
+          options={listVehicleOptions(vehicles).map((option) =>
+            option.value === DEFAULT_VEHICLE.id && vehicleId === null ? { ...option, value: null } : option,
+          )}
           isProposed={isProposed('vehicleId')}
           onChange={() => markTouched('vehicleId')}
         />

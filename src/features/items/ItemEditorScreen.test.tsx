@@ -3,6 +3,7 @@ import { buildPdf } from '../../../test/captureFixtures';
 import { createTestServices } from '../../../test/createTestServices';
 import { setAppStatuses } from '../../../test/privacy/screenInspection';
 import {
+  buildSplit,
   createTestContext,
   insertBusiness,
   insertExpense,
@@ -393,6 +394,38 @@ test('a refund is linked through a searchable picker that shows what is still re
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Rainier Camera, Oct 15 · Refund · Equipment, −$10.00' })).toBeVisible();
+});
+
+test.each([
+  ['choosing no purchase', [/^Linked purchase/, 'No linked purchase']],
+  ['changing its type and back', ['Expense', 'Refund']],
+])('a refund that is unlinked by %s keeps the split of its purchase', async (_action, buttonNames) => {
+  const { services, business } = await createTestContext();
+  const split = buildSplit({ business, amountCents: 6_000 }, { business, amountCents: 2_000, categoryId: 'office' });
+  const purchase = await insertExpense(services, split);
+  await renderApp(services, `/item?purchaseId=${purchase.id}`);
+  await fillField('Amount', '40');
+
+  for (const name of [...buttonNames, 'Save']) await pressButton(name);
+
+  const refund = (await listLiveRecords(services.database, 'item')).find(({ kind }) => kind === 'refund');
+  expect(refund).toMatchObject({
+    linkedPurchaseId: null,
+    allocations: [{ amountCents: 3_000 }, { amountCents: 1_000, categoryId: 'office' }],
+  });
+});
+
+test('a vehicle cost can be filed under an archived vehicle', async () => {
+  const { services, business } = await createTestContext();
+  const van = await insertRecord(services, 'vehicle', { name: 'Van', inServiceDate: null, isArchived: true });
+  const expense = await insertExpense(services, { business, categoryId: 'vehicleRepairs' });
+  await renderApp(services, `/item?id=${expense.id}`);
+
+  await pressButton('Vehicle, My car');
+  await pressButton('Van, Archived');
+  await pressButton('Save');
+
+  expect(await listLiveRecords(services.database, 'item')).toMatchObject([{ vehicleId: van.id }]);
 });
 
 test('saving keeps a change that arrived in another field while the editor was open', async () => {

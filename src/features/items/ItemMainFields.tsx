@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getCategoryKind, getDefaultCategoryId, getPersonalCategoryId } from '../../domain/categories/categoryCatalog';
 import { formatDate } from '../../domain/dates/calendarDate';
 import { ITEM_KIND_NAMES, type ItemKind } from '../../domain/items/item';
+import { getUnlinkValues } from '../../domain/items/refundLink';
 import { formatDecimalCents } from '../../domain/money/amounts';
 import { ListSection } from '../../ui/ListSection';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -20,14 +21,14 @@ function listCandidates<Value>(best: Value | null | undefined, others: Value[] =
 }
 
 function KindControl({ kinds }: { kinds: readonly ItemKind[] }): ReactNode {
-  const { control, getValues, setValue } = useItemForm();
+  const { control, getValues, setValue, setValues } = useItemForm();
   const { markTouched } = use(ProposalContext);
   const kind = useWatch({ control, name: 'kind' });
 
   function changeKind(newKind: ItemKind): void {
     markTouched('kind');
     setValue('kind', newKind, { shouldDirty: true });
-    if (newKind !== 'refund') setValue('linkedPurchaseId', null);
+    if (newKind !== 'refund') setValues(getUnlinkValues(getValues()));
     if (getCategoryKind(newKind) === getCategoryKind(kind)) return;
     setValue('categoryId', getDefaultCategoryId(newKind));
     const isPersonal = getValues('splitCategoryId') === getPersonalCategoryId(kind);

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { formatDate } from '../../domain/dates/calendarDate';
 import { getItemTitle } from '../../domain/items/item';
+import { getLinkValues, getUnlinkValues } from '../../domain/items/refundLink';
 import { computeRefundableCents } from '../../domain/items/refunds';
 import { formatCents } from '../../domain/money/amounts';
 import { joinCaption } from '../../domain/text/formatting';
@@ -35,10 +36,10 @@ function PurchaseSheet({ refundId, onChange, onClose }: PurchaseSheetProps): Rea
             >
               <ListRow title="No linked purchase" titleColor="accent" onPress={() => onChange(null)} />
               {purchases
-                .filter(({ itemId }) => itemId !== refundId)
+                .filter(({ id }) => id !== refundId)
                 .map((purchase) => (
                   <ListRow
-                    key={purchase.itemId}
+                    key={purchase.id}
                     title={getItemTitle(purchase)}
                     subtitle={describeRefundable(purchase.date, purchase.refundableCents)}
                     onPress={() => onChange(purchase)}
@@ -60,7 +61,7 @@ function PurchaseSheet({ refundId, onChange, onClose }: PurchaseSheetProps): Rea
 }
 
 export function LinkedPurchaseField({ refundId }: { refundId: string }): ReactNode {
-  const { control, getValues, setValue } = useItemForm();
+  const { control, getValues, setValues } = useItemForm();
   const [kind, linkedPurchaseId] = useWatch({ control, name: ['kind', 'linkedPurchaseId'] });
   const linked = usePurchaseQuery(linkedPurchaseId).data;
   const [isOpen, setIsOpen] = useState(false);
@@ -68,12 +69,7 @@ export function LinkedPurchaseField({ refundId }: { refundId: string }): ReactNo
 
   function linkPurchase(purchase: RefundablePurchase | null): void {
     setIsOpen(false);
-    setValue('linkedPurchaseId', purchase?.itemId ?? null, { shouldDirty: true });
-    if (purchase === null) return;
-    setValue('isSplit', false);
-    setValue('businessId', purchase.businessId);
-    setValue('eventId', null);
-    if (getValues('merchant') === '') setValue('merchant', purchase.merchant);
+    setValues(purchase ? getLinkValues(getValues(), purchase) : getUnlinkValues(getValues()), { shouldDirty: true });
   }
   const otherRefunds = linked?.refunds.filter(({ id }) => id !== refundId) ?? [];
   return (

@@ -56,7 +56,7 @@ async function editAllocations(
 
     if (edited === null) {
       skipReasons.add(skipReason);
-    } else if (purchase === null) {
+    } else if (purchase?.kind !== 'expense') {
       const allocations = mapAllocations(item.allocations, (part, index) =>
         index === allocationIndex ? edited : part,
       );

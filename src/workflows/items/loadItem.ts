@@ -2,7 +2,7 @@ import { listLiveRefunds, mapRefundableCents } from '../../database/itemReposito
 import { findLiveRecord } from '../../database/recordStore';
 import type { BusinessName } from '../../domain/businesses/business';
 import { type Allocation, getItemBusinessIds, type Item } from '../../domain/items/item';
-import type { LedgerEntry, LedgerFilter } from '../../domain/items/ledger';
+import type { LedgerFilter } from '../../domain/items/ledger';
 import { type AccessServices, BusinessLockedError, listHiddenBusinesses } from '../businesses/businessAccess';
 import { getLiveRecord, loadRecord } from '../records/loadRecord';
 import { listItems } from './listItems';
@@ -43,9 +43,7 @@ export async function loadPurchaseWithRefunds(
   };
 }
 
-export type RefundablePurchase = Pick<LedgerEntry, 'itemId' | 'businessId' | 'kind' | 'merchant' | 'date'> & {
-  refundableCents: number;
-};
+export type RefundablePurchase = Item & { refundableCents: number };
 
 /** Lists the latest purchases that match `filter` and are not fully refunded, except splits with a locked part. */
 export async function listRefundablePurchases(
@@ -53,15 +51,14 @@ export async function listRefundablePurchases(
   filter: LedgerFilter,
 ): Promise<RefundablePurchase[]> {
   const { entries } = await listItems(services, { ...filter, kind: 'expense' });
-  const entriesByItemId = new Map(entries.map((entry) => [entry.itemId, entry]));
-  const refundableCentsById = await mapRefundableCents(services.database, [...entriesByItemId.keys()]);
+  const itemIds = [...new Set(entries.map((entry) => entry.itemId))];
+  const refundableCentsById = await mapRefundableCents(services.database, itemIds);
 
   const purchases: RefundablePurchase[] = [];
-  for (const { itemId, businessId, kind, merchant, date, allocationCount } of entriesByItemId.values()) {
+  for (const itemId of itemIds) {
     const refundableCents = refundableCentsById.get(itemId) ?? 0;
-    const hasLockedPart = allocationCount > 1 && 'visiblePart' in (await loadItem(services, itemId));
-    if (refundableCents > 0 && !hasLockedPart)
-      purchases.push({ itemId, businessId, kind, merchant, date, refundableCents });
+    const loaded = await loadItem(services, itemId);
+    if (refundableCents > 0 && 'item' in loaded) purchases.push({ ...loaded.item, refundableCents });
   }
   return purchases;
 }

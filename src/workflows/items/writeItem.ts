@@ -14,8 +14,9 @@ export async function writeItem(transaction: WriteTransaction, fields: ItemField
   await assertRefundFits(database, fields, previous);
   if (previous) await assertPurchaseCoversRefunds(database, fields, previous);
 
-  const purchase = fields.linkedPurchaseId && (await findLiveRecord(database, 'item', fields.linkedPurchaseId));
-  const allocations = purchase ? apportionRefund(purchase, 0, fields.amountCents) : fields.allocations;
+  const purchase = fields.linkedPurchaseId ? await findLiveRecord(database, 'item', fields.linkedPurchaseId) : null;
+  const allocations =
+    purchase?.kind === 'expense' ? apportionRefund(purchase, 0, fields.amountCents) : fields.allocations;
   const item = await writeRecord(transaction, 'item', { ...fields, allocations, deletedAt: null });
 
   for (const purchaseId of new Set([previous?.id, previous?.linkedPurchaseId, fields.linkedPurchaseId])) {
