@@ -4,6 +4,7 @@ import { buildChaseCardLines, encodeLines, TRIP_FILES } from '../../../test/impo
 import { createTestContext, insertBusiness, insertExpense, insertRecord } from '../../../test/records';
 import { fillField, navigateTo, pressButton, renderApp } from '../../../test/renderApp';
 import { listLiveRecords } from '../../database/recordStore';
+import { PROPOSED_VALUE_HINT } from '../../ui/fields/FieldRow';
 
 const MARCH_LINES = buildChaseCardLines([
   ['03/04/2026', 'HARBOR HARDWARE 0012', '-42.00'],
@@ -64,15 +65,28 @@ test('reconciles a month, records the missing rows, and imports the file again w
   expect(onDatabaseChange).not.toHaveBeenCalled();
 });
 
-/** Records, in the item editor, the charge of the sample receipt from Harbor Hardware. */
-async function recordSampleCharge(services) {
+/** Opens the charge of the sample receipt from Harbor Hardware in the item editor. */
+async function openSampleCharge(services) {
   await openSharedFile(services, buildChaseCardLines([['10/13/2026', 'HARBOR HARDWARE 0012', '-42.00']]));
   await pressButton('Find matches');
   await pressButton(/^Harbor Hardware/);
   await pressButton('Record it');
+}
+
+async function recordSampleCharge(services) {
+  await openSampleCharge(services);
   await pressButton('Save');
   return (await listItems(services))[0];
 }
+
+test('marks the suggested business of a row as proposed', async () => {
+  const { services } = await createContext();
+  await insertBusiness(services, { name: 'Studio' });
+
+  await openSampleCharge(services);
+
+  expect(screen.getByRole('button', { name: 'Business, Bakery' })).toHaveProp('accessibilityHint', PROPOSED_VALUE_HINT);
+});
 
 test('shows a row that was recorded by itself as reconciled', async () => {
   const { services } = await createContext();

@@ -31,10 +31,12 @@ function StatementRowEditor({ row }: { row: z.infer<typeof rowParamsSchema> }): 
   });
   return (
     <EditorLoader query={query}>
-      {(values) => (
+      {({ values, proposedNames }) => (
         <ItemEditor
+          title="From statement"
           newItemId={row.id}
           defaultValues={values}
+          proposedNames={proposedNames}
           writeLinkedRecords={(transaction, item) =>
             writeStatementLink(transaction, row, { rowId: row.id, itemId: item.id })
           }

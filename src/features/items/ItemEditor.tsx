@@ -38,6 +38,8 @@ type ItemEditorProps = ItemEditorFrame & {
   defaultValues: ItemFormValues;
   /** The fields that the opening screen has decided. No proposal replaces their values. */
   presetNames?: (keyof ItemFormValues)[];
+  /** The fields whose default values the app has suggested. They are highlighted until touched. */
+  proposedNames?: (keyof ItemFormValues)[];
   /** The route that reopens this editor. Without it, no draft is kept. */
   draftHref?: string;
   writeLinkedRecords?: WriteLinkedRecords;
@@ -63,6 +65,7 @@ export function ItemEditor({
   newItemId,
   defaultValues,
   presetNames = [],
+  proposedNames,
   draftHref,
   writeLinkedRecords,
   saveLabel = 'Save',
@@ -82,7 +85,11 @@ export function ItemEditor({
   // A form that opens with an amount already holds the owner's values, and gets no proposals.
   const isFilled = defaultValues.amountCents !== '';
   const draftFixedNames = editor.isDraftRestored ? listDraftFixedNames(form.getValues()) : [];
-  const proposedFields = useProposedFields(form, isFilled ? FIELD_NAMES : [...presetNames, ...draftFixedNames]);
+  const proposedFields = useProposedFields(
+    form,
+    isFilled ? FIELD_NAMES : [...presetNames, ...draftFixedNames],
+    proposedNames,
+  );
   const reading = useReceiptReading({ itemId: recordId, captureIds });
   useReceiptProposals(form, proposedFields, reading.receipt);
   useFilingSuggestions(form, proposedFields, reading.receipt);

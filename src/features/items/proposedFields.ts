@@ -32,10 +32,14 @@ export type ProposedFields = FieldMarks & {
   ): void;
 };
 
-/** `fixedNames` are the fields whose opening values are already the owner's. */
-export function useProposedFields(form: ItemForm, fixedNames: FieldName[]): ProposedFields {
+/** `fixedNames` are the fields whose opening values no proposal replaces. `initialProposedNames` open highlighted. */
+export function useProposedFields(
+  form: ItemForm,
+  fixedNames: FieldName[],
+  initialProposedNames: FieldName[] = [],
+): ProposedFields {
   const touchedNames = useRef(new Set(fixedNames));
-  const [proposedNames, setProposedNames] = useState<FieldName[]>([]);
+  const [proposedNames, setProposedNames] = useState(initialProposedNames);
 
   function setProposed(name: FieldName, isProposed: boolean): void {
     setProposedNames((names) => {

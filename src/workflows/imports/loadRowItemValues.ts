@@ -1,4 +1,5 @@
 import { findLiveRecord } from '../../database/recordStore';
+import { UNCATEGORIZED } from '../../domain/categories/bundledCategories';
 import { buildRowItems } from '../../domain/imports/statements/rowItems';
 import type { StatementRow } from '../../domain/imports/statements/statement';
 import { getItemFormValues, type ItemFormValues } from '../../domain/items/itemForm';
@@ -12,13 +13,16 @@ export async function loadRowItemValues(
   services: AccessServices,
   row: Pick<StatementRow, 'id' | 'kind' | 'date' | 'merchant' | 'amountCents' | 'bankCategory'>,
   paymentLabelId: string,
-): Promise<ItemFormValues> {
+): Promise<{ values: ItemFormValues; proposedNames: (keyof ItemFormValues)[] }> {
   await assertPaymentLabelUnlocked(services, paymentLabelId);
   if (await findLiveRecord(services.database, 'item', row.id)) {
-    return getItemFormValues(await loadRecord(services, 'item', row.id));
+    return { values: getItemFormValues(await loadRecord(services, 'item', row.id)), proposedNames: [] };
   }
   const [filing] = await suggestRowFilings(services, [row]);
   if (!filing) throw new Error(`suggestRowFilings returned no filing for row ${row.id}`);
   const [item] = buildRowItems({ ...filing, feeCents: 0 }, paymentLabelId);
-  return getItemFormValues(item);
+  return {
+    values: getItemFormValues(item),
+    proposedNames: filing.categoryId === UNCATEGORIZED.id ? ['businessId'] : ['businessId', 'categoryId'],
+  };
 }
