@@ -1,19 +1,15 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Business } from '../domain/businesses/business';
 import type { CalendarDate, DateRange } from '../domain/dates/calendarDate';
-import { getYearRange, listCalendarYears } from '../domain/dates/periods';
+import { getYearRange, intersectRanges, listCalendarYears } from '../domain/dates/periods';
+import type { ItemKind } from '../domain/items/item';
 import { ANONYMOUS_BUSINESS_ID } from '../domain/recentlyDeleted/businessPurge';
-import type { DistanceSum } from '../domain/reports/journal';
-import type { AllocationDetail, AllocationSum } from '../domain/tax/allocations';
-import type { AnnualDistance } from '../domain/tax/vehicleUse';
+import type { AllocationDetail, AllocationSum, Purchase } from '../domain/tax/allocations';
 import { decodeRow } from './rowCodec';
 import type { Database } from './schema';
 
 // The larger results are returned as one JSON value, which reaches JavaScript several times faster than rows do.
-
-// These literals repeat the condition of the partial index, which a bound parameter would not match.
-const BUSINESS_TRIPS = sql`trip INDEXED BY trip_business_distance
-  WHERE deletedAt IS NULL AND status = 'saved' AND tripType = 'business'`;
+// Its elements are tuples, because keys would be half of the text.
 
 // Listing every value of a leading index column lets SQLite search the columns after it.
 const IN_ANY_BUSINESS = sql`businessId IN (SELECT id FROM business UNION ALL SELECT ${ANONYMOUS_BUSINESS_ID})`;
@@ -27,10 +23,12 @@ export function matchAny(column: string, values: string[]): RawBuilder<boolean> 
 }
 
 /** Also names the calendar years of `range`, with which the indexes of reports begin. */
-function matchIndexedRange(column: string, range: DateRange): RawBuilder<boolean> {
-  // The unary plus keeps SQLite from preferring the primary key.
+export function matchIndexedRange(column: string, range: DateRange): RawBuilder<boolean> {
   const years = listCalendarYears(range).map((year) => String(year).padStart(4, '0'));
-  return sql`${matchAny(`substr(${column}, 1, 4)`, years)} AND ${matchRange(`+${column}`, range)}`;
+  const yearCondition = matchAny(`substr(${column}, 1, 4)`, years);
+  const isWholeYears = range.startDate.endsWith('-01-01') && range.endDate.endsWith('-12-31');
+  // The unary plus keeps SQLite from preferring the primary key.
+  return isWholeYears ? yearCondition : sql`${yearCondition} AND ${matchRange(`+${column}`, range)}`;
 }
 
 /** Includes locked and deleted businesses. The caller must not display them. */
@@ -41,36 +39,77 @@ export async function listAllBusinesses(database: Database): Promise<Business[]>
 
 type SumFilter = { businessIds: string[]; range: DateRange; omittedCategoryIds: string[]; isMonthly: boolean };
 
-/** Sums the allocations of income and expenses by business and category and, with `isMonthly`, by month. */
+type SumTuple = [businessId: string, categoryId: string, kind: ItemKind, date: CalendarDate, amountCents: number];
+
+/** Sums the allocations of income and expenses by business, category and calendar year or, with `isMonthly`, month. */
 export async function sumAllocations(database: Database, filter: SumFilter): Promise<AllocationSum[]> {
-  const { rows } = await sql<{ sums: string }>`
-    SELECT json_group_array(
-      json_object(
-        'businessId', businessId, 'categoryId', categoryId, 'kind', kind, 'date', date, 'amountCents', amountCents
+  const tuples: SumTuple[] = [];
+  // Within one calendar year the index is in the order of the groups, so nothing is sorted.
+  for (const year of listCalendarYears(filter.range)) {
+    const range = intersectRanges(filter.range, getYearRange(year, 1));
+    const startDate = filter.isMonthly ? sql`substr(date, 1, 7) || '-01'` : range.startDate;
+    const { rows } = await sql<{ sums: string }>`
+      SELECT json_group_array(json_array(businessId, categoryId, kind, startDate, amountCents)) AS sums
+      FROM (
+        SELECT businessId, categoryId, kind, ${startDate} AS startDate, sum(amountCents) AS amountCents
+        FROM allocation INDEXED BY allocation_by_year
+        WHERE ${matchIndexedRange('date', range)} AND ${matchAny('businessId', filter.businessIds)}
+        GROUP BY businessId, categoryId, kind ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
       )
-    ) AS sums
-    FROM (
-      SELECT businessId, categoryId, kind, min(date) AS date, sum(amountCents) AS amountCents
-      FROM allocation INDEXED BY allocation_by_year
-      WHERE ${matchIndexedRange('date', filter.range)} AND ${matchAny('businessId', filter.businessIds)}
-      GROUP BY businessId, categoryId, kind ${filter.isMonthly ? sql`, substr(date, 1, 7)` : sql``}
-    )
-  `.execute(database);
-  return rows
-    .flatMap(({ sums }) => JSON.parse(sums) as AllocationSum[])
+    `.execute(database);
+    tuples.push(...rows.flatMap(({ sums }) => JSON.parse(sums) as SumTuple[]));
+  }
+  return tuples
+    .map(([businessId, categoryId, kind, date, amountCents]) => ({ businessId, categoryId, kind, date, amountCents }))
     .filter(({ kind, categoryId }) => kind !== 'refund' && !filter.omittedCategoryIds.includes(categoryId));
+}
+
+type DetailTuple = [
+  ...SumTuple,
+  itemId: string,
+  allocationIndex: number,
+  merchant: string,
+  purchase: Purchase | null,
+  earlierRefundsCents: number,
+];
+
+function decodeDetail(tuple: DetailTuple): AllocationDetail {
+  const [
+    businessId,
+    categoryId,
+    kind,
+    date,
+    amountCents,
+    itemId,
+    allocationIndex,
+    merchant,
+    purchase,
+    earlierRefundsCents,
+  ] = tuple;
+  return {
+    businessId,
+    categoryId,
+    kind,
+    date,
+    amountCents,
+    itemId,
+    allocationIndex,
+    merchant,
+    purchase,
+    earlierRefundsCents,
+  };
 }
 
 async function listDetails(database: Database, condition: RawBuilder<boolean>): Promise<AllocationDetail[]> {
   const { rows } = await sql<{ details: string }>`
-    SELECT json_group_array(json_object(
-      'businessId', part.businessId, 'categoryId', part.categoryId, 'date', part.date, 'amountCents', part.amountCents,
-      'itemId', part.itemId, 'allocationIndex', part.allocationIndex, 'kind', part.kind, 'merchant', item.merchant,
-      'purchase', CASE WHEN purchase.id IS NOT NULL THEN json_object(
+    SELECT json_group_array(json_array(
+      part.businessId, part.categoryId, part.kind, part.date, part.amountCents,
+      part.itemId, part.allocationIndex, item.merchant,
+      CASE WHEN purchase.id IS NOT NULL THEN json_object(
         'id', purchase.id, 'date', purchase.date, 'createdAt', purchase.createdAt, 'vehicleId', purchase.vehicleId,
         'allocations', json(purchase.allocations), 'contactIds', json(purchase.contactIds)
       ) END,
-      'earlierRefundsCents', CASE WHEN purchase.id <> item.id THEN (
+      CASE WHEN purchase.id <> item.id THEN (
         SELECT coalesce(sum(earlierPart.amountCents), 0)
         FROM item AS earlier CROSS JOIN allocation AS earlierPart ON earlierPart.itemId = earlier.id
         WHERE earlier.linkedPurchaseId = purchase.id AND earlier.kind = 'refund'
@@ -85,7 +124,7 @@ async function listDetails(database: Database, condition: RawBuilder<boolean>): 
       AND purchase.deletedAt IS NULL AND (purchase.id = item.id OR purchase.kind = 'expense')
     WHERE ${condition}
   `.execute(database);
-  return rows.flatMap(({ details }) => JSON.parse(details) as AllocationDetail[]);
+  return rows.flatMap(({ details }) => JSON.parse(details) as DetailTuple[]).map(decodeDetail);
 }
 
 type DetailFilter = { businessIds: string[]; range: DateRange; isRefundsOnly: boolean; omittedCategoryIds: string[] };
@@ -123,40 +162,6 @@ export function listPooledDetails(
     sql`${matchAny('part.categoryId', categoryIds)} AND ${IN_ANY_BUSINESS}
       AND ${matchIndexedRange('part.date', range)}`,
   );
-}
-
-/** Sums business miles by business, vehicle and month. A month is divided at each of `rateChangeDates`. */
-export async function sumDistances(
-  database: Database,
-  businessIds: string[],
-  range: DateRange,
-  rateChangeDates: CalendarDate[],
-): Promise<DistanceSum[]> {
-  const groups = [
-    sql`businessId, vehicleId, substr(date, 1, 7)`,
-    ...rateChangeDates.map((date) => sql`date >= ${date}`),
-  ];
-  const { rows } = await sql<DistanceSum>`
-    SELECT businessId, vehicleId, min(date) AS date, sum(distanceTenths) AS distanceTenths
-    FROM ${BUSINESS_TRIPS} AND ${matchIndexedRange('date', range)} AND ${matchAny('businessId', businessIds)}
-    GROUP BY ${sql.join(groups)}
-    ORDER BY min(date), businessId, vehicleId
-  `.execute(database);
-  return rows;
-}
-
-/** Reads every business, locked and deleted ones included. The caller must not display their miles. */
-export async function sumAnnualDistances(database: Database, calendarYears: number[]): Promise<AnnualDistance[]> {
-  const distances: AnnualDistance[] = [];
-  for (const year of new Set(calendarYears)) {
-    const { rows } = await sql<Omit<AnnualDistance, 'year'>>`
-      SELECT businessId, vehicleId, sum(distanceTenths) AS distanceTenths
-      FROM ${BUSINESS_TRIPS} AND ${matchIndexedRange('date', getYearRange(year, 1))}
-      GROUP BY businessId, vehicleId
-    `.execute(database);
-    distances.push(...rows.map((row) => ({ ...row, year })));
-  }
-  return distances;
 }
 
 export async function hasRecordsInRange(database: Database, businessIds: string[], range: DateRange): Promise<boolean> {

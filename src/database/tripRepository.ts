@@ -2,7 +2,6 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { CalendarDate, DateRange } from '../domain/dates/calendarDate';
 import type { BoundingBox } from '../domain/trips/suggestions';
 import type { Trip } from '../domain/trips/trip';
-import type { DailyDistances } from '../domain/trips/tripTotals';
 import { decodeRow } from './rowCodec';
 import type { Database, Schema } from './schema';
 
@@ -78,20 +77,6 @@ export function listTripsInBox(
       )
       .limit(limit),
   );
-}
-
-/** Lists the distances of the business trips in `range`, in one row per business, date and vehicle. */
-export async function listDailyDistances(
-  database: Database,
-  visibleBusinessIds: string[],
-  range: DateRange,
-): Promise<DailyDistances[]> {
-  const rows = await selectSavedTripsInRange(database, visibleBusinessIds, range)
-    .where('tripType', '=', 'business')
-    .select(['businessId', 'date', 'vehicleId', sql<string>`json_group_array(distanceTenths)`.as('distancesTenths')])
-    .groupBy(['businessId', 'date', 'vehicleId'])
-    .execute();
-  return rows.map((row) => ({ ...row, distancesTenths: JSON.parse(row.distancesTenths) }));
 }
 
 /** Sums the reviewed trips of every type by vehicle and calendar year. */

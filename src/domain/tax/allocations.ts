@@ -1,7 +1,10 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Item, ItemKind } from '../items/item';
 
-/** The total of allocations that need no rule beyond their category's. `date` is that of the earliest. */
+/**
+ * The total of allocations that need no rule beyond their category's. `date` is the start of the summed period, which lies
+ * within one calendar year because a deductible percentage can change on January 1.
+ */
 export type AllocationSum = {
   businessId: string;
   categoryId: string;

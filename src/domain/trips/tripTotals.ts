@@ -8,7 +8,8 @@ import { type Trip, TRIP_TYPE_NAMES } from './trip';
 /** Everything outside a trip that decides its value. */
 export type ValuationRules = { rateTable: MileageRate[]; vehicleYears: VehicleYearFields[] };
 
-export type DailyDistances = Pick<Trip, 'businessId' | 'date' | 'vehicleId'> & { distancesTenths: number[] };
+/** The business trips of one vehicle within one month and one rate period. `date` is that of the earliest. */
+export type DistanceGroup = Pick<Trip, 'businessId' | 'date' | 'vehicleId'> & { distancesTenths: number[] };
 
 type Subtotal = { distanceTenths: number; valueCents: number };
 
@@ -42,44 +43,44 @@ export function describeTripValue(
     : { text, explanation: `${text} for ${getYear(trip.date)}`, isAmount: false };
 }
 
-/** `days` must lie within twelve consecutive months. */
-export function computeTripTotals(rules: ValuationRules, days: DailyDistances[]): TripTotals {
-  const valuedDays = days.map((day) => {
-    const isStandardMethod = usesStandardMethod(rules.vehicleYears, day);
-    const rowValuesCents = (isStandardMethod ? day.distancesTenths : []).map((distanceTenths) =>
-      computeTripValueCents(rules.rateTable, { date: day.date, distanceTenths }),
+/** `groups` must lie within twelve consecutive months. */
+export function computeTripTotals(rules: ValuationRules, groups: DistanceGroup[]): TripTotals {
+  const valuedGroups = groups.map((group) => {
+    const isStandardMethod = usesStandardMethod(rules.vehicleYears, group);
+    const rowValuesCents = (isStandardMethod ? group.distancesTenths : []).map((distanceTenths) =>
+      computeTripValueCents(rules.rateTable, { date: group.date, distanceTenths }),
     );
     return {
-      businessId: day.businessId,
-      date: day.date,
+      businessId: group.businessId,
+      date: group.date,
       isStandardMethod,
       isUnrated: rowValuesCents.includes(null),
-      distanceTenths: sumBy(day.distancesTenths, (distanceTenths) => distanceTenths),
+      distanceTenths: sumBy(group.distancesTenths, (distanceTenths) => distanceTenths),
       valueCents: sumBy(rowValuesCents, (valueCents) => valueCents ?? 0),
     };
   });
 
   const subtotalsByMonth: Record<number, Subtotal> = {};
-  for (const day of valuedDays) {
-    const subtotal = (subtotalsByMonth[getMonth(day.date)] ??= { distanceTenths: 0, valueCents: 0 });
-    subtotal.distanceTenths += day.distanceTenths;
-    subtotal.valueCents += day.valueCents;
+  for (const group of valuedGroups) {
+    const subtotal = (subtotalsByMonth[getMonth(group.date)] ??= { distanceTenths: 0, valueCents: 0 });
+    subtotal.distanceTenths += group.distanceTenths;
+    subtotal.valueCents += group.valueCents;
   }
 
-  const businessTotals = [...new Set(days.map((day) => day.businessId))].map((businessId) =>
+  const businessTotals = [...new Set(groups.map((group) => group.businessId))].map((businessId) =>
     computeMileageTotal(
       rules.rateTable,
-      valuedDays.filter((day) => day.isStandardMethod && day.businessId === businessId),
+      valuedGroups.filter((group) => group.isStandardMethod && group.businessId === businessId),
     ),
   );
   const valueCents = sumBy(businessTotals, (total) => total.valueCents);
-  const distanceTenths = sumBy(valuedDays, (day) => day.distanceTenths);
-  const unratedYears = valuedDays.filter((day) => day.isUnrated).map((day) => getYear(day.date));
+  const distanceTenths = sumBy(valuedGroups, (group) => group.distanceTenths);
+  const unratedYears = valuedGroups.filter((group) => group.isUnrated).map((group) => getYear(group.date));
   return {
     distanceTenths,
     valueCents,
     subtotalsByMonth,
-    roundingCents: valueCents - sumBy(valuedDays, (day) => day.valueCents),
+    roundingCents: valueCents - sumBy(valuedGroups, (group) => group.valueCents),
     actualCostDistanceTenths: distanceTenths - sumBy(businessTotals, (total) => total.distanceTenths),
     unratedDistanceTenths: sumBy(businessTotals, (total) => total.unratedDistanceTenths),
     unratedYear: unratedYears.length > 0 ? Math.min(...unratedYears) : null,

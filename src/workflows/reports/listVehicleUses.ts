@@ -1,4 +1,4 @@
-import { sumAnnualDistances } from '../../database/reportRepository';
+import { sumAnnualDistances } from '../../database/distanceRepository';
 import type { Database } from '../../database/schema';
 import { listVehicles } from '../../database/vehicleRepository';
 import { getYear } from '../../domain/dates/calendarDate';

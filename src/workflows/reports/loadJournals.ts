@@ -1,9 +1,10 @@
+import { sumDistances } from '../../database/distanceRepository';
 import { loadRateTable } from '../../database/mileageRateRepository';
 import { listLiveRecords } from '../../database/recordStore';
-import { listAllBusinesses, sumDistances } from '../../database/reportRepository';
+import { listAllBusinesses } from '../../database/reportRepository';
 import { getCommonFiscalStartMonth } from '../../domain/businesses/business';
 import { type DateRange } from '../../domain/dates/calendarDate';
-import { getPeriodRange, isInRange, type Period } from '../../domain/dates/periods';
+import { getPeriodRange, type Period } from '../../domain/dates/periods';
 import type { Journal } from '../../domain/reports/journal';
 import { listPostings } from '../../domain/reports/postings';
 import { computeYearAdjustments } from '../../domain/tax/yearAdjustments';
@@ -37,11 +38,8 @@ export async function loadJournals(
   const sources = await loadPostingSources(database, allBusinesses, { businesses, range, granularity });
   const businessYears = await listLiveRecords(database, 'business_year');
   const rateTable = await loadRateTable(database);
-  const midMonthRateDates = rateTable
-    .map(({ effectiveFrom }) => effectiveFrom)
-    .filter((date) => isInRange(date, range) && !date.endsWith('-01'));
   const businessIds = businesses.map(({ id }) => id);
-  const distances = await sumDistances(database, businessIds, range, midMonthRateDates);
+  const distances = await sumDistances(database, { businessIds, range, rateTable });
 
   const journals = businesses.map((business) => ({
     business,

@@ -1,11 +1,11 @@
 import { loadCategoryCatalog } from '../../database/categoryRepository';
+import { sumAnnualDistances } from '../../database/distanceRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import {
   listBusinessDetails,
   listCategoryDetails,
   listPooledDetails,
   sumAllocations,
-  sumAnnualDistances,
 } from '../../database/reportRepository';
 import type { Database } from '../../database/schema';
 import { type Business } from '../../domain/businesses/business';
@@ -66,10 +66,8 @@ async function loadUnpooledAmounts(
   }
   const equipmentCategoryIds = listCategoryIds(catalog, ['equipment']);
   const filter = { businessIds, range, omittedCategoryIds: [...pooledCategoryIds, ...equipmentCategoryIds] };
-  // A deductible percentage can change on January 1.
-  const isMonthly = granularity === 'month' || getYear(range.startDate) !== getYear(range.endDate);
   return {
-    sums: await sumAllocations(database, { ...filter, isMonthly }),
+    sums: await sumAllocations(database, { ...filter, isMonthly: granularity === 'month' }),
     details: [
       ...(await listCategoryDetails(database, businessIds, equipmentCategoryIds, range)),
       ...(await listBusinessDetails(database, { ...filter, isRefundsOnly: true })),

@@ -20,6 +20,16 @@ describe('loadTripTotals', () => {
     });
   });
 
+  test('divides a month at a change of rate', async () => {
+    await insertRecord(services, 'mileage_rate', { effectiveFrom: '2026-03-15', millsPerMile: 800 });
+    await insertTrip(services, { business, date: '2026-03-14', distanceTenths: 100 });
+    await insertTrip(services, { business, date: '2026-03-15', distanceTenths: 100 });
+
+    const { subtotalsByMonth } = await loadTripTotals(services, 2026);
+
+    expect(subtotalsByMonth).toEqual({ 3: { distanceTenths: 200, valueCents: 725 + 800 } });
+  });
+
   test('reports the difference between the total and its rounded rows', async () => {
     for (let count = 0; count < 4; count++) await insertTrip(services, { business, distanceTenths: 10 });
 

@@ -1,7 +1,8 @@
+import { listDistanceGroups } from '../../database/distanceRepository';
 import { loadRateTable } from '../../database/mileageRateRepository';
 import { listLiveRecords } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
-import { listDailyDistances, listReviewTrips, listSavedTrips } from '../../database/tripRepository';
+import { listReviewTrips, listSavedTrips } from '../../database/tripRepository';
 import { getYearRange } from '../../domain/dates/periods';
 import type { Trip } from '../../domain/trips/trip';
 import { computeTripTotals, type TripTotals, type ValuationRules } from '../../domain/trips/tripTotals';
@@ -20,8 +21,9 @@ export async function loadValuationRules(database: Database): Promise<ValuationR
 /** Totals the reviewed business trips of the selected businesses in the fiscal `year`. */
 export async function loadTripTotals(services: AccessServices, year: number): Promise<TripTotals> {
   const { businessIds, fiscalStartMonth } = await loadBusinessScope(services);
-  const days = await listDailyDistances(services.database, businessIds, getYearRange(year, fiscalStartMonth));
-  return computeTripTotals(await loadValuationRules(services.database), days);
+  const rules = await loadValuationRules(services.database);
+  const filter = { businessIds, range: getYearRange(year, fiscalStartMonth), rateTable: rules.rateTable };
+  return computeTripTotals(rules, await listDistanceGroups(services.database, filter));
 }
 
 /** Loads one page of the reviewed trips of the selected businesses in the fiscal `year`, newest first. */
