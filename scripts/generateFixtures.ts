@@ -1,6 +1,6 @@
-// Saves sample records as test fixtures: a database of the current schema and a backup of the current format. Never
-// commit a changed fixture of a version that has been released. Usage: npm run generate:fixtures
-import { copyFileSync, mkdirSync } from 'node:fs';
+// Saves sample records as test fixtures: a database of the current schema and a backup of the current format. An
+// existing fixture is kept, because its version may have been released. Usage: npm run generate:fixtures
+import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
@@ -18,6 +18,7 @@ import { saveRecord } from '../src/workflows/records/saveRecord';
 import { runScript } from './runScript';
 import { buildBusiness, storeReceiptFile } from './syncSimulation/sampleRecords';
 
+const FIXTURE_DIRECTORY = 'test/fixtures';
 const BUSINESS_ID = 'bakery';
 
 function buildItem(id: string, kind: ItemKind, categoryId: string, amountCents: number): ItemFields {
@@ -61,20 +62,22 @@ async function saveSampleRecords(services: FakeServices): Promise<void> {
   await purgeDeletedRecord(services, 'item', 'purged');
 }
 
+function saveFixtureIfAbsent(sourcePath: string, fileName: string): void {
+  const fixturePath = join(FIXTURE_DIRECTORY, fileName);
+  mkdirSync(FIXTURE_DIRECTORY, { recursive: true });
+  if (!existsSync(fixturePath)) copyFileSync(sourcePath, fixturePath);
+}
+
 runScript(async (scratchDirectory) => {
   const host = createNodeHost(scratchDirectory);
   const seedingServices = createFakeServices(host);
   await saveSampleRecords(seedingServices);
   await seedingServices.database.destroy();
   // The database is copied first, because saving a backup stores the path of its directory.
-  mkdirSync('test/fixtures', { recursive: true });
-  copyFileSync(join(scratchDirectory, DATABASE_FILE_NAME), `test/fixtures/database-v${SCHEMA_VERSION}.sqlite`);
+  saveFixtureIfAbsent(join(scratchDirectory, DATABASE_FILE_NAME), `database-v${SCHEMA_VERSION}.sqlite`);
 
   const services = createFakeServices(host);
   const backup = await saveBackup(services);
-  copyFileSync(
-    fileURLToPath(`${backup?.directoryUri}/${backup?.fileName}`),
-    `test/fixtures/backup-v${FORMAT_VERSION}.zip`,
-  );
+  saveFixtureIfAbsent(fileURLToPath(`${backup?.directoryUri}/${backup?.fileName}`), `backup-v${FORMAT_VERSION}.zip`);
   await services.database.destroy();
 });
