@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { DateRange } from '../domain/dates/calendarDate';
-import { foldCharacter, listCharacterVariants } from '../domain/search/searchTerms';
+import { foldCharacter } from '../domain/search/searchTerms';
 import { IDS_PER_SORT_KEY, NON_ASCII_TAG } from './migrations/version1/searchTables';
+import { buildMaskCondition, buildShortTermCondition } from './shortTerms';
 
 export type SearchableType = 'item' | 'trip' | 'event' | 'contact';
 
@@ -31,17 +32,6 @@ function buildCandidateQuery(recordType: SearchableType, term: string): string |
   return `(${buildColumnQuery('text', trigrams)} OR ${nonAsciiQuery})`;
 }
 
-/** LIKE folds ASCII only, so a document with other characters is also tested with a GLOB of each letter's variants. */
-function buildShortTermCondition(term: string): RawBuilder<unknown> {
-  const characters = [...term].map(foldCharacter);
-  const likePattern = characters.join('').replace(/[\\%_]/g, '\\$&');
-  const globPattern = characters
-    .map((character) => (character === '^' ? character : `[${listCharacterVariants(character).join('')}]`))
-    .join('');
-  return sql`(document.text LIKE ${`%${likePattern}%`} ESCAPE '\\'
-    OR (length(document.text) < octet_length(document.text) AND document.text GLOB ${`*${globPattern}*`}))`;
-}
-
 /** The bounds are computed in SQL because expo-sqlite binds a number as a double, which FTS5 does not seek to. */
 function buildDateCondition({ startDate, endDate }: DateRange): RawBuilder<unknown> {
   return sql`documentId BETWEEN replace(${startDate}, '-', '') * ${sql.lit(IDS_PER_SORT_KEY)}
@@ -55,7 +45,8 @@ function isShortTerm(term: string): boolean {
 
 /** Builds a subquery of the documents that contain the long terms and may contain the short ones. */
 function buildCandidateDocuments({ recordType, terms, businessIds }: MatchRequest): RawBuilder<unknown> {
-  const documents = sql.table(`${recordType}_document`);
+  const documents = sql.table(`${recordType}_document_with_mask`);
+  const maskCondition = buildMaskCondition(terms.filter(isShortTerm));
   const businessTags = businessIds.map((businessId) => `__${businessId}`.slice(-TRIGRAM_LENGTH));
   const termQuery = terms
     .map((term) => (isShortTerm(term) ? buildCandidateQuery(recordType, term) : buildColumnQuery('text', [term])))
@@ -63,7 +54,9 @@ function buildCandidateDocuments({ recordType, terms, businessIds }: MatchReques
     .join(' AND ');
   if (termQuery === '') {
     const tagConditions = [sql`FALSE`, ...businessTags.map((tag) => sql`instr(businessTags, ${tag})`)];
-    return sql`(SELECT id AS documentId, recordId, text FROM ${documents} WHERE ${sql.join(tagConditions, sql` OR `)})`;
+    // With AND instead of `iif`, SQLite would test the tags first, which doubles the time of a scan.
+    return sql`(SELECT id AS documentId, recordId, text FROM ${documents}
+      WHERE iif(${maskCondition}, ${sql.join(tagConditions, sql` OR `)}, FALSE))`;
   }
 
   // Intersecting with the tags doubles the time of a search, so it is skipped when it would exclude no business.
@@ -72,7 +65,7 @@ function buildCandidateDocuments({ recordType, terms, businessIds }: MatchReques
   const index = sql.table(`${recordType}_search`);
   return sql`(SELECT search.rowid AS documentId, document.recordId, document.text
     FROM ${index} AS search CROSS JOIN ${documents} AS document ON document.id = search.rowid
-    WHERE ${index} MATCH ${indexQuery})`;
+    WHERE ${index} MATCH ${indexQuery} AND ${maskCondition})`;
 }
 
 /**
@@ -81,8 +74,7 @@ function buildCandidateDocuments({ recordType, terms, businessIds }: MatchReques
  */
 export function buildMatchQuery(request: MatchRequest): RawBuilder<SearchMatch> {
   const conditions = [
-    // The unary plus keeps SQLite from reading the documents in `recordId` order.
-    sql`+document.recordId IS NOT NULL`,
+    sql`document.recordId IS NOT NULL`,
     ...(request.range ? [buildDateCondition(request.range)] : []),
     ...request.terms.filter(isShortTerm).map(buildShortTermCondition),
   ];

@@ -12,6 +12,8 @@ import { REPORT_TABLES } from './version1/reportTables';
 import { SEARCH_TABLES } from './version1/searchTables';
 import { SETTING_TABLES } from './version1/settingTables';
 import { TRIP_TABLES } from './version1/tripTables';
+import { SEARCH_INDEXES } from './version2/searchIndexes';
+import { UNSETTLED_MONTH_TABLE } from './version2/unsettledMonthTable';
 
 /** `MIGRATIONS[n]` holds the scripts that take the schema from version n to n + 1. Never edit a released entry. */
 const MIGRATIONS: string[][] = [
@@ -29,6 +31,7 @@ const MIGRATIONS: string[][] = [
     PURGE_TABLES,
     SEARCH_TABLES,
   ],
+  [SEARCH_INDEXES, UNSETTLED_MONTH_TABLE],
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,9 +1,9 @@
 import { listLiveRecords } from '../../database/recordStore';
-import { mapSettlements } from '../../database/recurringRepository';
+import { mapSettlements, mapUnsettledPeriods } from '../../database/recurringRepository';
 import { addToDate, type CalendarDate, type DateRange } from '../../domain/dates/calendarDate';
 import { getItemBusinessIds, getItemTitle, type ItemKind } from '../../domain/items/item';
 import { sumBy } from '../../domain/money/arithmetic';
-import { findNextDueDate, listOpenDueDates, type Settlement } from '../../domain/recurring/dueDates';
+import { findNextDueDate, listOpenDueDates } from '../../domain/recurring/dueDates';
 import { buildDueDateHref, type RecurringTemplate } from '../../domain/recurring/recurringTemplate';
 import type { Services } from '../../services/services';
 import { type AccessServices, listVisibleBusinessIds } from '../businesses/businessAccess';
@@ -25,7 +25,7 @@ export type ScheduledBill = BillSummary &
 
 export type RecurringOverview = { dueBills: DueBill[]; scheduledBills: ScheduledBill[] };
 
-type VisibleBill = { summary: BillSummary; template: RecurringTemplate; settlements: Settlement[] };
+type VisibleBill = { summary: BillSummary; template: RecurringTemplate };
 
 function summarizeTemplate(template: RecurringTemplate, visibleBusinessIds: string[]): BillSummary {
   const visibleParts = template.allocations.filter(({ businessId }) => visibleBusinessIds.includes(businessId));
@@ -38,33 +38,17 @@ function summarizeTemplate(template: RecurringTemplate, visibleBusinessIds: stri
   };
 }
 
-async function listVisibleBills(
-  services: AccessServices,
-  businessIds: string[],
-  startDate?: CalendarDate,
-): Promise<VisibleBill[]> {
+async function listVisibleBills(services: AccessServices, businessIds: string[]): Promise<VisibleBill[]> {
   const visibleBusinessIds = await listVisibleBusinessIds(services);
-  const templates = (await listLiveRecords(services.database, 'recurring_template')).filter((template) =>
-    getItemBusinessIds(template).some((id) => businessIds.includes(id) && visibleBusinessIds.includes(id)),
-  );
-  const templateIds = templates.map(({ id }) => id);
-  const settlementsByTemplateId = await mapSettlements(services.database, templateIds, startDate);
-  return templates.map((template) => ({
-    summary: summarizeTemplate(template, visibleBusinessIds),
-    template,
-    settlements: settlementsByTemplateId.get(template.id) ?? [],
-  }));
+  return (await listLiveRecords(services.database, 'recurring_template'))
+    .filter((template) =>
+      getItemBusinessIds(template).some((id) => businessIds.includes(id) && visibleBusinessIds.includes(id)),
+    )
+    .map((template) => ({ summary: summarizeTemplate(template, visibleBusinessIds), template }));
 }
 
-function expandDueBills(
-  { summary, template, settlements }: VisibleBill,
-  range: { startDate?: CalendarDate; endDate: CalendarDate },
-): DueBill[] {
-  return listOpenDueDates(template, settlements, range).map((dueDate) => ({
-    ...summary,
-    dueDate,
-    href: buildDueDateHref(template.id, dueDate),
-  }));
+function buildDueBills(summary: BillSummary, dueDates: CalendarDate[]): DueBill[] {
+  return dueDates.map((dueDate) => ({ ...summary, dueDate, href: buildDueDateHref(summary.templateId, dueDate) }));
 }
 
 /** Orders dates ascending, with null last. */
@@ -79,8 +63,13 @@ export async function listDueBills(
   businessIds: string[],
   range: DateRange,
 ): Promise<DueBill[]> {
-  return (await listVisibleBills(services, businessIds, range.startDate))
-    .flatMap((bill) => expandDueBills(bill, range))
+  const bills = await listVisibleBills(services, businessIds);
+  const templateIds = bills.map(({ template }) => template.id);
+  const settlementsByTemplateId = await mapSettlements(services.database, templateIds, range.startDate);
+  return bills
+    .flatMap(({ summary, template }) =>
+      buildDueBills(summary, listOpenDueDates(template, settlementsByTemplateId.get(template.id) ?? [], range)),
+    )
     .sort((first, second) => compareDates(first.dueDate, second.dueDate));
 }
 
@@ -89,19 +78,27 @@ export async function loadRecurringOverview(
   services: AccessServices & Pick<Services, 'clock'>,
 ): Promise<RecurringOverview> {
   const today = services.clock.getToday();
-  const bills = await listVisibleBills(services, (await loadBusinessScope(services)).businessIds);
+  const { businessIds } = await loadBusinessScope(services);
+  const visibleBills = await listVisibleBills(services, businessIds);
+  const templateIds = visibleBills.map(({ template }) => template.id);
+  const periodsByTemplateId = await mapUnsettledPeriods(services.database, templateIds);
+  const bills = visibleBills.flatMap((bill) => {
+    const period = periodsByTemplateId.get(bill.template.id);
+    return period ? [{ ...bill, ...period }] : [];
+  });
   return {
     dueBills: bills
-      .flatMap((bill) =>
-        expandDueBills(bill, { endDate: addToDate(today, { days: bill.template.reminderDaysBefore ?? 0 }) }),
-      )
+      .flatMap(({ summary, template, startDate, settlements }) => {
+        const endDate = addToDate(today, { days: template.reminderDaysBefore ?? 0 });
+        return buildDueBills(summary, listOpenDueDates(template, settlements, { startDate, endDate }));
+      })
       .sort((first, second) => compareDates(first.dueDate, second.dueDate)),
     scheduledBills: bills
-      .map(({ summary, template, settlements }) => ({
+      .map(({ summary, template, startDate, settlements }) => ({
         ...summary,
         frequency: template.frequency,
         reminderDaysBefore: template.reminderDaysBefore,
-        nextDueDate: findNextDueDate(template, settlements, today),
+        nextDueDate: findNextDueDate(template, settlements, startDate > today ? startDate : today),
       }))
       .sort((first, second) => compareDates(first.nextDueDate, second.nextDueDate)),
   };
