@@ -58,7 +58,8 @@ CREATE TRIGGER unsettled_month_after_occurrence_delete AFTER DELETE ON recurring
   ${buildRefresh('OLD.templateId')}
 END;
 
-CREATE TRIGGER unsettled_month_after_item_insert AFTER INSERT ON item BEGIN
+CREATE TRIGGER unsettled_month_after_item_insert AFTER INSERT ON item
+WHEN EXISTS (SELECT 1 FROM recurring_occurrence WHERE itemId = NEW.id) BEGIN
   ${buildItemRefresh('NEW.id')}
 END;
 CREATE TRIGGER unsettled_month_after_item_update AFTER UPDATE ON item WHEN OLD.deletedAt IS NOT NEW.deletedAt BEGIN
