@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Receipts & Miles',
   slug: 'receipt-mileage-tracker',
   scheme: 'receiptmileagetracker',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
