@@ -52,6 +52,10 @@ describe('a label above its value', () => {
     ).toBe(18_600);
   });
 
+  test('is ignored when it names an amount and the value is a date', () => {
+    expect(parseRows(['NO BALANCE DUE', '03/04/2026']).date).toBe('2026-03-04');
+  });
+
   test('is ignored in a table of items', () => {
     expect(
       parseRows([

@@ -23,6 +23,7 @@ test.each([
       ['Received by:', 'Fernwood LLC'],
     ],
   ],
+  ['an email that Outlook printed', ['Outlook', 'Fernwood']],
   ['a forwarded email', ['From: Ana Maple <ana@yahoo.com>', 'From: Fernwood via Square <receipts@squareup.com>']],
   ['an invoice with the domain of its customer', ['Fernwood', 'Bill to', 'Maple Studio', 'ana@maplestudio.com']],
   [
